@@ -1,0 +1,3 @@
+import type { RouteTable } from "../core/route";
+
+export const exportRoutes = {} as const satisfies RouteTable;

@@ -1,0 +1,3 @@
+import type { RouteTable } from "../core/route";
+
+export const rankingRoutes = {} as const satisfies RouteTable;

@@ -1,0 +1,13 @@
+import { build } from "esbuild";
+import manifest from "./package.json" with { type: "json" };
+
+await build({
+  entryPoints: ["src/main.ts"],
+  outdir: "dist",
+  bundle: true,
+  platform: "node",
+  format: "esm",
+  sourcemap: true,
+  // The contract is TypeScript source, so it goes into the bundle.
+  external: Object.keys(manifest.dependencies).filter((name) => name !== "@shelfpark/contract"),
+});

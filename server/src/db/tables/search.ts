@@ -1,0 +1,3 @@
+export interface SearchTables {
+  listings: { seq: number; carId: string; ownerId: string; tokens: string };
+}

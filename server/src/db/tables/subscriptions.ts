@@ -1,0 +1,3 @@
+export interface SubscriptionTables {
+  purchases: { id: string; userId: string; proof: string };
+}

@@ -1,0 +1,29 @@
+import cors from "cors";
+import express, { type Express } from "express";
+import helmet from "helmet";
+import type { Context } from "./context";
+import { ApiError } from "./errors";
+import { browserApp } from "./middleware/browserApp";
+import { errorReplies } from "./middleware/errorReplies";
+import { handlers } from "./routes";
+import { mount } from "./routes/handle";
+
+export function createHttpApp(ctx: Context, browserBuild: string | undefined): Express {
+  const app = express();
+  // Replies are never cached and photos never change, so hashing them would buy nothing.
+  app.set("etag", false);
+  app.use(helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } }));
+  // Any origin may call: access rests on a bearer token, never on a cookie.
+  app.use(cors({ exposedHeaders: ["Retry-After", "Content-Disposition"], maxAge: 7200 }));
+
+  for (const handler of handlers) mount(app, ctx, handler);
+  if (browserBuild) {
+    app.get("/", (_request, response) => response.redirect("/app/"));
+    app.use("/app", browserApp(browserBuild));
+  }
+  app.use(() => {
+    throw new ApiError(404, "not_found", "There is nothing at this address.");
+  });
+  app.use(errorReplies(ctx.log));
+  return app;
+}

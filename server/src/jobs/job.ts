@@ -1,0 +1,23 @@
+import { sql } from "kysely";
+import type { Context } from "../context";
+import type { Database } from "../db/database";
+
+/** Background work. It is retried until it succeeds, so it must be safe to run twice. */
+export interface Job<Payload = unknown> {
+  name: string;
+  /** A cron pattern in UTC, for a job that also runs by the clock. */
+  schedule?: string;
+  /** Also run it whenever a server starts. */
+  atStart?: true;
+  run(ctx: Context, payload: Payload): Promise<void>;
+}
+
+/** Inside a transaction, the job exists only if that commits. */
+export async function enqueue<Payload>(
+  db: Database,
+  job: Job<Payload>,
+  payload: Payload,
+): Promise<void> {
+  const json = JSON.stringify(payload);
+  await sql`select from graphile_worker.add_job(${job.name}, ${json}::json)`.execute(db);
+}

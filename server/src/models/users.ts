@@ -1,0 +1,55 @@
+import type { Selectable, Updateable } from "kysely";
+import type { Database, Transaction } from "../db/database";
+import type { Tables } from "../db/tables";
+import { userVisibleTo } from "./visibility";
+
+export type UserRow = Selectable<Tables["users"]>;
+
+export function findUser(db: Database, id: string): Promise<UserRow | undefined> {
+  return db.selectFrom("users").selectAll().where("id", "=", id).executeTakeFirst();
+}
+
+export function findUserByEmail(db: Database, email: string): Promise<UserRow | undefined> {
+  return db.selectFrom("users").selectAll().where("email", "=", email).executeTakeFirst();
+}
+
+export function findVisibleUser(
+  db: Database,
+  viewerId: string,
+  id: string,
+): Promise<UserRow | undefined> {
+  return db
+    .selectFrom("users")
+    .selectAll()
+    .where("id", "=", id)
+    .where(userVisibleTo(viewerId, "users"))
+    .executeTakeFirst();
+}
+
+/** Holds off other writers of this row, but not inserts that only refer to it. */
+export function lockUser(tx: Transaction, id: string): Promise<UserRow | undefined> {
+  return tx
+    .selectFrom("users")
+    .selectAll()
+    .where("id", "=", id)
+    .where("deletedAt", "is", null)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+export function insertUser(tx: Transaction, email: string): Promise<UserRow> {
+  return tx.insertInto("users").values({ email }).returningAll().executeTakeFirstOrThrow();
+}
+
+export function updateUser(
+  db: Database,
+  id: string,
+  changes: Updateable<Tables["users"]>,
+): Promise<UserRow> {
+  return db
+    .updateTable("users")
+    .set(changes)
+    .where("id", "=", id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

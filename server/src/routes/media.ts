@@ -1,0 +1,16 @@
+import { routes } from "@shelfpark/contract";
+import { deleteUpload, storeUpload } from "../services/media";
+import { openPhoto } from "../services/photoAccess";
+import { handle, type Handler } from "./handle";
+
+export const mediaHandlers: Handler[] = [
+  handle(routes.uploadMedia, (ctx, { viewer, body, file }) =>
+    storeUpload(ctx, viewer.id, body.purpose, file.buffer),
+  ),
+  handle(routes.getMedia, async (ctx, { params, query, response }) => {
+    const { bytes, isPublic } = await openPhoto(ctx, params.key, params.file, query.signature);
+    const caching = isPublic ? "public, max-age=31536000, immutable" : "private, max-age=3600";
+    response.set("Cache-Control", caching).type(params.file).send(bytes);
+  }),
+  handle(routes.deleteMedia, (ctx, { viewer, params }) => deleteUpload(ctx, viewer.id, params.key)),
+];

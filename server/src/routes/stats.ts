@@ -1,0 +1,7 @@
+import { routes } from "@shelfpark/contract";
+import { getStats } from "../services/stats";
+import { handle, type Handler } from "./handle";
+
+export const statsHandlers: Handler[] = [
+  handle(routes.getStats, (ctx, { viewer, query }) => getStats(ctx, viewer.id, query.range)),
+];

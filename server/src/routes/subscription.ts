@@ -1,0 +1,3 @@
+import type { Handler } from "./handle";
+
+export const subscriptionHandlers: Handler[] = [];

@@ -1,0 +1,7 @@
+import { routes } from "@shelfpark/contract";
+import { syncCollection } from "../services/sync";
+import { handle, type Handler } from "./handle";
+
+export const syncHandlers: Handler[] = [
+  handle(routes.sync, (ctx, { viewer, query }) => syncCollection(ctx, viewer.id, query.cursor)),
+];

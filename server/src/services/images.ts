@@ -1,0 +1,40 @@
+import { MAX_PHOTO_PIXELS, PHOTO_EDGE, type PhotoFile } from "@shelfpark/contract";
+import sharp from "sharp";
+import { ApiError, InputError } from "../errors";
+
+const THUMB_EDGE = 480;
+const FORMATS = new Set(["jpeg", "png", "webp"]);
+
+// No upload is read twice, so a cache would only hold memory.
+sharp.cache(false);
+
+function refuseAsUnreadable(): never {
+  throw new InputError({ file: "That file isn't a photo we can read. Use a JPEG, PNG or WebP." });
+}
+
+/** Turns an upload into upright files with no metadata: sharp writes none unless asked. */
+export async function renderPhoto(upload: Buffer): Promise<Record<PhotoFile, Buffer>> {
+  if (upload.length === 0) refuseAsUnreadable();
+  // Reads the header alone, so a huge image is refused before any pixel is decoded.
+  const header = await sharp(upload, { limitInputPixels: false })
+    .metadata()
+    .catch(refuseAsUnreadable);
+  if (!FORMATS.has(header.format)) refuseAsUnreadable();
+  if (header.width * header.height > MAX_PHOTO_PIXELS) {
+    const message = `A photo can be up to ${MAX_PHOTO_PIXELS / 1e6} megapixels.`;
+    throw new ApiError(413, "too_large", message, { file: message });
+  }
+
+  const within = { fit: "inside", withoutEnlargement: true } as const;
+  const full = await sharp(upload, { autoOrient: true, failOn: "error" })
+    .resize(PHOTO_EDGE, PHOTO_EDGE, within)
+    .flatten({ background: "white" })
+    .jpeg({ quality: 85 })
+    .toBuffer()
+    .catch(refuseAsUnreadable);
+  const thumb = await sharp(full)
+    .resize(THUMB_EDGE, THUMB_EDGE, within)
+    .webp({ quality: 75, effort: 2 })
+    .toBuffer();
+  return { "full.jpg": full, "thumb.webp": thumb };
+}

@@ -1,0 +1,98 @@
+import { randomInt } from "node:crypto";
+import {
+  CODE_DIGITS,
+  CODE_MINUTES,
+  CODE_RESEND_SECONDS,
+  type SignIn,
+  type Tokens,
+} from "@shelfpark/contract";
+import type { Context } from "../context";
+import type { Transaction } from "../db/database";
+import { ApiError, TooManyRequestsError } from "../errors";
+import { signInMail } from "../mail/signInMail";
+import {
+  deleteCode,
+  insertCode,
+  lockRecentCodes,
+  recordGuess,
+  type CodeRow,
+} from "../models/signInCodes";
+import { findUserByEmail, insertUser, type UserRow } from "../models/users";
+import { createDefaultAlbums } from "./albums";
+import { startSession } from "./sessions";
+import { keyedHash } from "./tokens";
+
+const MAX_GUESSES = 5;
+const DAILY_CODES_FROM_ONE_CLIENT = 20;
+const DAILY_CODES = 100;
+const DAY_SECONDS = 24 * 60 * 60;
+
+function checkCodeLimits(codes: CodeRow[], clientHash: string): void {
+  const fromClient = codes.filter((code) => code.clientHash === clientHash);
+  const limiting = fromClient[DAILY_CODES_FROM_ONE_CLIENT - 1] ?? codes[DAILY_CODES - 1];
+  if (limiting) {
+    const message = "Too many codes were sent to this address. Try again tomorrow.";
+    throw new TooManyRequestsError(message, DAY_SECONDS - limiting.ageSeconds);
+  }
+  const [last] = codes;
+  if (last && !last.used && last.ageSeconds < CODE_RESEND_SECONDS) {
+    const message = "We've just sent you a code. Wait a minute before asking for another.";
+    throw new TooManyRequestsError(
+      message,
+      CODE_RESEND_SECONDS - last.ageSeconds,
+      "code_just_sent",
+    );
+  }
+}
+
+/** Never looks at accounts, so that its answer can't tell who has one. */
+export async function requestCode(ctx: Context, email: string, client: string): Promise<void> {
+  const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
+  const emailHash = keyedHash(ctx.secret, "email", email);
+  const clientHash = keyedHash(ctx.secret, "client", client);
+  const codeHash = keyedHash(ctx.secret, "code", email, code);
+
+  const { id } = await ctx.db.transaction().execute(async (tx) => {
+    checkCodeLimits(await lockRecentCodes(tx, emailHash), clientHash);
+    return insertCode(tx, { emailHash, clientHash, codeHash });
+  });
+
+  try {
+    await ctx.mailer.send(signInMail(email, code));
+  } catch (error) {
+    // A code that never left must not count against the address.
+    await deleteCode(ctx.db, id);
+    // The error's own text may quote the address.
+    const { code: reason, responseCode } = error as { code?: string; responseCode?: number };
+    ctx.log.error({ reason, responseCode }, "The mail server took no sign-in code");
+    const message = "We can't send e-mail right now. Try again in a few minutes.";
+    throw new ApiError(503, "mail_unavailable", message);
+  }
+}
+
+export async function createAccount(tx: Transaction, email: string): Promise<UserRow> {
+  const user = await insertUser(tx, email);
+  await createDefaultAlbums(tx, user.id);
+  return user;
+}
+
+function isOpen(code: CodeRow): boolean {
+  return !code.used && code.guesses < MAX_GUESSES && code.ageSeconds < CODE_MINUTES * 60;
+}
+
+export async function signIn({ db, secret }: Context, input: SignIn): Promise<Tokens> {
+  // A refusal is returned and thrown afterwards, so that the wrong guess is committed.
+  const outcome = await db.transaction().execute(async (tx) => {
+    const [code] = await lockRecentCodes(tx, keyedHash(secret, "email", input.email));
+    if (!code || !isOpen(code)) return "That code is no longer good. Ask for a new one.";
+
+    const isRight = code.codeHash === keyedHash(secret, "code", input.email, input.code);
+    await recordGuess(tx, code, isRight);
+    if (!isRight) return "That code isn't right. Check the latest e-mail and try again.";
+
+    const user = (await findUserByEmail(tx, input.email)) ?? (await createAccount(tx, input.email));
+    return startSession({ db: tx, secret }, user.id, input.deviceName ?? null);
+  });
+  if (typeof outcome !== "string") return outcome;
+  throw new ApiError(401, "wrong_code", outcome, { code: outcome });
+}

@@ -1,0 +1,82 @@
+import { randomBytes } from "node:crypto";
+import { once } from "node:events";
+import { mkdtemp, rm } from "node:fs/promises";
+import { createServer, type AddressInfo } from "node:net";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { startServer, type ServerOptions } from "@shelfpark/server/server";
+import { readSettings, type Environment } from "@shelfpark/server/settings";
+import { databaseUrlFor, dropDatabase, ensureDatabase } from "../../dev/server/databases";
+import { startMailServer, type ReceivedMail } from "../../dev/server/mailServer";
+
+/** Taken from below the range of outgoing connections, one of which could else grab it first. */
+export async function freePort(): Promise<number> {
+  const probe = createServer().listen(
+    10_000 + (randomBytes(2).readUInt16BE() % 20_000),
+    "127.0.0.1",
+  );
+  try {
+    await once(probe, "listening");
+  } catch {
+    return freePort();
+  }
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), "close");
+  // Browsers and fetch refuse this one.
+  return port === 10_080 ? freePort() : port;
+}
+
+/** What a server needs around it: a new database, a photo folder and a mail server. */
+export async function prepareSurroundings() {
+  const database = `shelfpark_test_${randomBytes(6).toString("hex")}`;
+  await ensureDatabase(database);
+  const mails: ReceivedMail[] = [];
+  const mailServer = await startMailServer((mail) => mails.push(mail));
+  const port = await freePort();
+  const env = {
+    DATABASE_URL: databaseUrlFor(database),
+    SMTP_URL: mailServer.url,
+    MAIL_FROM: "Shelfpark <hello@shelfpark.test>",
+    AUTH_SECRET: randomBytes(32).toString("hex"),
+    PUBLIC_URL: `http://127.0.0.1:${port}`,
+    PORT: String(port),
+    MEDIA_DIR: await mkdtemp(path.join(tmpdir(), "shelfpark-")),
+    LOG_LEVEL: "error",
+  };
+  return {
+    env,
+    url: env.PUBLIC_URL,
+    mails,
+    mailServer,
+    codeFor(email: string) {
+      return mails.findLast((mail) => mail.recipients.includes(email))!.text!.match(/\d{8}/)![0];
+    },
+    async remove() {
+      await mailServer.stop();
+      await dropDatabase(database);
+      await rm(env.MEDIA_DIR, { recursive: true, force: true });
+    },
+  };
+}
+
+type SiteOptions = Omit<ServerOptions, "settings"> & { env?: Environment };
+
+/** The real server, in this process, in surroundings of its own. */
+export async function startSite({ env, ...options }: SiteOptions = {}) {
+  const surroundings = await prepareSurroundings();
+  const server = await startServer({
+    settings: readSettings({ ...surroundings.env, ...env }),
+    ...options,
+  });
+  return {
+    ...surroundings,
+    ctx: server.ctx,
+    db: server.ctx.db,
+    async stop() {
+      await server.stop();
+      await surroundings.remove();
+    },
+  };
+}
+
+export type Site = Awaited<ReturnType<typeof startSite>>;

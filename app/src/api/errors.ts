@@ -1,0 +1,33 @@
+import type { FieldErrors } from "@shelfpark/contract";
+
+/** A failure whose message is written for the collector. */
+export class ExplainedError extends Error {}
+
+/** No answer came, so the request may or may not have taken effect. */
+export class OfflineError extends ExplainedError {
+  constructor() {
+    super("You're offline. Check your connection and try again.");
+  }
+}
+
+/** The server answered, and not with success. */
+export class ApiError extends ExplainedError {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly fields: FieldErrors = {},
+    readonly retryAfterMs?: number,
+  ) {
+    super(message);
+  }
+
+  /** The same request may well succeed later. */
+  get isPassing(): boolean {
+    return this.status >= 500 || this.status === 408 || this.status === 429;
+  }
+}
+
+export function messageOf(error: unknown): string {
+  return error instanceof ExplainedError ? error.message : "Something went wrong. Try again.";
+}

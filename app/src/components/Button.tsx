@@ -1,0 +1,89 @@
+import { useRef, useState, type ReactElement } from "react";
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { colors, radii, spacing } from "../constants/theme";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { useToast } from "./Toast";
+import { Touchable } from "./Touchable";
+
+interface ButtonProps {
+  label: string;
+  /** While a returned promise is pending the button is busy. If it rejects, a toast says why. */
+  onPress(): unknown;
+  variant?: "filled" | "outlined" | "text" | "danger";
+  icon?: IconName;
+  busy?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = "filled",
+  icon,
+  busy,
+  disabled,
+  style,
+}: ButtonProps): ReactElement {
+  const toast = useToast();
+  const [pending, setPending] = useState(false);
+  // State alone would let in a second tap that lands before the next render.
+  const running = useRef(false);
+  const isBusy = busy || pending;
+  const color = variant === "filled" || variant === "danger" ? "onAccent" : "accent";
+
+  async function press(): Promise<void> {
+    if (running.current || busy) return;
+    running.current = true;
+    try {
+      const work = onPress();
+      if (work instanceof Promise) setPending(true);
+      await work;
+    } catch (error) {
+      toast.showError(error);
+    }
+    running.current = false;
+    setPending(false);
+  }
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={disabled}
+      onPress={press}
+      style={[styles.button, styles[variant], disabled && styles.disabled, style]}
+    >
+      {isBusy ? (
+        <ActivityIndicator color={colors[color]} aria-hidden />
+      ) : (
+        <>
+          {icon && <Icon name={icon} size={20} color={color} />}
+          <Text variant="strong" color={color} centered style={styles.label}>
+            {label}
+          </Text>
+        </>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 48,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+  },
+  filled: { backgroundColor: colors.accent },
+  danger: { backgroundColor: colors.danger },
+  outlined: { borderWidth: 1, borderColor: colors.accent, backgroundColor: colors.card },
+  text: {},
+  disabled: { opacity: 0.45 },
+  label: { flexShrink: 1 },
+});

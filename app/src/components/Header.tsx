@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, spacing, TOUCH_TARGET } from "../constants/theme";
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+export interface HeaderProps {
+  title: string;
+  onBack?(): void;
+  /** At most two IconButtons. */
+  actions?: ReactNode;
+  /** White on red. Give its actions `color="onAccent"`. */
+  red?: boolean;
+}
+
+export function Header({ title, onBack, actions, red }: HeaderProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const color = red ? "onAccent" : "heading";
+  return (
+    <View style={[styles.header, red && styles.red, { paddingTop: top + spacing.xs }]}>
+      <View style={styles.side}>
+        {onBack && <IconButton icon="arrow-back" label="Back" color={color} onPress={onBack} />}
+      </View>
+      <Text
+        role="heading"
+        variant="title"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <View style={[styles.side, styles.actions]}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    padding: spacing.xs,
+    flexDirection: "row",
+    alignItems: "center",
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  red: { backgroundColor: colors.accent, borderBottomColor: colors.accent },
+  side: { width: TOUCH_TARGET * 2, minHeight: TOUCH_TARGET, flexDirection: "row" },
+  actions: { justifyContent: "flex-end" },
+  title: { flex: 1, textAlign: "center" },
+});

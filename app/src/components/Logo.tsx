@@ -1,0 +1,9 @@
+import { Image } from "expo-image";
+import type { ReactElement } from "react";
+import logo from "../../assets/logo.png";
+
+export function Logo({ size }: { size: number }): ReactElement {
+  return (
+    <Image source={logo} accessibilityLabel="Shelfpark" style={{ width: size, height: size }} />
+  );
+}

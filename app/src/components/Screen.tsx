@@ -1,0 +1,29 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+import { Header, type HeaderProps } from "./Header";
+import { Page, type PageProps } from "./Page";
+
+function LightStatusBar(): ReactElement | null {
+  return useIsFocused() ? <StatusBar style="light" /> : null;
+}
+
+/** A Page under the usual header, which has a back arrow everywhere but on a tab. */
+export function Screen({
+  title,
+  actions,
+  red,
+  onBack,
+  children,
+  ...page
+}: HeaderProps & Omit<PageProps, "header">): ReactElement {
+  const navigation = useNavigation();
+  const isTab = navigation.getState()?.type === "tab";
+  const back = onBack ?? (isTab ? undefined : navigation.goBack);
+  return (
+    <Page {...page} header={<Header title={title} actions={actions} red={red} onBack={back} />}>
+      {red && <LightStatusBar />}
+      {children}
+    </Page>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors, radii, shadow, spacing, TOUCH_TARGET } from "../constants/theme";
+import { Input } from "./fields/Input";
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
+
+interface SearchBarProps {
+  /** The placeholder, and what a screen reader calls the field. */
+  label: string;
+  value: string;
+  onChange(value: string): void;
+  autoFocus?: boolean;
+}
+
+export function SearchBar({ label, value, onChange, autoFocus }: SearchBarProps): ReactElement {
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[styles.bar, focused && styles.focused]}>
+      <Icon name="search" size={20} color="secondary" />
+      <Input
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={100}
+        style={styles.input}
+      />
+      {value !== "" && (
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          color="secondary"
+          onPress={() => onChange("")}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    ...shadow,
+    paddingLeft: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    borderRadius: radii.control,
+    backgroundColor: colors.card,
+    flexDirection: "row",
+    alignItems: "center",
+  },
+  focused: { borderColor: colors.secondary },
+  input: { flex: 1, minHeight: TOUCH_TARGET, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,111 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { Animated, Platform, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, column, radii, spacing, TOUCH_TARGET } from "../constants/theme";
+import { IconButton } from "./IconButton";
+import { Overlay } from "./Overlay";
+import { ScrollBody } from "./ScrollBody";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface SheetProps {
+  title: string;
+  /** Leave it out to show the sheet for as long as it is mounted. */
+  visible?: boolean;
+  onClose(): void;
+  onDismiss?(): void;
+  onReset?(): void;
+  /** The main button, fixed at the foot. */
+  footer?: ReactNode;
+  /** No padding, for rows. */
+  flush?: boolean;
+  children: ReactNode;
+}
+
+const RISE = 80;
+
+export function Sheet({
+  title,
+  visible = true,
+  onClose,
+  onDismiss,
+  onReset,
+  footer,
+  flush,
+  children,
+}: SheetProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(RISE));
+  useEffect(() => {
+    const useNativeDriver = Platform.OS !== "web";
+    if (visible)
+      Animated.timing(translateY, { toValue: 0, duration: 180, useNativeDriver }).start();
+    return () => translateY.setValue(RISE);
+  }, [visible, translateY]);
+
+  return (
+    <Overlay
+      label={title}
+      visible={visible}
+      place="flex-end"
+      onClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <Animated.View style={[styles.sheet, { paddingBottom: bottom, transform: [{ translateY }] }]}>
+        <View style={styles.top}>
+          <View style={styles.side}>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          <Text
+            role="heading"
+            variant="title"
+            color="heading"
+            centered
+            numberOfLines={1}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          <View style={styles.side}>
+            {onReset && (
+              <Touchable onPress={() => onReset()} style={styles.reset}>
+                <Text variant="smallStrong" color="accent" maxFontSizeMultiplier={1.4}>
+                  Reset
+                </Text>
+              </Touchable>
+            )}
+          </View>
+        </View>
+        <ScrollBody contentContainerStyle={flush && styles.flush}>{children}</ScrollBody>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    ...column,
+    maxHeight: "90%",
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radii.pill,
+    borderTopRightRadius: radii.pill,
+  },
+  top: {
+    padding: spacing.xs,
+    flexDirection: "row",
+    alignItems: "center",
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  side: { width: 64 },
+  title: { flex: 1 },
+  reset: { minHeight: TOUCH_TARGET, alignItems: "center", justifyContent: "center" },
+  flush: { padding: 0, gap: 0 },
+  footer: {
+    padding: spacing.lg,
+    gap: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+});

@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from "react";
+import { SearchPicker, type SearchPickerProps } from "../SearchPicker";
+import type { FieldProps } from "./FieldFrame";
+import { SelectField } from "./SelectField";
+
+export interface PickerFieldProps
+  extends FieldProps, Pick<SearchPickerProps, "options" | "sections" | "renderFooter"> {
+  value: string | null;
+  onChange(value: string): void;
+  placeholder: string;
+}
+
+/** One choice from a long list, made in the full-page picker. */
+export function PickerField({
+  value,
+  onChange,
+  options,
+  sections,
+  renderFooter,
+  ...field
+}: PickerFieldProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <SelectField
+        {...field}
+        value={options.find((option) => option.value === value)?.label}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <SearchPicker
+          title={field.label}
+          options={options}
+          sections={sections}
+          renderFooter={renderFooter}
+          selected={value}
+          onPick={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

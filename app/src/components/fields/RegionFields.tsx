@@ -1,0 +1,47 @@
+import { COUNTRIES, CURRENCIES, foldText } from "@shelfpark/contract";
+import type { ReactElement } from "react";
+import { Button } from "../Button";
+import type { FieldProps } from "./FieldFrame";
+import { PickerField } from "./PickerField";
+
+const countryOptions = COUNTRIES.map(({ code, name }) => ({
+  value: code,
+  label: name,
+  order: foldText(name),
+})).sort((a, b) => (a.order < b.order ? -1 : 1));
+const currencyOptions = CURRENCIES.map(({ code, name }) => ({
+  value: code,
+  label: code,
+  detail: name,
+}));
+
+interface RegionFieldProps<Value> extends FieldProps {
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function CountryField(props: RegionFieldProps<string | null>): ReactElement {
+  return (
+    <PickerField
+      {...props}
+      options={countryOptions}
+      placeholder="Choose a country"
+      renderFooter={({ close }) =>
+        props.value !== null && (
+          <Button
+            variant="text"
+            label="Show no country"
+            onPress={() => {
+              props.onChange(null);
+              close();
+            }}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function CurrencyField(props: RegionFieldProps<string>): ReactElement {
+  return <PickerField {...props} options={currencyOptions} placeholder="Choose a currency" />;
+}

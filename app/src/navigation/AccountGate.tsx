@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useMeQuery } from "../api/me";
+import { ErrorState } from "../components/ErrorState";
+import { colors } from "../constants/theme";
+import { CreateProfileScreen } from "../screens/signIn/CreateProfileScreen";
+import { CollectorNavigator } from "./CollectorNavigator";
+
+/** Shows a signed-in user what their account is ready for. */
+export function AccountGate(): ReactElement {
+  const { data: me, error, refetch } = useMeQuery();
+  if (me) return me.handle === null ? <CreateProfileScreen /> : <CollectorNavigator />;
+  return (
+    <View style={styles.waiting}>
+      {error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <ActivityIndicator aria-label="Loading" color={colors.accent} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  waiting: { flex: 1, justifyContent: "center", backgroundColor: colors.page },
+});

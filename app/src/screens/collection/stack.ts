@@ -1,0 +1,7 @@
+import type { StackScreens } from "../../navigation/types";
+
+export type CollectionParams = {
+  Sold: undefined;
+};
+
+export const collectionScreens: Partial<StackScreens<CollectionParams>> = {};

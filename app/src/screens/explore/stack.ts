@@ -1,0 +1,7 @@
+import type { StackScreens } from "../../navigation/types";
+
+export type ExploreParams = {
+  ForSale: undefined;
+};
+
+export const exploreScreens: Partial<StackScreens<ExploreParams>> = {};

@@ -1,0 +1,7 @@
+import type { StackScreens } from "../../navigation/types";
+
+export type ExportParams = {
+  Export: undefined;
+};
+
+export const exportScreens: Partial<StackScreens<ExportParams>> = {};

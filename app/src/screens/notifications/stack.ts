@@ -1,0 +1,7 @@
+import type { StackScreens } from "../../navigation/types";
+
+export type NotificationParams = {
+  Notifications: undefined;
+};
+
+export const notificationScreens: Partial<StackScreens<NotificationParams>> = {};

@@ -1,0 +1,7 @@
+import type { StackScreens } from "../../navigation/types";
+
+export type SettingsParams = {
+  Settings: undefined;
+};
+
+export const settingsScreens: Partial<StackScreens<SettingsParams>> = {};

@@ -1,0 +1,8 @@
+import { App } from "@shelfpark/app/App";
+import type { AppServices } from "@shelfpark/app/src/services/appServices";
+import { serverAddress } from "@shelfpark/app/src/services/platform/address";
+import { registerRootComponent } from "expo";
+
+const services: AppServices = { serverUrl: serverAddress(process.env.EXPO_PUBLIC_API_URL) };
+
+registerRootComponent(() => <App services={services} />);

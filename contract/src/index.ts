@@ -1,6 +1,7 @@
 export * from "./cars/editing";
 export * from "./cars/fields";
 export * from "./cars/labels";
+export * from "./cars/makes";
 export * from "./cars/sales";
 export * from "./cars/search";
 export * from "./cars/sorting";

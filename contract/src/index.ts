@@ -1,5 +1,7 @@
 export * from "./cars/editing";
+export * from "./cars/facets";
 export * from "./cars/fields";
+export * from "./cars/filters";
 export * from "./cars/labels";
 export * from "./cars/makes";
 export * from "./cars/sales";

@@ -36,6 +36,13 @@ export function searchTerms(query: string): string[] {
   return [...new Set(wordParts(query).map((parts) => clip(parts.join(""))))];
 }
 
+/** A color's whole words: "Red/Grey" gives "red" and "gray". */
+export function colorWords(color: string): string[] {
+  return wordParts(color)
+    .flat()
+    .map((word) => (word === "grey" ? "gray" : clip(word)));
+}
+
 export function matchesSearch(words: readonly string[], terms: readonly string[]): boolean {
   return terms.every((term) => words.some((word) => word.startsWith(term)));
 }

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
-const FIRST_YEAR = 1900;
+export const FIRST_YEAR = 1900;
 
-function lastYear(): number {
+export function lastYear(): number {
   return new Date().getUTCFullYear() + 1;
 }
 

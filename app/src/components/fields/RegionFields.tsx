@@ -20,17 +20,22 @@ interface RegionFieldProps<Value> extends FieldProps {
   onChange(value: Value): void;
 }
 
-export function CountryField(props: RegionFieldProps<string | null>): ReactElement {
+interface CountryFieldProps extends RegionFieldProps<string | null> {
+  /** The words for no country, where that is a choice like any other. */
+  noneLabel?: string;
+}
+
+export function CountryField({ noneLabel, ...props }: CountryFieldProps): ReactElement {
   return (
     <PickerField
       {...props}
       options={countryOptions}
-      placeholder="Choose a country"
+      placeholder={noneLabel ?? "Choose a country"}
       renderFooter={({ close }) =>
         props.value !== null && (
           <Button
             variant="text"
-            label="Show no country"
+            label={noneLabel ?? "Show no country"}
             onPress={() => {
               props.onChange(null);
               close();

@@ -1,0 +1,108 @@
+import {
+  carFiltersSchema,
+  CHASE_LABELS,
+  CONDITION_LABELS,
+  fieldErrorsOf,
+  PACKAGING_LABELS,
+  type CarFilters,
+  type FieldErrors,
+} from "@shelfpark/contract";
+import { useState, type ReactElement } from "react";
+import { Button } from "../Button";
+import { FieldNote } from "../fields/FieldFrame";
+import { CountryField } from "../fields/RegionFields";
+import { SwitchField } from "../fields/SwitchField";
+import { Sheet } from "../Sheet";
+import { ManufacturersFilter, ScaleFilter } from "./CatalogFilters";
+import { AnyOfFilter, OneOfFilter } from "./ChipFilters";
+import { ColorFilter, YearsFilter, type TypedYears } from "./TypedFilters";
+
+interface FilterSheetProps {
+  filters: CarFilters;
+  /** The filters that make no sense on this screen. */
+  without?: ("country" | "forSale")[];
+  onApply(filters: CarFilters): void;
+  onClose(): void;
+}
+
+type Draft = Omit<CarFilters, keyof TypedYears> & TypedYears;
+
+/** Shown while it is mounted. Nothing takes effect before Apply, which also closes it. */
+export function FilterSheet({
+  filters,
+  without = [],
+  onApply,
+  onClose,
+}: FilterSheetProps): ReactElement {
+  const [draft, setDraft] = useState<Draft>(filters);
+  const [wasRefused, setWasRefused] = useState(false);
+  const checked = carFiltersSchema.safeParse(draft);
+  const errors: FieldErrors = wasRefused && checked.error ? fieldErrorsOf(checked.error) : {};
+  const change = (part: Draft): void => setDraft((current) => ({ ...current, ...part }));
+
+  function apply(): void {
+    if (!checked.success) return setWasRefused(true);
+    onApply(checked.data);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title="Filters"
+      onClose={onClose}
+      onReset={() => setDraft({})}
+      footer={
+        <>
+          {Object.keys(errors).length > 0 && <FieldNote error="Check the filter marked in red." />}
+          <Button label="Apply" onPress={apply} />
+        </>
+      }
+    >
+      {!without.includes("forSale") && (
+        <SwitchField
+          label="For sale only"
+          value={draft.forSale ?? false}
+          onChange={(forSale) => change({ forSale: forSale || undefined })}
+        />
+      )}
+      <ManufacturersFilter
+        value={draft.manufacturer}
+        error={errors.manufacturer}
+        onChange={(manufacturer) => change({ manufacturer })}
+      />
+      <ScaleFilter value={draft.scale} onChange={(scale) => change({ scale })} />
+      <YearsFilter years={draft} errors={errors} onChange={change} />
+      <ColorFilter
+        value={draft.color}
+        error={errors.color}
+        onChange={(color) => change({ color })}
+      />
+      <OneOfFilter
+        label="Packaging"
+        choices={PACKAGING_LABELS}
+        value={draft.packaging}
+        onChange={(packaging) => change({ packaging })}
+      />
+      <OneOfFilter
+        label="Condition"
+        choices={CONDITION_LABELS}
+        value={draft.condition}
+        onChange={(condition) => change({ condition })}
+      />
+      <AnyOfFilter
+        label="Chase"
+        choices={CHASE_LABELS}
+        value={draft.chaseKind}
+        onChange={(chaseKind) => change({ chaseKind })}
+      />
+      {!without.includes("country") && (
+        <CountryField
+          label="Country"
+          noneLabel="Any country"
+          value={draft.country ?? null}
+          onChange={(country) => change({ country: country ?? undefined })}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -40,8 +40,10 @@ type Sortable = Pick<
 
 type SortValue = string | number | null;
 
-const SORT_VALUES: Record<CarSort, (car: Sortable, catalog: SortCatalog) => SortValue> = {
-  createdAt: (car) => Date.parse(car.createdAt),
+const SORT_VALUES: Record<
+  Exclude<CarSort, "createdAt">,
+  (car: Sortable, catalog: SortCatalog) => SortValue
+> = {
   manufacturer: (car, { manufacturersById }) =>
     manufacturersById.get(car.manufacturerId ?? "")?.name ?? null,
   scale: (car, { scalesById }) => scalesById.get(car.scaleId ?? "")?.ratio ?? null,
@@ -64,20 +66,25 @@ export function sortCars<Car extends Sortable>(
   { sort, order }: CarOrdering,
   catalog: SortCatalog,
 ): Car[] {
-  // Names repeat throughout a collection, and folding is the slow part.
-  const folded = new Map<string, string>();
-  const keyOf = (value: SortValue): SortValue => {
-    if (typeof value !== "string") return value;
-    if (!folded.has(value)) folded.set(value, foldText(value));
-    return folded.get(value) ?? null;
-  };
-  const direction = order === "asc" ? 1 : -1;
-  return cars
-    .map((car) => ({ car, key: keyOf(SORT_VALUES[sort](car, catalog)) }))
-    .sort((a, b) => {
-      if (a.key === b.key) return compare(b.car.createdAt, a.car.createdAt);
-      if (a.key === null) return 1;
-      return b.key === null ? -1 : direction * compare(a.key, b.key);
-    })
-    .map(({ car }) => car);
+  // One pass over a collection that is newest first already.
+  const newestFirst = [...cars].sort((a, b) => compare(b.createdAt, a.createdAt));
+  if (sort === "createdAt") return order === "desc" ? newestFirst : newestFirst.reverse();
+
+  // Values repeat throughout a collection, so only the distinct ones are folded and compared.
+  const groups = new Map<SortValue, Car[]>();
+  const groupOfValue = new Map<SortValue, Car[]>();
+  for (const car of newestFirst) {
+    const value = SORT_VALUES[sort](car, catalog);
+    let group = groupOfValue.get(value);
+    if (!group) {
+      const key = typeof value === "string" ? foldText(value) : value;
+      group = groups.get(key) ?? [];
+      groups.set(key, group);
+      groupOfValue.set(value, group);
+    }
+    group.push(car);
+  }
+  const keys = [...groups.keys()].filter((key) => key !== null).sort(compare);
+  if (order === "desc") keys.reverse();
+  return [...keys, null].flatMap((key) => groups.get(key) ?? []);
 }

@@ -21,6 +21,11 @@ export function isPosted(car: Pick<CarFields, "photoKeys">): boolean {
   return car.photoKeys.length > 0;
 }
 
+/** A car in hand that waits for its first photo, as imported ones do. */
+export function isToPhotograph(car: Pick<CarFields, "owned" | "quantity" | "photoKeys">): boolean {
+  return !isPosted(car) && carState(car) === "owned";
+}
+
 /** Whether a car is in its owner's totals, graphs and counts. */
 export function isCounted(car: CarStanding): boolean {
   return isPosted(car) && carState(car) === "owned" && !car.removed;

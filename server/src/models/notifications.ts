@@ -1,5 +1,5 @@
 import type { NotificationType } from "@shelfpark/contract";
-import { sql } from "kysely";
+import { sql, type Expression, type RawBuilder } from "kysely";
 import type { Database } from "../db/database";
 import { userVisibleTo } from "./visibility";
 
@@ -8,21 +8,36 @@ export interface NewNotification {
   actorId: string;
   /** The car, thread or conversation; for a follow, the follower. */
   targetId: string;
+  commentId?: string;
 }
 
 /** Inserts nothing for a muted kind, across a block, or where it has been sent already. */
-export async function insertNotification(
-  db: Database,
-  userId: string,
-  { type, actorId, targetId }: NewNotification,
-): Promise<string | undefined> {
-  const { rows } = await sql<{ id: string }>`
-    insert into notifications ("userId", type, "actorId", "targetId")
-    select id, ${type}, ${actorId}, ${targetId} from users
+export function notificationInsert(
+  userId: string | Expression<string>,
+  { type, actorId, targetId, commentId }: NewNotification,
+): RawBuilder<{ id: string; userId: string }> {
+  return sql`
+    insert into notifications ("userId", type, "actorId", "targetId", "commentId")
+    select id, ${type}, ${actorId}, ${targetId}, ${commentId ?? null} from users
     where id = ${userId} and ${type} <> all("mutedNotifications")
       and ${userVisibleTo(actorId, "users")}
     on conflict do nothing
-    returning id
-  `.execute(db);
-  return rows[0]?.id;
+    returning id, "userId"`;
+}
+
+/** With nothing to match, marks all of the user's. */
+export async function markNotificationsRead(
+  db: Database,
+  userId: string,
+  matching: { id?: string; type?: NotificationType; targetId?: string } = {},
+): Promise<void> {
+  await db
+    .updateTable("notifications")
+    .set({ read: true })
+    .where((where) => where.and({ ...matching, userId, read: false }))
+    .execute();
+}
+
+export async function deleteCommentNotification(db: Database, commentId: string): Promise<void> {
+  await db.deleteFrom("notifications").where("commentId", "=", commentId).execute();
 }

@@ -1,3 +1,20 @@
-import type { Handler } from "./handle";
+import { routes } from "@shelfpark/contract";
+import {
+  countUnreadNotifications,
+  listNotifications,
+  readNotifications,
+} from "../services/notifications";
+import { handle, type Handler } from "./handle";
 
-export const notificationHandlers: Handler[] = [];
+export const notificationHandlers: Handler[] = [
+  handle(routes.listNotifications, (ctx, { viewer, query }) =>
+    listNotifications(ctx, viewer.id, query),
+  ),
+  handle(routes.countUnreadNotifications, (ctx, { viewer }) =>
+    countUnreadNotifications(ctx, viewer.id),
+  ),
+  handle(routes.readNotification, (ctx, { viewer, params }) =>
+    readNotifications(ctx, viewer.id, params),
+  ),
+  handle(routes.readAllNotifications, (ctx, { viewer }) => readNotifications(ctx, viewer.id)),
+];

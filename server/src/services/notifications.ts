@@ -1,6 +1,21 @@
+import { carTitle, type Notification, type Page, type PageQuery } from "@shelfpark/contract";
+import type { Context } from "../context";
 import type { Transaction } from "../db/database";
-import { insertNotification, type NewNotification } from "../models/notifications";
+import { pageNewestFirst } from "../db/newestFirst";
+import {
+  countUnread,
+  findNotifications,
+  selectNotifications,
+  type NotificationRow,
+} from "../models/notificationReads";
+import {
+  markNotificationsRead,
+  notificationInsert,
+  type NewNotification,
+} from "../models/notifications";
 import { publish } from "../realtime/events";
+import { publicPhoto } from "./photoAccess";
+import { toUserSummary } from "./userViews";
 
 export async function notify(
   tx: Transaction,
@@ -8,6 +23,63 @@ export async function notify(
   notification: NewNotification,
 ): Promise<void> {
   if (userId === notification.actorId) return;
-  const notificationId = await insertNotification(tx, userId, notification);
-  if (notificationId) await publish(tx, { kind: "notification", userId, notificationId });
+  const [inserted] = (await notificationInsert(userId, notification).execute(tx)).rows;
+  if (inserted) await publish(tx, { kind: "notification", userId, notificationId: inserted.id });
+}
+
+function toNotification(ctx: Context, row: NotificationRow): Notification {
+  const isAboutTheActor = row.type === "follow" || row.type === "message";
+  const title = row.model ? carTitle({ make: row.make, model: row.model }) : row.threadTitle;
+  return {
+    id: row.id,
+    userId: row.userId,
+    type: row.type,
+    actorId: row.actorId,
+    actor: toUserSummary(ctx, { ...row, id: row.actorId }),
+    targetId: row.targetId,
+    title,
+    thumbUrl: row.photoKey && publicPhoto(ctx, row.photoKey).thumbUrl,
+    text: row.text,
+    gone: !isAboutTheActor && title === null,
+    read: row.read,
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+/** Those of the given notifications that their user may still see, oldest first. */
+export async function loadNotifications(
+  ctx: Context,
+  userId: string,
+  ids: string[],
+): Promise<Notification[]> {
+  const rows = await findNotifications(ctx.db, userId, ids);
+  return rows.reverse().map((row) => toNotification(ctx, row));
+}
+
+export function listNotifications(
+  ctx: Context,
+  userId: string,
+  query: PageQuery,
+): Promise<Page<Notification>> {
+  return pageNewestFirst(
+    query,
+    (window) => selectNotifications(ctx.db, userId, window),
+    (row) => toNotification(ctx, row),
+  );
+}
+
+export async function countUnreadNotifications(
+  { db }: Context,
+  userId: string,
+): Promise<{ count: number }> {
+  return { count: await countUnread(db, userId) };
+}
+
+/** Marks one notification or, given none, all of the user's. */
+export function readNotifications(
+  { db }: Context,
+  userId: string,
+  only?: { id: string },
+): Promise<void> {
+  return markNotificationsRead(db, userId, only);
 }

@@ -10,6 +10,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       check ("blockerId" <> "blockedId")
     );
     create index on blocks ("blockedId", "blockerId");
+    create index on blocks ("blockerId", seq);
 
     create table follows (
       "followerId" uuid not null references users,
@@ -51,11 +52,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
         check (type in ('like', 'comment', 'follow', 'message', 'reply', 'wishlist')),
       "actorId" uuid not null references users on delete cascade,
       "targetId" uuid not null,
+      "commentId" uuid,
       read boolean not null default false,
       "createdAt" timestamptz(3) not null default now()
     );
     create index on notifications ("userId", seq);
-    create index on notifications ("userId") where not read;
+    create index on notifications ("userId", seq) where not read;
+    create index on notifications ("commentId") where "commentId" is not null;
     create index on notifications ("actorId");
     -- Some kinds are sent once for good, and a message once until it is read.
     create unique index notifications_once on notifications ("userId", type, "actorId", "targetId")

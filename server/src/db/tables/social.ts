@@ -26,6 +26,7 @@ export interface SocialTables {
     type: NotificationType;
     actorId: string;
     targetId: string;
+    commentId: string | null;
     read: Generated<boolean>;
     createdAt: Generated<Date>;
   };

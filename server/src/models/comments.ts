@@ -1,0 +1,69 @@
+import type { Insertable, Selectable, SelectQueryBuilder } from "kysely";
+import type { Database, Transaction } from "../db/database";
+import type { SeqWindow } from "../db/newestFirst";
+import type { Tables } from "../db/tables";
+import { addToCarCounter } from "./reactions";
+import type { UserRow } from "./users";
+import { userVisibleTo } from "./visibility";
+
+export type CommentRow = Selectable<Tables["comments"]> &
+  Pick<UserRow, "handle" | "avatarKey" | "country">;
+
+function visibleComments(
+  db: Database,
+  viewerId: string,
+  carId: string,
+): SelectQueryBuilder<Tables, "comments" | "users", CommentRow> {
+  return db
+    .selectFrom("comments")
+    .innerJoin("users", "users.id", "comments.authorId")
+    .selectAll("comments")
+    .select(["users.handle", "users.avatarKey", "users.country"])
+    .where("comments.carId", "=", carId)
+    .where(userVisibleTo(viewerId, "users"));
+}
+
+export function selectComments(
+  db: Database,
+  viewerId: string,
+  carId: string,
+  { before, limit }: SeqWindow,
+): Promise<CommentRow[]> {
+  return visibleComments(db, viewerId, carId)
+    .where("comments.seq", "<", before)
+    .orderBy("comments.seq", "desc")
+    .limit(limit)
+    .execute();
+}
+
+export function findComment(
+  db: Database,
+  viewerId: string,
+  carId: string,
+  id: string,
+): Promise<CommentRow | undefined> {
+  return visibleComments(db, viewerId, carId).where("comments.id", "=", id).executeTakeFirst();
+}
+
+/** Says whether the comment is new, which it isn't when its id is in use. */
+export async function insertComment(
+  tx: Transaction,
+  comment: Insertable<Tables["comments"]>,
+): Promise<boolean> {
+  const { numInsertedOrUpdatedRows: inserted } = await tx
+    .insertInto("comments")
+    .values(comment)
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirst();
+  if (inserted) await addToCarCounter(tx, comment.carId, "commentCount", 1);
+  return Boolean(inserted);
+}
+
+export async function deleteCommentRow(tx: Transaction, id: string): Promise<void> {
+  const deleted = await tx
+    .deleteFrom("comments")
+    .where("id", "=", id)
+    .returning("carId")
+    .executeTakeFirst();
+  if (deleted) await addToCarCounter(tx, deleted.carId, "commentCount", -1);
+}

@@ -1,0 +1,37 @@
+import type { Page, PageQuery, UserSummary } from "@shelfpark/contract";
+import type { Context } from "../context";
+import { pageNewestFirst } from "../db/newestFirst";
+import { NotFoundError, RuleError } from "../errors";
+import { deleteBlock, insertBlock, selectBlocked } from "../models/blocks";
+import { deleteFollow, lockUserPair } from "../models/follows";
+import { findUser } from "../models/users";
+import { toUserSummary } from "./userViews";
+
+export async function blockUser({ db }: Context, viewerId: string, userId: string): Promise<void> {
+  if (userId === viewerId) throw new RuleError("own_account", "You can't block yourself.");
+  await db.transaction().execute(async (tx) => {
+    await lockUserPair(tx, viewerId, userId);
+    // One who has blocked the viewer can be blocked back, or could unblock, write and block again.
+    const user = await findUser(tx, userId);
+    if (!user?.handle || user.deletedAt) throw new NotFoundError("collector");
+    await insertBlock(tx, viewerId, userId);
+    await deleteFollow(tx, viewerId, userId);
+    await deleteFollow(tx, userId, viewerId);
+  });
+}
+
+export function unblockUser({ db }: Context, viewerId: string, userId: string): Promise<void> {
+  return deleteBlock(db, viewerId, userId);
+}
+
+export function listBlocks(
+  ctx: Context,
+  viewerId: string,
+  query: PageQuery,
+): Promise<Page<UserSummary>> {
+  return pageNewestFirst(
+    query,
+    (window) => selectBlocked(ctx.db, viewerId, window),
+    (row) => toUserSummary(ctx, row),
+  );
+}

@@ -1,3 +1,4 @@
+import { alertWishersJob } from "../services/wishes";
 import type { Job } from "./job";
 
-export const exploreJobs: Job[] = [];
+export const exploreJobs: Job[] = [alertWishersJob];

@@ -1,14 +1,12 @@
-import { isListed, searchableWords } from "@shelfpark/contract";
+import { isListed } from "@shelfpark/contract";
 import type { Transaction } from "../db/database";
 import { deleteListings, swapOwnerTokens, upsertListings, type Listing } from "../models/listings";
 import type { UserRow } from "../models/users";
 import type { CarChange, OpenCollection } from "./collection";
+import { carTokens, ownerTokens } from "./searchTokens";
+import { queueWishlistAlerts, updateWishes } from "./wishes";
 
-function ownerTokens({ country }: UserRow): string[] {
-  return country ? [`country=${country}`] : [];
-}
-
-/** Brings the search index in step with cars that have just been written. */
+/** Brings the search index and the wishlists in step with cars that have just been written. */
 export async function updateListings(
   { tx, owner }: OpenCollection,
   changes: CarChange[],
@@ -17,14 +15,15 @@ export async function updateListings(
   const unlistedIds: string[] = [];
   for (const { before, after } of changes) {
     if (after && isListed(after)) {
-      const words = searchableWords([after.make, after.model, after.castingName, after.itemNumber]);
-      listed.push({ carId: after.id, tokens: [...words, ...ownerTokens(owner)] });
+      listed.push({ carId: after.id, tokens: [...carTokens(after), ...ownerTokens(owner)] });
     } else if (after && before?.listed) {
       unlistedIds.push(after.id);
     }
   }
   await upsertListings(tx, listed);
   await deleteListings(tx, unlistedIds);
+  await updateWishes(tx, owner.id, changes);
+  await queueWishlistAlerts(tx, owner.id, changes);
 }
 
 /** Cars are found by their owner's country, so they move with the owner. */

@@ -23,6 +23,8 @@ export interface SearchPickerProps {
   options: PickerOption[];
   /** What is listed before anything is typed. By default, every option. */
   sections?: { title: string; options: PickerOption[] }[];
+  /** In place of the search that forgives typos. */
+  find?(typed: string): PickerOption[];
   selected: string | null;
   onPick(value: string): void;
   onClose(): void;
@@ -36,6 +38,7 @@ export function SearchPicker({
   title,
   options,
   sections,
+  find,
   selected,
   onPick,
   onClose,
@@ -48,7 +51,7 @@ export function SearchPicker({
     section.options.length > 0 ? [section.title, ...section.options] : [],
   );
   const rows = typed
-    ? fuse.search(typed, { limit: 50 }).map(({ item }) => item)
+    ? (find?.(typed) ?? fuse.search(typed, { limit: 50 }).map(({ item }) => item))
     : (unsearched ?? options);
 
   function renderRow({ item }: { item: string | PickerOption }): ReactElement {

@@ -4,7 +4,7 @@ import type { FieldProps } from "./FieldFrame";
 import { SelectField } from "./SelectField";
 
 export interface PickerFieldProps
-  extends FieldProps, Pick<SearchPickerProps, "options" | "sections" | "renderFooter"> {
+  extends FieldProps, Pick<SearchPickerProps, "options" | "sections" | "find" | "renderFooter"> {
   value: string | null;
   onChange(value: string): void;
   placeholder: string;
@@ -16,6 +16,7 @@ export function PickerField({
   onChange,
   options,
   sections,
+  find,
   renderFooter,
   ...field
 }: PickerFieldProps): ReactElement {
@@ -32,6 +33,7 @@ export function PickerField({
           title={field.label}
           options={options}
           sections={sections}
+          find={find}
           renderFooter={renderFooter}
           selected={value}
           onPick={onChange}

@@ -1,0 +1,39 @@
+import { useMemo, type ReactElement } from "react";
+import { useCatalog } from "../../api/catalog";
+import { PickerField, type PickerFieldProps } from "./PickerField";
+
+interface ManufacturerFieldProps extends Pick<
+  PickerFieldProps,
+  "value" | "onChange" | "hint" | "error" | "renderFooter"
+> {
+  /** Listed first, in this order. */
+  recentIds?: readonly string[];
+}
+
+export function ManufacturerField({
+  recentIds = [],
+  ...field
+}: ManufacturerFieldProps): ReactElement {
+  const { manufacturers } = useCatalog();
+  const options = useMemo(
+    () =>
+      manufacturers
+        // An inactive one stays on the car that has it.
+        .filter(({ id, active }) => active || id === field.value)
+        .map(({ id, name }) => ({ value: id, label: name })),
+    [manufacturers, field.value],
+  );
+  const recent = recentIds.flatMap((id) => options.find(({ value }) => value === id) ?? []);
+  return (
+    <PickerField
+      {...field}
+      label="Manufacturer"
+      placeholder="Choose a manufacturer"
+      options={options}
+      sections={[
+        { title: "Recent", options: recent },
+        { title: "All manufacturers", options },
+      ]}
+    />
+  );
+}

@@ -1,3 +1,5 @@
+import { routes } from "@shelfpark/contract";
+import compression from "compression";
 import cors from "cors";
 import express, { type Express } from "express";
 import helmet from "helmet";
@@ -5,6 +7,8 @@ import type { Context } from "./context";
 import { ApiError } from "./errors";
 import { browserApp } from "./middleware/browserApp";
 import { errorReplies } from "./middleware/errorReplies";
+import { requestLimit } from "./middleware/requestLimit";
+import { requestLog } from "./middleware/requestLog";
 import { handlers } from "./routes";
 import { mount } from "./routes/handle";
 
@@ -12,9 +16,14 @@ export function createHttpApp(ctx: Context, browserBuild: string | undefined): E
   const app = express();
   // Replies are never cached and photos never change, so hashing them would buy nothing.
   app.set("etag", false);
+  app.set("trust proxy", ctx.settings.TRUST_PROXY);
+  app.use(requestLog(ctx.log));
   app.use(helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } }));
   // Any origin may call: access rests on a bearer token, never on a cookie.
   app.use(cors({ exposedHeaders: ["Retry-After", "Content-Disposition"], maxAge: 7200 }));
+  app.use(requestLimit(ctx));
+  // These come whole, often over a weak signal. Compressing a page costs more than making it.
+  app.use([routes.sync.path, routes.listManufacturers.path, routes.listScales.path], compression());
 
   for (const handler of handlers) mount(app, ctx, handler);
   if (browserBuild) {

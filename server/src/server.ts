@@ -2,18 +2,23 @@ import { createSecretKey } from "node:crypto";
 import { once } from "node:events";
 import { createServer, type Server } from "node:http";
 import type { AddressInfo } from "node:net";
-import { pino } from "pino";
 import type { Context } from "./context";
 import { createDatabase, createPool } from "./db/database";
 import { migrate } from "./db/migrate";
 import { SetupError } from "./errors";
 import { createHttpApp } from "./httpApp";
 import { startJobs } from "./jobs/runner";
+import { createLog } from "./log";
 import { createMailer } from "./mail/mailer";
 import { startRealtime } from "./realtime/start";
 import type { BillingProvider } from "./services/billingProvider";
 import type { Settings } from "./settings";
-import { createFolderStore } from "./storage/folderStore";
+import { openPhotoStore } from "./storage/openPhotoStore";
+
+// Jobs have connections of their own, so that a long one starves no request.
+const REQUEST_POOL = { connections: 10, timeoutMs: 30_000 };
+const JOB_POOL = { connections: 4, timeoutMs: 15 * 60_000 };
+const DRAIN_MS = 20_000;
 
 export interface ServerOptions {
   settings: Settings;
@@ -37,35 +42,47 @@ async function listen(http: Server, { HOST, PORT }: Settings): Promise<number> {
   return (http.address() as AddressInfo).port;
 }
 
+/** Lets requests under way finish, and cuts those that are still open at the deadline. */
+async function drain(http: Server): Promise<void> {
+  const sweep = setInterval(() => http.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
+  await once(http.close(), "close");
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
 export async function startServer({
   settings,
   billing,
   browserBuild,
 }: ServerOptions): Promise<RunningServer> {
-  const log = pino({ level: settings.LOG_LEVEL });
-  const pool = createPool(settings.DATABASE_URL, log);
+  const log = createLog(settings.LOG_LEVEL);
+  await migrate(settings.DATABASE_URL, log);
+
+  const pool = createPool(settings.DATABASE_URL, log, REQUEST_POOL);
+  const jobPool = createPool(settings.DATABASE_URL, log, JOB_POOL);
   const ctx: Context = {
     settings,
     log,
     billing,
     db: createDatabase(pool),
-    photos: createFolderStore(settings.MEDIA_DIR),
+    photos: await openPhotoStore(settings),
     mailer: createMailer(settings),
     secret: createSecretKey(settings.AUTH_SECRET, "utf8"),
   };
 
-  await migrate(pool, log);
-  const http = createServer(createHttpApp(ctx, browserBuild));
+  // Longer than a proxy keeps an idle connection, so that it never reuses one that we closed.
+  const http = createServer({ keepAliveTimeout: 125_000 }, createHttpApp(ctx, browserBuild));
   const realtime = await startRealtime(ctx, http);
   const port = await listen(http, settings);
-  const jobs = await startJobs(ctx, pool);
+  const jobs = await startJobs(ctx, jobPool);
 
   return {
     ctx,
     port,
     async stop() {
-      await Promise.all([once(http.close(), "close"), realtime.stop(), jobs.stop()]);
-      await pool.end();
+      await Promise.all([drain(http), realtime.stop(), jobs.stop()]);
+      await Promise.all([pool.end(), jobPool.end()]);
     },
   };
 }

@@ -11,28 +11,73 @@ const databaseUrl = address(/^postgres(ql)?$/, "postgres://localhost/shelfpark")
 const secretRule = "must be at least 32 random characters (try: openssl rand -hex 32)";
 const senderRule = "must be a sender such as Shelfpark <hello@example.com>";
 
-const settingsSchema = z.object({
-  DATABASE_URL: databaseUrl,
-  SMTP_URL: address(/^smtps?$/, "smtps://user:password@mail.example.com"),
-  MAIL_FROM: z.string(senderRule).includes("@", senderRule),
-  AUTH_SECRET: z.string(secretRule).min(32, secretRule),
-  PUBLIC_URL: address(/^https?$/, "https://cars.example.com").overwrite((url) =>
-    url.replace(/\/+$/, ""),
-  ),
-  HOST: z.string().default("127.0.0.1"),
-  PORT: z.coerce.number("must be a port number").int().min(0).max(65535).default(3000),
-  MEDIA_DIR: z
-    .string()
-    .default(".data/media")
-    .transform((folder) => path.resolve(folder)),
-  LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
-});
+const httpsRule = "must begin with https://, or sign-ins would cross the network unencrypted";
+
+export function isLoopback(url: string): boolean {
+  return URL.canParse(url) && /^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
+}
+
+/** How many proxies stand in front, or their addresses. Never "all": anyone can forge the header. */
+const proxiesSchema = z.union(
+  [
+    z.string().regex(/^\d$/).transform(Number),
+    z
+      .string()
+      .transform((list) => list.split(",").map((entry) => entry.trim()))
+      .pipe(z.array(z.union([z.literal("loopback"), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))),
+  ],
+  "must be the number of proxies in front of the server, or a list of their addresses",
+);
+
+const settingsSchema = z
+  .object({
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: address(/^smtps?$/, "smtps://user:password@mail.example.com"),
+    MAIL_FROM: z.string(senderRule).includes("@", senderRule),
+    AUTH_SECRET: z.string(secretRule).min(32, secretRule),
+    PUBLIC_URL: address(/^https?$/, "https://cars.example.com")
+      .refine((url) => url.startsWith("https:") || isLoopback(url), httpsRule)
+      .overwrite((url) => url.replace(/\/+$/, "")),
+    HOST: z.string().default("127.0.0.1"),
+    PORT: z.coerce.number("must be a port number").int().min(0).max(65535).default(3000),
+    MEDIA_DIR: z
+      .string()
+      .default(".data/media")
+      .transform((folder) => path.resolve(folder)),
+    S3_BUCKET: z.string().optional(),
+    S3_ENDPOINT: address(/^https?$/, "https://s3.example.com").optional(),
+    S3_REGION: z.string().default("us-east-1"),
+    S3_ACCESS_KEY_ID: z.string().default(""),
+    S3_SECRET_ACCESS_KEY: z.string().default(""),
+    TRUST_PROXY: proxiesSchema.default(0),
+    REQUESTS_PER_MINUTE: z.coerce.number("must be a number above 0").int().min(1).default(6000),
+    LOG_LEVEL: z
+      .enum(
+        ["debug", "info", "warn", "error", "silent"],
+        "must be debug, info, warn, error or silent",
+      )
+      .default("info"),
+  })
+  .superRefine((settings, context) => {
+    // Half a set would send photos to a folder that the operator doesn't back up.
+    const needed = ["S3_BUCKET", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"] as const;
+    if (!settings.S3_ENDPOINT && needed.every((name) => !settings[name])) return;
+    for (const name of needed.filter((name) => !settings[name])) {
+      context.addIssue({
+        code: "custom",
+        path: [name],
+        message: "must be set to keep photos in S3",
+      });
+    }
+  });
 
 export type Settings = z.output<typeof settingsSchema>;
 export type Environment = Record<string, string | undefined>;
 
 function read<Schema extends z.ZodType>(schema: Schema, env: Environment): z.output<Schema> {
-  const result = schema.safeParse(env);
+  const result = schema.safeParse(
+    Object.fromEntries(Object.entries(env).filter(([, value]) => value)),
+  );
   if (result.success) return result.data;
   const problems = Object.entries(fieldErrorsOf(result.error));
   throw new SetupError(problems.map(([name, problem]) => `${name} ${problem}.`).join("\n"));

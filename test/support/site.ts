@@ -42,6 +42,8 @@ export async function prepareSurroundings() {
     PORT: String(port),
     MEDIA_DIR: await mkdtemp(path.join(tmpdir(), "shelfpark-")),
     LOG_LEVEL: "error",
+    // One account here does the work of thousands. The limit has tests of its own.
+    REQUESTS_PER_MINUTE: "10000000",
   };
   return {
     env,

@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect, type Transaction as KyselyTransaction } from "kysely";
 import pg from "pg";
 import type { Logger } from "pino";
+import { PreparingClient } from "./prepared";
 import type { Tables } from "./tables";
 
 export type Database = Kysely<Tables>;
@@ -12,9 +13,37 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 // A day has no time zone, and a Date would give it one.
 types.setTypeParser(pg.types.builtins.DATE, String);
 
-export function createPool(url: string, log: Logger): pg.Pool {
-  // Compiling a query costs more than any of ours takes to run.
-  const pool = new pg.Pool({ connectionString: url, types, options: "-c jit=off" });
+export interface PoolLimits {
+  connections: number;
+  /** How long a statement, or a pause inside a transaction, may last. 0 is for ever. */
+  timeoutMs: number;
+}
+
+const CONNECT_TIMEOUT_MS = 20_000;
+
+export function createPool(
+  url: string,
+  log: Logger,
+  { connections, timeoutMs }: PoolLimits = { connections: 4, timeoutMs: 0 },
+): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: url,
+    Client: PreparingClient,
+    types,
+    max: connections,
+    application_name: "shelfpark",
+    // Compiling a query costs more than any of ours takes to run.
+    options: "-c jit=off",
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
+    // A new connection has to plan its statements and fill its caches afresh.
+    idleTimeoutMillis: 60_000,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    statement_timeout: timeoutMs,
+    idle_in_transaction_session_timeout: timeoutMs,
+    // For a server that has gone silent, and so can't enforce its own limit.
+    query_timeout: timeoutMs * 2,
+  });
   const report = (err: Error): void => log.warn({ err }, "A database connection was lost");
   pool.on("error", report);
   pool.on("connect", (client) => client.on("error", report));
@@ -27,4 +56,16 @@ export function createDatabase(pool: pg.Pool): Database {
 
 export function violates(error: unknown, constraint: string): boolean {
   return error instanceof pg.DatabaseError && error.constraint === constraint;
+}
+
+/** The database is away or overloaded, so the same request may well succeed later. */
+export function isOutage(error: unknown): boolean {
+  // SQLSTATE classes: connection, rollback, resources, operator intervention.
+  if (error instanceof pg.DatabaseError) return /^(08|40|53|57)/.test(error.code ?? "");
+  const { code = "", message } = error as NodeJS.ErrnoException;
+  // pg gives its own connection errors no code.
+  return (
+    /^(ECONN|EPIPE|ETIMEDOUT)/.test(code) ||
+    /^Connection terminated|not queryable|timeout/.test(message)
+  );
 }

@@ -1,10 +1,9 @@
 import { runMigrations } from "graphile-worker";
 import { Migrator } from "kysely";
-import type pg from "pg";
 import type { Logger } from "pino";
 import { SetupError } from "../errors";
 import { workerLogger } from "../jobs/workerLogger";
-import { createDatabase } from "./database";
+import { createDatabase, createPool } from "./database";
 import * as accounts from "./migrations/001_accounts";
 import * as catalog from "./migrations/002_catalog";
 import * as collections from "./migrations/003_collections";
@@ -30,7 +29,8 @@ const migrations = {
 };
 
 /** Safe to run from several processes at once: they take turns. */
-export async function migrate(pool: pg.Pool, log: Logger): Promise<void> {
+export async function migrate(databaseUrl: string, log: Logger): Promise<void> {
+  const pool = createPool(databaseUrl, log);
   const turn = await pool.connect().catch((cause: NodeJS.ErrnoException) => {
     const reason = cause.message || cause.code;
     throw new SetupError(`Can't open the database (${reason}): check DATABASE_URL.`, { cause });
@@ -44,5 +44,6 @@ export async function migrate(pool: pg.Pool, log: Logger): Promise<void> {
   } finally {
     // Closing the connection gives the lock back.
     turn.release(true);
+    await pool.end();
   }
 }

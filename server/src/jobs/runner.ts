@@ -1,3 +1,5 @@
+import { once } from "node:events";
+import { setTimeout as sleep } from "node:timers/promises";
 import { parseCronItems, run, type Runner, type TaskList } from "graphile-worker";
 import type pg from "pg";
 import type { Context } from "../context";
@@ -5,8 +7,9 @@ import { jobs } from "./index";
 import { workerLogger } from "./workerLogger";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+const RESTART_DELAY_MS = 2000;
 
-export async function startJobs(ctx: Context, pgPool: pg.Pool): Promise<Runner> {
+function startRunner(ctx: Context, pgPool: pg.Pool): Promise<Runner> {
   const taskList: TaskList = Object.fromEntries(
     jobs.map((job) => [job.name, (payload: unknown) => job.run(ctx, payload)]),
   );
@@ -16,7 +19,7 @@ export async function startJobs(ctx: Context, pgPool: pg.Pool): Promise<Runner> 
       ? { task: name, match: schedule, options: { backfillPeriod: DAY_MS, jobKey: name } }
       : [],
   );
-  const runner = await run({
+  return run({
     pgPool,
     taskList,
     parsedCronItems: parseCronItems(cronItems),
@@ -24,8 +27,35 @@ export async function startJobs(ctx: Context, pgPool: pg.Pool): Promise<Runner> 
     noHandleSignals: true,
     logger: workerLogger(ctx.log),
   });
+}
+
+export async function startJobs(ctx: Context, pool: pg.Pool): Promise<{ stop(): Promise<void> }> {
+  const first = await startRunner(ctx, pool);
   for (const { name, atStart } of jobs) {
-    if (atStart) await runner.addJob(name, {}, { jobKey: name });
+    if (atStart) await first.addJob(name, {}, { jobKey: name });
   }
-  return runner;
+
+  const stopping = new AbortController();
+  const stopAsked = once(stopping.signal, "abort");
+  const report = (err: unknown): undefined => void ctx.log.error({ err }, "The job runner failed");
+
+  // The runner shuts itself down when it loses the database at the wrong moment.
+  async function keepRunning(): Promise<void> {
+    let runner: Runner | undefined = first;
+    while (!stopping.signal.aborted) {
+      await Promise.race([runner?.promise.catch(report), stopAsked]);
+      if (stopping.signal.aborted) break;
+      await sleep(RESTART_DELAY_MS);
+      runner = await startRunner(ctx, pool).catch(report);
+    }
+    await runner?.stop().catch(report);
+  }
+
+  const stopped = keepRunning();
+  return {
+    stop() {
+      stopping.abort();
+      return stopped;
+    },
+  };
 }

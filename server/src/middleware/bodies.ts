@@ -1,17 +1,21 @@
+import { readFile, rm } from "node:fs/promises";
 import { promisify } from "node:util";
 import type { Route } from "@shelfpark/contract";
 import express, { type Request, type Response } from "express";
 import multer from "multer";
+import pLimit from "p-limit";
 import { ApiError, InputError } from "../errors";
 
 const MAX_JSON_KB = 100;
 const MAX_TEXT_PART_BYTES = 100 * 1024;
+const UPLOADS_AT_ONCE = 2;
 
-type BodyReader = (request: Request, response: Response) => Promise<void>;
+/** Reads a request's body, then runs the work that needs it. */
+type BodyReader = (request: Request, response: Response, work: () => unknown) => unknown;
 
 const parseJson = promisify(express.json({ limit: `${MAX_JSON_KB}kb` }));
 
-const readJson: BodyReader = async (request, response) => {
+const readJson: BodyReader = async (request, response, work) => {
   await parseJson(request, response).catch((error: { status?: number }) => {
     throw error.status === 413
       ? new ApiError(413, "too_large", `A request can be up to ${MAX_JSON_KB} kB.`)
@@ -20,24 +24,36 @@ const readJson: BodyReader = async (request, response) => {
   if (request.body === undefined) {
     throw new ApiError(400, "malformed_json", "Send a JSON body, as application/json.");
   }
+  return work();
 };
 
+/** Uploads wait on disk for their turn, so that memory is bounded however many arrive at once. */
 function uploadReader(maxBytes: number): BodyReader {
   const limits = { fileSize: maxBytes, files: 1, fields: 5, fieldSize: MAX_TEXT_PART_BYTES };
-  const parse = promisify(multer({ limits, defParamCharset: "utf8" }).single("file"));
+  const storage = multer.diskStorage({});
+  const parse = promisify(multer({ storage, limits, defParamCharset: "utf8" }).single("file"));
+  const inTurn = pLimit(UPLOADS_AT_ONCE);
   const tooLarge = `A file can be up to ${maxBytes / 1024 / 1024} MB.`;
 
-  return async (request, response) => {
-    await parse(request, response).catch((error: multer.MulterError) => {
+  return async (request, response, work) => {
+    await parse(request, response).catch((error: NodeJS.ErrnoException) => {
+      // A failure of our own disk is not the sender's fault.
+      if (error.syscall === "open" || error.syscall === "write") throw error;
       throw error.code === "LIMIT_FILE_SIZE"
         ? new ApiError(413, "too_large", tooLarge, { file: tooLarge })
         : new ApiError(400, "malformed_upload", `The upload can't be read: ${error.message}.`);
     });
-    if (!request.file) throw new InputError({ file: "Attach a file." });
+    const { file } = request;
+    if (!file) throw new InputError({ file: "Attach a file." });
+
+    return inTurn(async () => {
+      file.buffer = await readFile(file.path).finally(() => rm(file.path, { force: true }));
+      return work();
+    });
   };
 }
 
-export function bodyReaderFor(route: Route): BodyReader | undefined {
+export function bodyReaderFor(route: Route): BodyReader {
   if (route.upload) return uploadReader(route.upload.maxBytes);
-  return route.body && readJson;
+  return route.body ? readJson : (_request, _response, work) => work();
 }

@@ -17,6 +17,16 @@ export async function insertMedia(db: Database, media: Insertable<Tables["media"
   await db.insertInto("media").values(media).execute();
 }
 
+export async function countUnattached(db: Database, ownerId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom("media")
+    .select(db.fn.countAll<number>().as("count"))
+    .where("ownerId", "=", ownerId)
+    .where("attachedTo", "is", null)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 export function findMedia(db: Database, key: string): Promise<MediaRow | undefined> {
   return db.selectFrom("media").selectAll().where("key", "=", key).executeTakeFirst();
 }

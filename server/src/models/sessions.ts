@@ -1,6 +1,8 @@
-import type { Insertable } from "kysely";
+import DataLoader from "dataloader";
+import { sql, type Insertable } from "kysely";
 import type { Database } from "../db/database";
 import { ago } from "../db/expressions";
+import { preparedQuery } from "../db/prepared";
 import type { Tables } from "../db/tables";
 import type { UserRow } from "./users";
 
@@ -10,22 +12,48 @@ export interface SessionRef {
 }
 
 export type SessionHolder = Pick<UserRow, "role" | "handle" | "suspendedAt"> & {
-  /** Null once the sign-in has ended. */
-  sessionId: string | null;
+  sessionId: string;
+  hasEnded: boolean;
 };
 
-/** Undefined once the account is deleted. */
+// The subqueries hide the lists' length, for which the planner would else plan each call anew.
+const holdersQuery = preparedQuery(
+  (_db, asked: { userIds: string[]; sessionIds: string[] }) => sql<SessionHolder>`
+    select asked."sessionId", role, handle, "suspendedAt",
+      (select true from sessions where id = asked."sessionId") is null as "hasEnded"
+    from unnest((select ${asked.userIds}::uuid[]), (select ${asked.sessionIds}::uuid[]))
+      as asked ("userId", "sessionId")
+    join users on users.id = asked."userId" and users."deletedAt" is null
+  `,
+);
+
+async function selectHolders(
+  db: Database,
+  asked: readonly SessionRef[],
+): Promise<(SessionHolder | undefined)[]> {
+  const rows = await holdersQuery(db, {
+    userIds: asked.map(({ userId }) => userId),
+    sessionIds: asked.map(({ sessionId }) => sessionId),
+  });
+  const bySession = new Map(rows.map((row) => [row.sessionId, row]));
+  return asked.map(({ sessionId }) => bySession.get(sessionId));
+}
+
+const loaders = new WeakMap<Database, DataLoader<SessionRef, SessionHolder | undefined>>();
+
+/** Undefined once the account is deleted. Requests that arrive together share one query. */
 export function findSessionHolder(
   db: Database,
-  { userId, sessionId }: SessionRef,
+  session: SessionRef,
 ): Promise<SessionHolder | undefined> {
-  return db
-    .selectFrom("users")
-    .leftJoin("sessions", (join) => join.on("sessions.id", "=", sessionId))
-    .select(["role", "handle", "suspendedAt", "sessions.id as sessionId"])
-    .where("users.id", "=", userId)
-    .where("deletedAt", "is", null)
-    .executeTakeFirst();
+  const loader =
+    loaders.get(db) ??
+    new DataLoader((asked: readonly SessionRef[]) => selectHolders(db, asked), {
+      cache: false,
+      batchScheduleFn: (dispatch) => setImmediate(dispatch),
+    });
+  loaders.set(db, loader);
+  return loader.load(session);
 }
 
 export async function insertSession(

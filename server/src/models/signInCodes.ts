@@ -18,6 +18,16 @@ export async function lockRecentCodes(tx: Transaction, emailHash: string): Promi
     .execute();
 }
 
+export async function countLastHoursCodes(db: Database, clientHash: string): Promise<number> {
+  const { count } = await db
+    .selectFrom("signInCodes")
+    .select(db.fn.countAll<number>().as("count"))
+    .where("clientHash", "=", clientHash)
+    .where("createdAt", ">", ago("1 hour"))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 export function insertCode(
   tx: Transaction,
   code: Insertable<Tables["signInCodes"]>,

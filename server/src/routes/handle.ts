@@ -5,6 +5,7 @@ import type { Context, Viewer } from "../context";
 import { bodyReaderFor } from "../middleware/bodies";
 import { parseInput } from "../middleware/validation";
 import { authorize } from "../services/sessions";
+import { bearerToken } from "../services/tokens";
 
 /** What a handler gets: the validated input, and only the extras that its route declares. */
 type Call<R extends Route> = ParsedRequest<R> &
@@ -26,10 +27,6 @@ export function handle<R extends Route>(
   return { route, run };
 }
 
-export function bearerToken(header: string | undefined): string | undefined {
-  return header?.match(/^Bearer (.+)$/i)?.[1];
-}
-
 /** `?scale=&cursor=` asks for the same as leaving both out. */
 function givenQuery(request: Request): Record<string, unknown> {
   return Object.fromEntries(Object.entries(request.query).filter(([, value]) => value !== ""));
@@ -37,7 +34,7 @@ function givenQuery(request: Request): Record<string, unknown> {
 
 export function mount(router: IRouter, ctx: Context, { route, run }: Handler): void {
   const method = route.method.toLowerCase() as Lowercase<Route["method"]>;
-  const readBody = bodyReaderFor(route);
+  const withBody = bodyReaderFor(route);
 
   router[method](route.path, async (request, response) => {
     // Access comes first, so that no stranger's upload is ever buffered.
@@ -47,16 +44,16 @@ export function mount(router: IRouter, ctx: Context, { route, run }: Handler): v
         : {
             viewer: await authorize(ctx, bearerToken(request.headers.authorization), route.access),
           };
-    await readBody?.(request, response);
-
-    const result = await run(ctx, {
-      ...caller,
-      params: route.params && parseInput(route.params, request.params),
-      query: route.query && parseInput(route.query, givenQuery(request)),
-      body: route.body && parseInput(route.body, request.body),
-      file: request.file,
-      response,
-    });
+    const result = await withBody(request, response, () =>
+      run(ctx, {
+        ...caller,
+        params: route.params && parseInput(route.params, request.params),
+        query: route.query && parseInput(route.query, givenQuery(request)),
+        body: route.body && parseInput(route.body, request.body),
+        file: request.file,
+        response,
+      }),
+    );
 
     if (route.download) return;
     response.setHeader("Cache-Control", "no-store");

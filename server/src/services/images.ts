@@ -1,9 +1,15 @@
 import { MAX_PHOTO_PIXELS, PHOTO_EDGE, type PhotoFile } from "@shelfpark/contract";
+import pLimit from "p-limit";
 import sharp from "sharp";
 import { ApiError, InputError } from "../errors";
 
 const THUMB_EDGE = 480;
 const FORMATS = new Set(["jpeg", "png", "webp"]);
+
+// A camera's JPEG is decoded in strips, but a progressive or WebP one is held whole, at up to two
+// bytes a sample.
+const MAX_DECODED_BYTES = 160_000_000;
+const oneAtATime = pLimit(1);
 
 // No upload is read twice, so a cache would only hold memory.
 sharp.cache(false);
@@ -12,19 +18,11 @@ function refuseAsUnreadable(): never {
   throw new InputError({ file: "That file isn't a photo we can read. Use a JPEG, PNG or WebP." });
 }
 
-/** Turns an upload into upright files with no metadata: sharp writes none unless asked. */
-export async function renderPhoto(upload: Buffer): Promise<Record<PhotoFile, Buffer>> {
-  if (upload.length === 0) refuseAsUnreadable();
-  // Reads the header alone, so a huge image is refused before any pixel is decoded.
-  const header = await sharp(upload, { limitInputPixels: false })
-    .metadata()
-    .catch(refuseAsUnreadable);
-  if (!FORMATS.has(header.format)) refuseAsUnreadable();
-  if (header.width * header.height > MAX_PHOTO_PIXELS) {
-    const message = `A photo can be up to ${MAX_PHOTO_PIXELS / 1e6} megapixels.`;
-    throw new ApiError(413, "too_large", message, { file: message });
-  }
+function refuseAsTooLarge(message: string): never {
+  throw new ApiError(413, "too_large", message, { file: message });
+}
 
+async function resize(upload: Buffer): Promise<Record<PhotoFile, Buffer>> {
   const within = { fit: "inside", withoutEnlargement: true } as const;
   const full = await sharp(upload, { autoOrient: true, failOn: "error" })
     .resize(PHOTO_EDGE, PHOTO_EDGE, within)
@@ -37,4 +35,26 @@ export async function renderPhoto(upload: Buffer): Promise<Record<PhotoFile, Buf
     .webp({ quality: 75, effort: 2 })
     .toBuffer();
   return { "full.jpg": full, "thumb.webp": thumb };
+}
+
+/** Turns an upload into upright files with no metadata: sharp writes none unless asked. */
+export async function renderPhoto(upload: Buffer): Promise<Record<PhotoFile, Buffer>> {
+  if (upload.length === 0) refuseAsUnreadable();
+  // Reads the header alone, so a huge image is refused before any pixel is decoded.
+  const header = await sharp(upload, { limitInputPixels: false })
+    .metadata()
+    .catch(refuseAsUnreadable);
+  if (!FORMATS.has(header.format)) refuseAsUnreadable();
+  if (header.width * header.height > MAX_PHOTO_PIXELS) {
+    refuseAsTooLarge(`A photo can be up to ${MAX_PHOTO_PIXELS / 1e6} megapixels.`);
+  }
+
+  const isHeavy = header.isProgressive || header.format === "webp";
+  if (!isHeavy) return resize(upload);
+  if (header.width * header.height * header.channels * 2 > MAX_DECODED_BYTES) {
+    refuseAsTooLarge(
+      "That photo is too large in this format. Save it smaller, or as a plain JPEG.",
+    );
+  }
+  return oneAtATime(() => resize(upload));
 }

@@ -2,10 +2,11 @@ import { randomBytes } from "node:crypto";
 import { PHOTO_FILES, type MediaPurpose } from "@shelfpark/contract";
 import type { Context } from "../context";
 import type { Transaction } from "../db/database";
-import { ApiError, NotFoundError } from "../errors";
+import { ApiError, NotFoundError, TooManyRequestsError } from "../errors";
 import { enqueue, type Job } from "../jobs/job";
 import {
   claimMedia,
+  countUnattached,
   deleteMediaRows,
   insertMedia,
   lockMedia,
@@ -14,6 +15,8 @@ import {
 } from "../models/media";
 import { renderPhoto } from "./images";
 
+// Room for the photos of 500 cars, all sent before the first car.
+const MAX_UNATTACHED = 3000;
 const SWEEP_BATCH = 500;
 
 const KEY_FIELDS: Record<MediaPurpose, string> = {
@@ -29,6 +32,9 @@ export async function storeUpload(
   purpose: MediaPurpose,
   upload: Buffer,
 ): Promise<{ key: string }> {
+  if ((await countUnattached(ctx.db, ownerId)) >= MAX_UNATTACHED) {
+    throw new TooManyRequestsError("Too many of your photos are unused. Try again later.", 3600);
+  }
   const files = await renderPhoto(upload);
   const key = randomBytes(16).toString("hex");
   // The row comes first, so that the sweep finds the files of an upload that died halfway.

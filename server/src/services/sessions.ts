@@ -25,7 +25,7 @@ export function accountDeleted(): ApiError {
 async function viewerOf(db: Database, session: SessionRef): Promise<Viewer> {
   const holder = await findSessionHolder(db, session);
   if (!holder) throw accountDeleted();
-  if (!holder.sessionId) throw signedOut();
+  if (holder.hasEnded) throw signedOut();
   return {
     id: session.userId,
     sessionId: holder.sessionId,

@@ -8,9 +8,11 @@ import {
 } from "@shelfpark/contract";
 import type { Context } from "../context";
 import type { Transaction } from "../db/database";
-import { ApiError, TooManyRequestsError } from "../errors";
+import { ApiError, InputError, TooManyRequestsError } from "../errors";
+import type { MailFailure } from "../mail/mailer";
 import { signInMail } from "../mail/signInMail";
 import {
+  countLastHoursCodes,
   deleteCode,
   insertCode,
   lockRecentCodes,
@@ -25,6 +27,8 @@ import { keyedHash } from "./tokens";
 const MAX_GUESSES = 5;
 const DAILY_CODES_FROM_ONE_CLIENT = 20;
 const DAILY_CODES = 100;
+// To any addresses. A whole swap meet can share one client address.
+const HOURLY_CODES_FROM_ONE_CLIENT = 1000;
 const DAY_SECONDS = 24 * 60 * 60;
 
 function checkCodeLimits(codes: CodeRow[], clientHash: string): void {
@@ -45,6 +49,20 @@ function checkCodeLimits(codes: CodeRow[], clientHash: string): void {
   }
 }
 
+function explainMailFailure(
+  { log }: Context,
+  { code, command, responseCode, response }: MailFailure,
+): ApiError {
+  // Not the error's own text, which may quote the address.
+  log.error({ code, command, responseCode }, "The mail server took no sign-in code");
+  // Enhanced status 5.1.x blames the address. Any other refusal may be the operator's set-up.
+  if (command === "RCPT TO" && response?.includes(" 5.1.")) {
+    return new InputError({ email: "That address takes no e-mail. Check its spelling." });
+  }
+  const message = "We can't send e-mail right now. Try again in a few minutes.";
+  return new ApiError(503, "mail_unavailable", message);
+}
+
 /** Never looks at accounts, so that its answer can't tell who has one. */
 export async function requestCode(ctx: Context, email: string, client: string): Promise<void> {
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
@@ -52,6 +70,9 @@ export async function requestCode(ctx: Context, email: string, client: string): 
   const clientHash = keyedHash(ctx.secret, "client", client);
   const codeHash = keyedHash(ctx.secret, "code", email, code);
 
+  if ((await countLastHoursCodes(ctx.db, clientHash)) >= HOURLY_CODES_FROM_ONE_CLIENT) {
+    throw new TooManyRequestsError("Too many sign-ins from this network. Try again later.", 600);
+  }
   const { id } = await ctx.db.transaction().execute(async (tx) => {
     checkCodeLimits(await lockRecentCodes(tx, emailHash), clientHash);
     return insertCode(tx, { emailHash, clientHash, codeHash });
@@ -62,11 +83,7 @@ export async function requestCode(ctx: Context, email: string, client: string): 
   } catch (error) {
     // A code that never left must not count against the address.
     await deleteCode(ctx.db, id);
-    // The error's own text may quote the address.
-    const { code: reason, responseCode } = error as { code?: string; responseCode?: number };
-    ctx.log.error({ reason, responseCode }, "The mail server took no sign-in code");
-    const message = "We can't send e-mail right now. Try again in a few minutes.";
-    throw new ApiError(503, "mail_unavailable", message);
+    throw explainMailFailure(ctx, error as MailFailure);
   }
 }
 

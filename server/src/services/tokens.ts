@@ -44,3 +44,7 @@ export function verifyToken(secret: KeyObject, token: string, use: Use): Session
     return undefined;
   }
 }
+
+export function bearerToken(header: string | undefined): string | undefined {
+  return header?.match(/^Bearer (.+)$/i)?.[1];
+}

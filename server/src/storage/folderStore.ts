@@ -1,12 +1,10 @@
 import { mkdir, readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { PHOTO_FILES, type PhotoFile } from "@shelfpark/contract";
-import type { PhotoStore } from "./photoStore";
+import { photoPath, type PhotoStore } from "./photoStore";
 
 export function createFolderStore(root: string): PhotoStore {
-  // Subfolders keep any one directory small.
-  const pathOf = (key: string, file: PhotoFile): string =>
-    path.join(root, key.slice(0, 2), `${key}-${file}`);
+  const pathOf = (key: string, file: PhotoFile): string => path.join(root, photoPath(key, file));
 
   return {
     async put(key, file, bytes) {

@@ -40,6 +40,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "createdAt" timestamptz(3) not null default now()
     );
     create index on "signInCodes" ("emailHash", id);
+    create index on "signInCodes" ("clientHash", "createdAt");
 
     create table sessions (
       id uuid primary key,

@@ -38,3 +38,4 @@ export * from "./routes/social";
 export * from "./routes/stats";
 export * from "./routes/subscription";
 export * from "./routes/sync";
+export * from "./socket/frames";

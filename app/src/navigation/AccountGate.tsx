@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useMeQuery } from "../api/me";
+import { SocketProvider } from "../api/SocketProvider";
 import { ErrorState } from "../components/ErrorState";
 import { colors } from "../constants/theme";
 import { CreateProfileScreen } from "../screens/signIn/CreateProfileScreen";
@@ -9,7 +10,14 @@ import { CollectorNavigator } from "./CollectorNavigator";
 /** Shows a signed-in user what their account is ready for. */
 export function AccountGate(): ReactElement {
   const { data: me, error, refetch } = useMeQuery();
-  if (me) return me.handle === null ? <CreateProfileScreen /> : <CollectorNavigator />;
+  if (me?.handle === null) return <CreateProfileScreen />;
+  if (me) {
+    return (
+      <SocketProvider>
+        <CollectorNavigator />
+      </SocketProvider>
+    );
+  }
   return (
     <View style={styles.waiting}>
       {error ? (

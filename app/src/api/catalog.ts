@@ -1,6 +1,8 @@
-import { routes, type Manufacturer, type Scale } from "@shelfpark/contract";
-import { useQuery } from "@tanstack/react-query";
+import { routes, type CarFields, type Manufacturer, type Scale } from "@shelfpark/contract";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
 import { useApi } from "../services/account";
+import { persisted } from "../services/storage/persistedQueries";
 
 export const catalogKey = ["catalog"] as const;
 
@@ -32,6 +34,7 @@ function withIndex(lists: Lists): Catalog {
 export function useCatalog(): Catalog {
   const api = useApi();
   const { data = NOT_LOADED } = useQuery({
+    ...persisted,
     queryKey: catalogKey,
     staleTime: 10 * 60_000,
     async queryFn() {
@@ -43,4 +46,26 @@ export function useCatalog(): Catalog {
     },
   });
   return withIndex(data);
+}
+
+type CatalogIds = Pick<CarFields, "manufacturerId" | "scaleId">;
+
+function firstUnknownId(catalog: Catalog, cars: readonly CatalogIds[]): string | undefined {
+  for (const { manufacturerId, scaleId } of cars) {
+    if (manufacturerId && !catalog.manufacturersById.has(manufacturerId)) return manufacturerId;
+    if (scaleId && !catalog.scalesById.has(scaleId)) return scaleId;
+  }
+  return undefined;
+}
+
+/** The catalog, fetched again if one of the cars names a manufacturer or scale that it lacks. */
+export function useCatalogCovering(cars: readonly CatalogIds[]): Catalog {
+  const queryClient = useQueryClient();
+  const catalog = useCatalog();
+  const unknownId = firstUnknownId(catalog, cars);
+  useEffect(() => {
+    if (!unknownId) return;
+    void queryClient.invalidateQueries({ queryKey: catalogKey }, { cancelRefetch: false });
+  }, [queryClient, unknownId]);
+  return catalog;
 }

@@ -6,11 +6,15 @@ import {
   type RouteRequest,
 } from "@shelfpark/contract";
 import axios, { type AxiosResponse } from "axios";
+import { createSignal } from "../utils/signal";
 import { ApiError, OfflineError } from "./errors";
 
 // A weak signal counts as offline, so no request waits for long.
 const TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
+
+/** Tells after each request whether our server, in working order, answered it. */
+export const contacts = createSignal<boolean>();
 
 /** A phone's FormData takes a file by its address, and a browser's by its bytes. */
 export type FilePart = Blob | { uri: string; name: string; type: string };
@@ -78,10 +82,14 @@ export async function send<R extends Route>(
       validateStatus: null,
     })
     .catch((error: unknown) => {
-      throw axios.isAxiosError(error) && !axios.isCancel(error) ? new OfflineError() : error;
+      if (!axios.isAxiosError(error) || axios.isCancel(error)) throw error;
+      contacts.emit(false);
+      throw new OfflineError();
     });
 
   const isOurs = route.response ? typeof response.data === "object" : response.status === 204;
-  if (response.status >= 300 || !isOurs) throw toFailure(response);
+  const failure = response.status >= 300 || !isOurs ? toFailure(response) : undefined;
+  contacts.emit(response.status < 500 && !(failure instanceof OfflineError));
+  if (failure) throw failure;
   return route.response ? response.data : (undefined as RouteReply<R>);
 }

@@ -4,6 +4,11 @@ import { createContext } from "react";
 import { createApiClient, type ApiClient } from "../api/client";
 import { createQueryClient } from "../api/queryClient";
 import { useProvided } from "../utils/useProvided";
+import { openCollection, type Collection } from "./collection/collection";
+import { deviceFor } from "./platform/accountDevice";
+import { persistQueries, restoreQueries } from "./storage/persistedQueries";
+import { openStorage, type Storage } from "./storage/storage";
+import { openStoredValues, type StoredValues } from "./storage/storedValues";
 import { clearSession, loadTokens, replaceTokens, type Session } from "./storedSession";
 
 /** Why an account left the device. */
@@ -14,15 +19,24 @@ export interface Account {
   userId: string;
   api: ApiClient;
   queryClient: QueryClient;
+  storage: Storage;
+  values: StoredValues;
+  collection: Collection;
+  /** What the account has on the device stays for its return, unless it was deleted. */
   leave(why: Departure): Promise<void>;
 }
 
-export function openAccount(
+function wait(milliseconds: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, milliseconds));
+}
+
+export async function openAccount(
   serverUrl: string,
   { userId, tokens }: Session,
   onLeft: (why: Departure) => void,
-): Account {
+): Promise<Account> {
   const queryClient = createQueryClient();
+  const storage = openStorage(deviceFor(userId));
   const api = createApiClient({
     serverUrl,
     tokens,
@@ -39,11 +53,24 @@ export function openAccount(
       // Signing out works offline too: the tokens are gone from the device either way.
       await api.call(routes.signOut, { timeoutMs: 3000 }).catch(() => undefined);
     }
+    // Before the tokens go: if this is cut short, they bring the next start back here.
+    if (why === "deleted") await storage.wipe().catch(() => undefined);
     await clearSession(userId);
     onLeft(why);
   }
 
-  return { userId, api, queryClient, leave };
+  const values = openStoredValues(storage);
+  const collection = openCollection({ ownerId: userId, api, storage, queryClient, wait });
+  // With a device that can't be read, the app still works from the server.
+  await Promise.allSettled([
+    restoreQueries(storage, queryClient),
+    values.load(),
+    collection.queue.load(),
+  ]);
+  persistQueries(storage, queryClient);
+  void collection.cache.restore();
+
+  return { userId, api, queryClient, storage, values, collection, leave };
 }
 
 export const AccountContext = createContext<Account | undefined>(undefined);

@@ -4,6 +4,7 @@ import { send } from "../api/http";
 import { meKey } from "../api/me";
 import { openAccount, type Account, type Departure } from "./account";
 import { forgetLink } from "./platform/address";
+import { persisted } from "./storage/persistedQueries";
 import { loadSession, saveSession, type Session } from "./storedSession";
 
 export type SessionState =
@@ -30,9 +31,8 @@ export function useSession(serverUrl: string): {
     // A keychain that can't be read, as after restoring a phone, only costs a new sign-in.
     void loadSession()
       .catch(() => undefined)
-      .then((session) =>
-        setState(session ? { status: "signedIn", account: open(session) } : { status: "guest" }),
-      );
+      .then((session) => session && open(session))
+      .then((account) => setState(account ? { status: "signedIn", account } : { status: "guest" }));
   }, [open]);
 
   async function signIn(body: SignIn): Promise<void> {
@@ -40,8 +40,8 @@ export function useSession(serverUrl: string): {
     const me = await send(serverUrl, tokens.accessToken, routes.getMe, {});
     const session = { userId: me.id, tokens };
     await saveSession(session);
-    const account = open(session);
-    account.queryClient.setQueryData(meKey, me);
+    const account = await open(session);
+    await account.queryClient.prefetchQuery({ ...persisted, queryKey: meKey, queryFn: () => me });
     setState({ status: "signedIn", account });
   }
 

@@ -1,0 +1,97 @@
+import { mayDeleteComment, type Comment } from "@shelfpark/contract";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useCar } from "../../api/cars";
+import { useComments } from "../../api/comments";
+import { spacing } from "../../constants/theme";
+import { useAccount } from "../../services/account";
+import { plural } from "../../utils/format";
+import { QueryList } from "../QueryList";
+import { RowsSkeleton } from "../Skeleton";
+import { Text } from "../Text";
+import { usePullToRefresh } from "../usePullToRefresh";
+import { CommentCard } from "./CommentCard";
+import { CommentMenu, type CommentOptions } from "./CommentMenu";
+
+interface CommentListProps {
+  carId: string;
+  ownerId: string;
+  /** The car, from edge to edge. */
+  header: ReactNode;
+  /** False for a car that hasn't been posted yet: only the header shows. */
+  enabled?: boolean;
+}
+
+/** Car Detail's scroller: the car, then its comments, newest first. */
+export function CommentList({
+  carId,
+  ownerId,
+  header,
+  enabled = true,
+}: CommentListProps): ReactElement {
+  const { userId } = useAccount();
+  const car = useCar(carId, { enabled });
+  const comments = useComments(carId, enabled);
+  const refreshControl = usePullToRefresh(
+    async () => enabled && Promise.all([car.refetch(), comments.refetch()]),
+  );
+  const [chosen, setChosen] = useState<CommentOptions & { visible: boolean }>();
+  // The car's own count includes comments that a block hides from this viewer.
+  const count = comments.hasNextPage ? car.data?.commentCount : comments.data?.length;
+
+  function renderComment(comment: Comment): ReactElement {
+    const canDelete = mayDeleteComment(userId, comment, ownerId);
+    const canReport = comment.authorId !== userId && !comment.removed;
+    const choose = (): void => setChosen({ comment, canDelete, canReport, visible: true });
+    return (
+      <CommentCard
+        comment={comment}
+        isByOwner={comment.authorId === ownerId}
+        onMore={canDelete || canReport ? choose : undefined}
+      />
+    );
+  }
+
+  return (
+    <>
+      <QueryList
+        query={comments}
+        renderItem={renderComment}
+        ListHeaderComponent={
+          <>
+            {header}
+            {enabled && (
+              <Text role="heading" variant="subtitle" color="heading" style={styles.heading}>
+                {count ? plural(count, "comment") : "Comments"}
+              </Text>
+            )}
+          </>
+        }
+        empty={
+          <Text color="secondary" style={styles.inset}>
+            {userId === ownerId
+              ? "No comments yet."
+              : "No comments yet. Be the first to write one."}
+          </Text>
+        }
+        skeleton={
+          <View style={styles.inset}>
+            <RowsSkeleton count={2} />
+          </View>
+        }
+        {...(!enabled && { ListEmptyComponent: null })}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      />
+      {chosen && (
+        <CommentMenu {...chosen} onClose={() => setChosen({ ...chosen, visible: false })} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.xxl },
+  heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  inset: { paddingHorizontal: spacing.lg },
+});

@@ -74,7 +74,7 @@ export const manufacturerRequestRoutes = {
     access: "admin",
     summary: "Approve a request and its equals; `name` corrects it or names a listed manufacturer",
     params: idParams,
-    body: newManufacturerSchema.partial().default({}),
+    body: newManufacturerSchema.partial(),
     response: manufacturerSchema,
   },
   rejectRequest: {

@@ -1,3 +1,4 @@
+import { moveWaitingCarsJob } from "../services/waitingCars";
 import { accountJobs } from "./accountJobs";
 import { exploreJobs } from "./exploreJobs";
 import type { Job } from "./job";
@@ -11,4 +12,5 @@ export const jobs: Job[] = [
   ...rankingJobs,
   ...subscriptionJobs,
   ...upkeepJobs,
+  moveWaitingCarsJob,
 ];

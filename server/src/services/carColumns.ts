@@ -3,6 +3,7 @@ import type { CarRecord } from "../db/tables/collections";
 import { InputError } from "../errors";
 import type { CarColumns, CarRow } from "../models/cars";
 import { findManufacturers, findScales } from "../models/catalog";
+import { awaitedKey } from "./awaitedManufacturers";
 import type { OpenCollection } from "./collection";
 
 const RECORD_KEYS = [...CAR_FIELD_NAMES, "id", "sales", "removed", "createdAt"] as const;
@@ -51,6 +52,7 @@ export async function prepareColumns(
       ownerId: owner.id,
       listed: isListed(car),
       manufacturerKey: manufacturer?.sortKey ?? null,
+      awaitedKey: awaitedKey(car),
       scaleRatio: scale?.ratio ?? null,
       makeKey: car.make && foldText(car.make),
       modelKey: foldText(car.model),

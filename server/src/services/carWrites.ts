@@ -14,6 +14,7 @@ import { ApiError, RuleError } from "../errors";
 import { deleteCars, insertCars, updateCars, type CarColumns } from "../models/cars";
 import { addToTotals, writeSnapshots } from "../models/totals";
 import { updateUser } from "../models/users";
+import { placeWaitingCars } from "./awaitedManufacturers";
 import { prepareColumns } from "./carColumns";
 import type { CarChange, OpenCollection } from "./collection";
 import { updateListings } from "./listings";
@@ -110,8 +111,9 @@ function changeInTotals(userId: string, changes: CarChange[]): Tables["collectio
  * The one way that cars are added, changed and deleted. It keeps the quota, counters, photos,
  * totals, snapshot and search index in step, at a cost that the collection's size has no part in.
  */
-export async function writeCars(collection: OpenCollection, changes: CarChange[]): Promise<void> {
+export async function writeCars(collection: OpenCollection, asked: CarChange[]): Promise<void> {
   const { tx, owner } = collection;
+  const changes = await placeWaitingCars(tx, asked);
   await updateCounters(collection, changes);
   await updatePhotos(collection, changes);
   await updateRows(collection, changes);

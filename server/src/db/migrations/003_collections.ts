@@ -59,6 +59,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "postSeq" bigint,
       listed boolean not null,
       "manufacturerKey" text collate "C",
+      "awaitedKey" text,
       "scaleRatio" double precision,
       "makeKey" text collate "C",
       "modelKey" text collate "C" not null,
@@ -73,7 +74,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       )
     ) with (fillfactor = 90);
     create index on cars ("ownerId", revision, id);
-    create index on cars ("ownerId") where "requestedManufacturer" is not null;
+    create index on cars ("awaitedKey", "ownerId") where "awaitedKey" is not null;
 
     -- An index for each sort and direction, with the expressions of models/carSorts.ts.
     create index on cars ("ownerId", seq);

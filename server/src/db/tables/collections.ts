@@ -19,6 +19,8 @@ interface CarsTable extends CarRecord {
   /** What `isListed` says of this row. */
   listed: boolean;
   manufacturerKey: string | null;
+  /** The `nameKey` of the requested manufacturer, while the car waits for it. */
+  awaitedKey: string | null;
   scaleRatio: number | null;
   makeKey: string | null;
   modelKey: string;

@@ -1,0 +1,33 @@
+import type { AdminLogEntry } from "@shelfpark/contract";
+import type { Insertable } from "kysely";
+import type { Database, Transaction } from "../db/database";
+import type { Tables } from "../db/tables";
+
+export type AdminLogRow = Omit<AdminLogEntry, "createdAt"> & { seq: number; createdAt: Date };
+
+export async function logAdminAction(
+  tx: Transaction,
+  entry: Insertable<Tables["adminLog"]>,
+): Promise<void> {
+  await tx.insertInto("adminLog").values(entry).execute();
+}
+
+export function selectAdminLog(
+  db: Database,
+  beforeSeq: number | undefined,
+  limit: number,
+): Promise<AdminLogRow[]> {
+  const accounts = db.selectFrom("users").select(["id", "handle"]).where("deletedAt", "is", null);
+  return db
+    .selectFrom("adminLog as log")
+    .leftJoin(accounts.as("admin"), "admin.id", "log.adminId")
+    .leftJoin(accounts.as("subject"), "subject.id", "log.userId")
+    .leftJoin("manufacturerRequests as request", "request.id", "log.requestId")
+    .select(["log.id", "log.seq", "action", "targetType", "log.createdAt"])
+    .select(["admin.handle as adminHandle", "subject.handle as userHandle"])
+    .select((eb) => eb.fn.coalesce("catalogName", "request.name").as("name"))
+    .where("log.seq", "<", beforeSeq ?? Number.MAX_SAFE_INTEGER)
+    .orderBy("log.seq", "desc")
+    .limit(limit + 1)
+    .execute();
+}

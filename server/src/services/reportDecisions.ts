@@ -1,0 +1,63 @@
+import type { Context } from "../context";
+import type { Transaction } from "../db/database";
+import { NotFoundError, RuleError } from "../errors";
+import { logAdminAction } from "../models/adminLog";
+import { findOwnCars } from "../models/cars";
+import { setMediaHidden } from "../models/hiddenMedia";
+import { closeReports, findReport, type ReportRow } from "../models/reports";
+import { markPostRemoved, type PostType } from "../models/reportTargets";
+import { lockUser, type UserRow } from "../models/users";
+import { alreadySettled } from "./admins";
+import { writeCars } from "./carWrites";
+import { openCollection } from "./collection";
+import { suspendUser } from "./suspensions";
+
+/** Closes every open report on a report's target. Admins take turns by the author's row lock. */
+async function settleReport(
+  tx: Transaction,
+  adminId: string,
+  reportId: string,
+  action: "remove" | "dismiss",
+): Promise<ReportRow & { author: UserRow }> {
+  const seen = await findReport(tx, reportId);
+  const author = seen && (await lockUser(tx, seen.authorId));
+  if (!author) throw new NotFoundError("report");
+  const report = await findReport(tx, reportId);
+  if (report?.status !== "open") throw alreadySettled();
+
+  await closeReports(tx, report, action === "remove" ? "actioned" : "dismissed");
+  const { targetType } = report;
+  await logAdminAction(tx, { action, adminId, userId: author.id, reportId, targetType });
+  return { ...report, author };
+}
+
+async function removeCar(tx: Transaction, ownerId: string, carId: string): Promise<void> {
+  const collection = await openCollection(tx, ownerId);
+  const [before] = await findOwnCars(tx, ownerId, [carId]);
+  if (!before) return;
+  const after = { ...before, removed: true, forSale: false, openToTrades: false };
+  await writeCars(collection, [{ before, after }]);
+  await setMediaHidden(tx, before.photoKeys, true);
+}
+
+async function removePost(tx: Transaction, type: PostType, id: string): Promise<void> {
+  await setMediaHidden(tx, await markPostRemoved(tx, type, id), true);
+}
+
+export function removeReported({ db }: Context, adminId: string, reportId: string): Promise<void> {
+  return db.transaction().execute(async (tx) => {
+    const { targetType, targetId, author } = await settleReport(tx, adminId, reportId, "remove");
+    if (targetType === "car") return removeCar(tx, author.id, targetId);
+    if (targetType !== "user") return removePost(tx, targetType, targetId);
+    if (author.id === adminId) throw new RuleError("own_account", "You can't suspend yourself.");
+    return suspendUser(tx, author);
+  });
+}
+
+export async function dismissReport(
+  { db }: Context,
+  adminId: string,
+  reportId: string,
+): Promise<void> {
+  await db.transaction().execute((tx) => settleReport(tx, adminId, reportId, "dismiss"));
+}

@@ -1,7 +1,10 @@
 import type { StackScreens } from "../../navigation/types";
+import { SoldScreen } from "./SoldScreen";
 
 export type CollectionParams = {
   Sold: undefined;
 };
 
-export const collectionScreens: Partial<StackScreens<CollectionParams>> = {};
+export const collectionScreens: StackScreens<CollectionParams> = {
+  Sold: { component: SoldScreen, path: "sold" },
+};

@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { colors } from "../../constants/theme";
+import { Icon } from "../Icon";
+
+/** Decoration: the control around it is the checkbox. */
+export function Tick({ on, style }: { on: boolean; style?: StyleProp<ViewStyle> }): ReactElement {
+  return (
+    <View style={[styles.ring, on && styles.on, style]}>
+      {on && <Icon name="checkmark" size={18} color="onAccent" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    width: 26,
+    height: 26,
+    borderRadius: 13,
+    borderWidth: 1.5,
+    borderColor: colors.secondary,
+    backgroundColor: colors.card,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  on: { borderColor: colors.accent, backgroundColor: colors.accent },
+});

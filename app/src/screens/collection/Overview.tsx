@@ -1,0 +1,43 @@
+import { isToPhotograph } from "@shelfpark/contract";
+import { memo, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { useValueHistory } from "../../api/stats";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { Text } from "../../components/Text";
+import { spacing } from "../../constants/theme";
+import { useAppNavigation } from "../../navigation/types";
+import { useShelf } from "../../services/collection/hooks";
+import { ShelfChips, type ShelfChoice } from "./ShelfChips";
+import { TO_PHOTOGRAPH } from "./shelves";
+import { StatTiles } from "./StatTiles";
+
+/** The totals and shelves above the grid. They read every car, so typing must not redraw them. */
+export const Overview = memo(function Overview(choice: ShelfChoice): ReactElement {
+  const navigation = useAppNavigation();
+  const { cars } = useShelf();
+  // Fetched here, so that Stats has its graphs even if it is first opened offline.
+  useValueHistory();
+  return (
+    <>
+      {cars.length > 0 && <StatTiles />}
+      <ShelfChips {...choice} />
+      {choice.shelf === TO_PHOTOGRAPH && cars.some(isToPhotograph) && (
+        <Card style={styles.prompt}>
+          <Text variant="small" color="secondary">
+            Only you can see these cars. A photo posts a car and adds it to your totals.
+          </Text>
+          <Button
+            icon="camera-outline"
+            label="Photograph next"
+            onPress={() => navigation.navigate("PhotographNext")}
+          />
+        </Card>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  prompt: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
+});

@@ -1,0 +1,73 @@
+import { carTitle, fromCents } from "@shelfpark/contract";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Card } from "../../components/Card";
+import { CarPhoto } from "../../components/CarPhoto";
+import { IconButton } from "../../components/IconButton";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { radii, spacing } from "../../constants/theme";
+import { useAppNavigation } from "../../navigation/types";
+import { gainInCents, type CarSale } from "../../services/stats/sales";
+import { formatCount, formatDate, formatMoney } from "../../utils/format";
+import { formatGain } from "../stats/formatGain";
+
+export function SaleCard({ sale, onUndo }: { sale: CarSale; onUndo(): void }): ReactElement {
+  const navigation = useAppNavigation();
+  const { car, price, currency, soldOn } = sale;
+  const gain = gainInCents(sale);
+  return (
+    <Card flush style={styles.card}>
+      <Touchable
+        onPress={() => navigation.navigate("CarDetail", { id: car.id })}
+        style={styles.car}
+      >
+        <CarPhoto photoKey={car.photoKeys[0]} size="thumb" style={styles.photo} />
+        <View style={styles.words}>
+          <Text variant="smallStrong" color="heading" numberOfLines={2}>
+            {carTitle(car)}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {formatDate(soldOn)}
+            {car.quantity > 0 && ` · ${formatCount(car.quantity)} left`}
+          </Text>
+          <View style={styles.amounts}>
+            <Text variant="strong" color="accent">
+              {formatMoney(price, currency)}
+            </Text>
+            {gain !== null && (
+              <Text variant="caption" color="secondary">
+                {formatGain(fromCents(gain), currency)}
+              </Text>
+            )}
+          </View>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="arrow-undo-outline"
+        label={`Undo the sale of ${carTitle(car)}`}
+        onPress={onUndo}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingRight: spacing.xs, flexDirection: "row", alignItems: "center" },
+  car: {
+    flex: 1,
+    padding: spacing.md,
+    paddingRight: 0,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+  },
+  photo: { width: 80, height: 64, borderRadius: radii.control },
+  words: { flex: 1, gap: 2 },
+  amounts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: spacing.sm,
+  },
+});

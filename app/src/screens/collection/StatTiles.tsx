@@ -1,0 +1,63 @@
+import { isToPhotograph } from "@shelfpark/contract";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { cardLook } from "../../components/Card";
+import { Icon } from "../../components/Icon";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { spacing } from "../../constants/theme";
+import { useAppNavigation } from "../../navigation/types";
+import { useShelf } from "../../services/collection/hooks";
+import { useTotals } from "../../services/stats/useTotals";
+import { formatCount, formatMoney } from "../../utils/format";
+
+function Tile({ figure, label }: { figure: string | false; label: string }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Touchable
+      aria-label={`${label}: ${figure || "not known yet"}. Open Stats`}
+      onPress={() => navigation.navigate("Stats")}
+      style={styles.tile}
+    >
+      <Text variant="figure" color="accent">
+        {figure || "…"}
+      </Text>
+      <View style={styles.caption}>
+        <Text variant="caption" color="secondary">
+          {label}
+        </Text>
+        <Icon name="chevron-forward" size={12} color="secondary" />
+      </View>
+    </Touchable>
+  );
+}
+
+export function StatTiles(): ReactElement {
+  const { cars, isComplete } = useShelf();
+  const { carCount, totalValue, currency, notConverted } = useTotals(cars).totals;
+  return (
+    <View style={styles.tiles}>
+      <Tile
+        figure={isComplete && formatCount(carCount)}
+        label={cars.some(isToPhotograph) ? "Cars posted" : "Cars owned"}
+      />
+      <Tile
+        figure={isComplete && formatMoney(totalValue, currency)}
+        label={notConverted.length > 0 ? `Value in ${currency}` : "Total value"}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: spacing.md,
+  },
+  tile: { ...cardLook, flexGrow: 1, minWidth: "40%", padding: spacing.md, alignItems: "center" },
+  caption: { flexDirection: "row", alignItems: "center", gap: 2 },
+});

@@ -1,0 +1,28 @@
+/** A short word, a year or an item number that is one character off is another car's. */
+export function typosAllowed(term: string): number {
+  if (term.length < 4 || /\d/.test(term)) return 0;
+  return term.length < 8 ? 1 : 2;
+}
+
+/** Whether a word begins with the term, but for letters that are wrong, missing, extra or swapped. */
+export function beginsNearly(
+  word: string,
+  term: string,
+  typos: number,
+  inWord = 0,
+  inTerm = 0,
+): boolean {
+  while (inTerm < term.length && word[inWord] === term[inTerm]) {
+    inWord += 1;
+    inTerm += 1;
+  }
+  if (term.length - inTerm <= typos) return true;
+  if (typos === 0) return false;
+  const areSwapped = word[inWord] === term[inTerm + 1] && word[inWord + 1] === term[inTerm];
+  return (
+    beginsNearly(word, term, typos - 1, inWord + 1, inTerm + 1) ||
+    beginsNearly(word, term, typos - 1, inWord + 1, inTerm) ||
+    beginsNearly(word, term, typos - 1, inWord, inTerm + 1) ||
+    (areSwapped && beginsNearly(word, term, typos - 1, inWord + 2, inTerm + 2))
+  );
+}

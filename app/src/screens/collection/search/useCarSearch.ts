@@ -1,0 +1,24 @@
+import { useEffect, useMemo, useState } from "react";
+import type { ShelfCar } from "../../../services/collection/types";
+import { CarIndex, type Hits } from "./CarIndex";
+
+// The grid is drawn first, and the cars are then read in slices too short to hold up a scroll.
+const HEAD_START_MS = 300;
+const SLICE = 200;
+
+/** The cars that match what was typed, or undefined while nothing is. */
+export function useCarSearch(cars: readonly ShelfCar[], query: string): Hits<ShelfCar> | undefined {
+  const [index] = useState(() => new CarIndex<ShelfCar>());
+
+  useEffect(() => {
+    let timer = setTimeout(() => learnFrom(0), HEAD_START_MS);
+    function learnFrom(start: number): void {
+      const end = start + SLICE;
+      index.learn(cars.slice(start, end));
+      if (end < cars.length) timer = setTimeout(() => learnFrom(end), 0);
+    }
+    return () => clearTimeout(timer);
+  }, [index, cars]);
+
+  return useMemo(() => index.search(cars, query), [index, cars, query]);
+}

@@ -1,0 +1,117 @@
+import type { AlbumInfo, CarPatch } from "@shelfpark/contract";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AlbumSheet } from "../../../components/cars/AlbumSheet";
+import { Dialog } from "../../../components/Dialog";
+import { useToast } from "../../../components/Toast";
+import { spacing } from "../../../constants/theme";
+import { useCollection } from "../../../services/collection/hooks";
+import { plural } from "../../../utils/format";
+import { intoAlbums, outOfAlbum } from "./albumPatches";
+import { BarAction } from "./BarAction";
+import { BulkEditSheet } from "./BulkEditSheet";
+import { useBackToStop, type Selection } from "./useSelection";
+
+interface SelectionBarProps {
+  selection: Selection;
+  /** The cars in the grid, which "Select all" takes. */
+  shown: readonly { id: string }[];
+  /** The album in the grid, which cars can be taken out of. */
+  album?: AlbumInfo;
+}
+
+/** What can be done to many cars at once. */
+export function SelectionBar({ selection, shown, album }: SelectionBarProps): ReactElement {
+  const collection = useCollection();
+  const toast = useToast();
+  const [task, setTask] = useState<"album" | "change" | "delete">();
+  useBackToStop(selection);
+  const ids = [...(selection.ids ?? [])];
+  const cars = plural(ids.length, "car");
+  const disabled = ids.length === 0;
+  const close = (): void => setTask(undefined);
+
+  async function finish(work: Promise<unknown>, outcome: string): Promise<void> {
+    await work;
+    toast.show(`${cars} ${outcome}`);
+    selection.stop();
+  }
+
+  async function addTo(albumIds: string[]): Promise<void> {
+    if (albumIds.length === 0) return;
+    await finish(
+      collection.editCars(ids, intoAlbums(albumIds)),
+      `added to ${plural(albumIds.length, "album")}`,
+    );
+  }
+
+  function removeFrom({ id, name }: AlbumInfo): void {
+    finish(collection.editCars(ids, outOfAlbum(id)), `removed from ${name}`).catch(toast.showError);
+  }
+
+  const change = (patch: CarPatch): Promise<void> =>
+    finish(collection.editCars(ids, patch), "changed");
+
+  return (
+    <View role="toolbar" aria-label="Selected cars" style={styles.bar}>
+      {!disabled && shown.every(({ id }) => selection.ids?.has(id)) ? (
+        <BarAction icon="ellipse-outline" label="Select none" onPress={selection.start} />
+      ) : (
+        <BarAction
+          icon="checkmark-circle-outline"
+          label="Select all"
+          onPress={() => selection.add(shown)}
+        />
+      )}
+      <BarAction
+        icon="albums-outline"
+        label="Add to album"
+        disabled={disabled}
+        onPress={() => setTask("album")}
+      />
+      {album && (
+        <BarAction
+          icon="remove-circle-outline"
+          label="Remove"
+          disabled={disabled}
+          onPress={() => removeFrom(album)}
+        />
+      )}
+      <BarAction
+        icon="create-outline"
+        label="Change"
+        disabled={disabled}
+        onPress={() => setTask("change")}
+      />
+      <BarAction
+        icon="trash-outline"
+        label="Delete"
+        color="danger"
+        disabled={disabled}
+        onPress={() => setTask("delete")}
+      />
+
+      {task === "album" && <AlbumSheet albumIds={[]} onSave={addTo} onClose={close} />}
+      {task === "change" && <BulkEditSheet count={ids.length} onApply={change} onClose={close} />}
+      {task === "delete" && (
+        <Dialog
+          destructive
+          title={`Delete ${cars}?`}
+          message="Photos, likes, comments and sales go too. This can't be undone."
+          confirmLabel="Delete"
+          onConfirm={() => finish(collection.deleteCars(ids), "deleted")}
+          onCancel={close}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    marginHorizontal: -spacing.md,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.sm,
+  },
+});

@@ -1,0 +1,47 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { BackHandler, Platform } from "react-native";
+
+export interface Selection {
+  /** Undefined while no cars are being selected. */
+  ids: ReadonlySet<string> | undefined;
+  /** Also begins the selecting. */
+  toggle(car: { id: string }): void;
+  add(cars: readonly { id: string }[]): void;
+  /** Begins the selecting anew, with no car. */
+  start(): void;
+  stop(): void;
+}
+
+export function useSelection(): Selection {
+  const [ids, setIds] = useState<ReadonlySet<string>>();
+  const toggle = useCallback(({ id }: { id: string }) => {
+    setIds((current) => {
+      const next = new Set(current);
+      if (!next.delete(id)) next.add(id);
+      return next;
+    });
+  }, []);
+  const stop = useCallback(() => setIds(undefined), []);
+  return {
+    ids,
+    toggle,
+    add: (cars) => setIds(new Set([...(ids ?? []), ...cars.map(({ id }) => id)])),
+    start: () => setIds(new Set()),
+    stop,
+  };
+}
+
+/** Android's back button ends the selecting before it leaves the screen. */
+export function useBackToStop({ stop }: Selection): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== "android") return;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        stop();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [stop]),
+  );
+}

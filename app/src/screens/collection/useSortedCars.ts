@@ -1,0 +1,18 @@
+import { sortCars, type CarOrdering } from "@shelfpark/contract";
+import { useMemo } from "react";
+import { useCatalog } from "../../api/catalog";
+import { NEWEST_FIRST } from "../../components/cars/SortBar";
+import type { ShelfCar } from "../../services/collection/types";
+import { useStoredState } from "../../services/storage/useStoredState";
+
+/** Cars in the order that the user last chose, which holds for every grid of their own cars. */
+export function useSortedCars(cars: readonly ShelfCar[]): {
+  sorted: ShelfCar[];
+  ordering: CarOrdering;
+  setOrdering(ordering: CarOrdering): void;
+} {
+  const catalog = useCatalog();
+  const [ordering, setOrdering] = useStoredState("ordering", NEWEST_FIRST);
+  const sorted = useMemo(() => sortCars(cars, ordering, catalog), [cars, ordering, catalog]);
+  return { sorted, ordering, setOrdering };
+}

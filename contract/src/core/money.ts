@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { CURRENCIES } from "./regions";
 
 /** An exact amount with two decimals, such as "12.50". */
 export type Money = string;
@@ -14,7 +15,8 @@ export function fromCents(cents: bigint): Money {
   return `${cents < 0n ? "-" : ""}${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }
 
-const CURRENCY_MARK = String.raw`(?:[a-z]{0,3}\p{Sc}|[a-z]{3}|kr\.?|zł|kč|ft|fr\.?)`;
+const CODES = CURRENCIES.map(({ code }) => code).join("|");
+const CURRENCY_MARK = String.raw`(?:[a-z]{0,3}\p{Sc}|${CODES}|kr\.?|zł|kč|ft|fr\.?)`;
 const OUTER_CURRENCY = new RegExp(String.raw`^${CURRENCY_MARK}\s*|\s*${CURRENCY_MARK}$`, "giu");
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const UNGROUPED = /^(?=.*\d)(\d*)(?:[.,](\d*))?$/;

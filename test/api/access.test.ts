@@ -1,0 +1,82 @@
+import { randomUUID } from "node:crypto";
+import { routes } from "@shelfpark/contract";
+import { handlers } from "@shelfpark/server/routes/index";
+import { expect, test } from "vitest";
+import { apiClient } from "../support/client";
+import { signUp } from "../support/collectors";
+import { siteForTests } from "../support/siteForTests";
+
+const site = await siteForTests();
+const guest = apiClient(site.url);
+const nameOf = ({ method, path }) => `${method} ${path}`;
+const all = Object.values(routes);
+
+test("every route has one handler, and a place in the OpenAPI document", async () => {
+  expect(handlers.map(({ route }) => nameOf(route)).sort()).toEqual(
+    [...new Set(all.map(nameOf))].sort(),
+  );
+  const { paths } = await guest.call(routes.openApi);
+  expect(Object.values(paths).flatMap(Object.keys)).toHaveLength(all.length);
+});
+
+test.each(all)("$method $path declares its access, and holds a guest to it", async (route) => {
+  expect(["public", "account", "active", "collector", "admin"]).toContain(route.access);
+  const { status } = await guest.send(route, {
+    params: new Proxy({}, { get: () => randomUUID() }),
+  });
+  expect(status === 401).toBe(route.access !== "public");
+});
+
+test("a second user can change nothing of the first's", async () => {
+  const [ann, bob] = [await signUp(site), await signUp(site)];
+  const album = await ann.call(routes.createAlbum, { body: { name: "Rally" } });
+  const car = await ann.addCar({ albumIds: [album.id], quantity: 3 });
+  const sale = { id: randomUUID(), price: "5", currency: "USD", soldOn: "2026-01-01" };
+  await ann.call(routes.recordSale, { params: car, body: sale });
+  const [key, avatarKey] = [await ann.upload(), await ann.upload("avatar")];
+  const own = await bob.addCar();
+  const everything = () =>
+    Promise.all([
+      ann.call(routes.sync, { query: {} }),
+      ann.call(routes.getMe),
+      site.db
+        .selectFrom("media")
+        .selectAll()
+        .where("ownerId", "=", ann.id)
+        .orderBy("key")
+        .execute(),
+    ]);
+  const before = await everything();
+
+  for (const [status, route, request] of [
+    [404, routes.updateCar, { params: car, body: { model: "Mine" } }],
+    [404, routes.deleteCar, { params: car }],
+    [404, routes.recordSale, { params: car, body: { ...sale, id: randomUUID() } }],
+    [404, routes.undoSale, { params: { id: car.id, saleId: sale.id } }],
+    [404, routes.renameAlbum, { params: album, body: { name: "Mine" } }],
+    [404, routes.deleteAlbum, { params: album }],
+    [404, routes.deleteMedia, { params: { key } }],
+    [409, routes.createCar, { body: await bob.carInput({ id: car.id }) }],
+    [409, routes.createAlbum, { body: { id: album.id, name: "Mine" } }],
+    [400, routes.createCar, { body: await bob.carInput({ photoKeys: [key] }) }],
+    [400, routes.updateCar, { params: own, body: { albumIds: [album.id] } }],
+    [400, routes.updateCar, { params: own, body: { ownerId: ann.id } }],
+    [400, routes.updateMe, { body: { avatarKey } }],
+  ]) {
+    expect(await bob.refusal(route, request), nameOf(route)).toMatchObject({ status });
+  }
+  expect(await everything()).toEqual(before);
+});
+
+test.each([
+  ["malformed JSON", '{"email":', 400, "malformed_json"],
+  ["a list", "[]", 400, "invalid_input"],
+  ["an oversized body", JSON.stringify({ email: "x".repeat(200_000) }), 413, "too_large"],
+])("%s is refused by name", async (_, body, status, code) => {
+  const response = await fetch(`${site.url}/auth/code`, {
+    method: "POST",
+    headers: { "content-type": "application/json" },
+    body,
+  });
+  expect([response.status, (await response.json()).error.code]).toEqual([status, code]);
+});

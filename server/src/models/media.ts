@@ -1,5 +1,5 @@
 import type { MediaPurpose } from "@shelfpark/contract";
-import type { Insertable, Selectable } from "kysely";
+import { sql, type Insertable, type Selectable } from "kysely";
 import type { Database, Transaction } from "../db/database";
 import { ago, isAmong } from "../db/expressions";
 import type { Tables } from "../db/tables";
@@ -58,6 +58,8 @@ export async function lockStaleUploads(tx: Transaction, limit: number): Promise<
     .select("key")
     .where("attachedTo", "is", null)
     .where("createdAt", "<", ago("1 day"))
+    // An open report holds its copies of photos as unattached uploads.
+    .where(sql<boolean>`key not in (select unnest("photoKeys") from reports where status = 'open')`)
     .limit(limit)
     .forUpdate()
     .skipLocked()

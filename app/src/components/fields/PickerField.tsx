@@ -8,6 +8,7 @@ export interface PickerFieldProps
   value: string | null;
   onChange(value: string): void;
   placeholder: string;
+  onOpen?(): void;
 }
 
 /** One choice from a long list, made in the full-page picker. */
@@ -18,6 +19,7 @@ export function PickerField({
   sections,
   find,
   renderFooter,
+  onOpen,
   ...field
 }: PickerFieldProps): ReactElement {
   const [open, setOpen] = useState(false);
@@ -26,7 +28,10 @@ export function PickerField({
       <SelectField
         {...field}
         value={options.find((option) => option.value === value)?.label}
-        onPress={() => setOpen(true)}
+        onPress={() => {
+          setOpen(true);
+          onOpen?.();
+        }}
       />
       {open && (
         <SearchPicker

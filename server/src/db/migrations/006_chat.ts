@@ -9,7 +9,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "lastSeq" integer not null default 0,
       unique ("firstUserId", "secondUserId"),
       check ("firstUserId" < "secondUserId")
-    );
+    ) with (fillfactor = 80);
     create index on conversations ("secondUserId");
 
     create table "conversationMembers" (
@@ -17,10 +17,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "userId" uuid not null references users on delete cascade,
       "readSeq" integer not null default 0,
       "unreadCount" integer not null default 0 check ("unreadCount" >= 0),
-      "lastMessageAt" timestamptz(3),
+      "activeAt" timestamptz(3),
       primary key ("conversationId", "userId")
     );
-    create index on "conversationMembers" ("userId", "lastMessageAt", "conversationId");
+    create index on "conversationMembers" ("userId", "activeAt", "conversationId");
+    create index on "conversationMembers" ("userId") where "unreadCount" > 0;
 
     create table messages (
       id uuid primary key,
@@ -28,7 +29,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       seq integer not null,
       "senderId" uuid references users on delete set null,
       text text check (char_length(text) between 1 and 2000),
-      "imageKey" text references media on delete set null,
+      -- Deferred, so that attaching the image is what refuses a bad key, with its reason.
+      "imageKey" text references media on delete set null deferrable initially deferred,
       "carId" uuid references cars on delete set null,
       removed boolean not null default false,
       "createdAt" timestamptz(3) not null default now(),

@@ -13,7 +13,8 @@ export interface ChatTables {
     userId: string;
     readSeq: Generated<number>;
     unreadCount: Generated<number>;
-    lastMessageAt: Date | null;
+    /** Orders the member's list. Null keeps out a conversation that only the other has opened. */
+    activeAt: Date | null;
   };
   messages: {
     id: string;

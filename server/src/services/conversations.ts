@@ -1,0 +1,118 @@
+import {
+  idSchema,
+  messageSeqSchema,
+  PAGE_SIZE,
+  type Conversation,
+  type Message,
+  type MessagesQuery,
+  type OpenConversation,
+  type Page,
+  type PageQuery,
+} from "@shelfpark/contract";
+import { z } from "zod";
+import type { Context } from "../context";
+import { decodeCursor, toPage } from "../db/paging";
+import { NotFoundError, RuleError } from "../errors";
+import {
+  ensureConversation,
+  findConversation,
+  findConversations,
+  sumUnreadMessages,
+} from "../models/conversations";
+import { findMessages, type MessageRange } from "../models/messages";
+import { findVisibleUser } from "../models/users";
+import { toConversation, toMessage } from "./chatViews";
+
+const conversationPosition = z.tuple([
+  z
+    .int()
+    .min(0)
+    .max(Date.UTC(9999, 0))
+    .transform((milliseconds) => new Date(milliseconds)),
+  idSchema,
+]);
+
+const messagePosition = z.union([
+  z.strictObject({ after: messageSeqSchema }),
+  z.strictObject({ before: messageSeqSchema }),
+]);
+
+export async function requireConversation(
+  ctx: Context,
+  memberId: string,
+  id: string,
+): Promise<Conversation> {
+  const row = await findConversation(ctx.db, memberId, id);
+  if (!row) throw new NotFoundError("conversation");
+  return toConversation(ctx, memberId, row);
+}
+
+export async function listConversations(
+  ctx: Context,
+  memberId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Conversation>> {
+  const before = decodeCursor(cursor, conversationPosition);
+  return toPage(
+    await findConversations(ctx.db, memberId, before, limit + 1),
+    limit,
+    (row) => [row.activeAt?.getTime(), row.id],
+    (row) => toConversation(ctx, memberId, row),
+  );
+}
+
+async function pageOfMessages(
+  ctx: Context,
+  memberId: string,
+  conversationId: string,
+  { after, cursor, limit }: MessagesQuery,
+): Promise<Page<Message>> {
+  const range: MessageRange = decodeCursor(cursor, messagePosition) ?? { after };
+  return toPage(
+    await findMessages(ctx.db, memberId, conversationId, range, limit + 1),
+    limit,
+    ({ seq }) => (range.after === undefined ? { before: seq } : { after: seq }),
+    (row) => toMessage(ctx, row),
+  );
+}
+
+export async function listMessages(
+  ctx: Context,
+  memberId: string,
+  conversationId: string,
+  query: MessagesQuery,
+): Promise<Page<Message>> {
+  const page = await pageOfMessages(ctx, memberId, conversationId, query);
+  // Only a member's page can hold anything.
+  if (page.items.length === 0) await requireConversation(ctx, memberId, conversationId);
+  return page;
+}
+
+export async function openConversation(
+  ctx: Context,
+  memberId: string,
+  id: string,
+): Promise<OpenConversation> {
+  const [conversation, messages] = await Promise.all([
+    requireConversation(ctx, memberId, id),
+    pageOfMessages(ctx, memberId, id, { limit: PAGE_SIZE }),
+  ]);
+  return { ...conversation, messages };
+}
+
+export async function startConversation(
+  ctx: Context,
+  openerId: string,
+  otherId: string,
+): Promise<OpenConversation> {
+  if (otherId === openerId) throw new RuleError("own_account", "You can't message yourself.");
+  if (!(await findVisibleUser(ctx.db, openerId, otherId))) throw new NotFoundError("collector");
+  return openConversation(ctx, openerId, await ensureConversation(ctx.db, openerId, otherId));
+}
+
+export async function countUnreadMessages(
+  { db }: Context,
+  memberId: string,
+): Promise<{ count: number }> {
+  return { count: await sumUnreadMessages(db, memberId) };
+}

@@ -2,7 +2,11 @@ import { App } from "@shelfpark/app/App";
 import type { AppServices } from "@shelfpark/app/src/services/appServices";
 import { serverAddress } from "@shelfpark/app/src/services/platform/address";
 import { registerRootComponent } from "expo";
+import { localPush } from "./localPush";
 
-const services: AppServices = { serverUrl: serverAddress(process.env.EXPO_PUBLIC_API_URL) };
+const services: AppServices = {
+  serverUrl: serverAddress(process.env.EXPO_PUBLIC_API_URL),
+  push: localPush,
+};
 
 registerRootComponent(() => <App services={services} />);

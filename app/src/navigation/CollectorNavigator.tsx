@@ -5,6 +5,7 @@ import { useMemo, type ComponentType, type ReactElement } from "react";
 import { CollectionScreen } from "../screens/collection/CollectionScreen";
 import { CommunityScreen } from "../screens/community/CommunityScreen";
 import { ExploreScreen } from "../screens/explore/ExploreScreen";
+import { useIncomingNotifications } from "../screens/notifications/useIncomingNotifications";
 import { ProfileScreen } from "../screens/profile/ProfileScreen";
 import { useServices } from "../services/appServices";
 import { containerOptions } from "./containerOptions";
@@ -17,6 +18,8 @@ const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator<TabParams>();
 
 function Tabs(): ReactElement {
+  // The tabs stay mounted under every other screen.
+  useIncomingNotifications();
   return (
     <Tab.Navigator
       initialRouteName="Collection"

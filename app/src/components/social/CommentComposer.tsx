@@ -1,7 +1,8 @@
 import { newCommentSchema } from "@shelfpark/contract";
 import { randomUUID } from "expo-crypto";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useAddComment } from "../../api/comments";
+import { useStoredState } from "../../services/storage/useStoredState";
 import { Composer } from "../Composer";
 
 interface Draft {
@@ -10,26 +11,29 @@ interface Draft {
   id?: string;
 }
 
-const BLANK: Draft = { text: "" };
+function draftOf(text: string | undefined): Draft | undefined {
+  return text ? { text } : undefined;
+}
 
 export function CommentComposer({ carId }: { carId: string }): ReactElement {
   const addComment = useAddComment(carId);
-  const [draft, setDraft] = useState(BLANK);
+  const [draft, setDraft] = useStoredState<Draft | undefined>(`commentDraft:${carId}`, undefined);
+  const text = draft?.text ?? "";
 
   async function send(): Promise<void> {
-    const comment = { id: draft.id ?? randomUUID(), text: draft.text };
-    setDraft(comment);
+    const comment = { id: draft?.id ?? randomUUID(), text };
+    await setDraft(comment);
     await addComment(comment);
     // What was typed while it was on its way stays.
-    setDraft(({ text }) => ({ text: text.replace(comment.text, "") }));
+    await setDraft((latest) => draftOf(latest?.text.replace(text, "")));
   }
 
   return (
     <Composer
       label="Add a comment"
       schema={newCommentSchema.shape.text}
-      value={draft.text}
-      onChangeText={(text) => setDraft({ text })}
+      value={text}
+      onChangeText={(typed) => setDraft(draftOf(typed))}
       onSend={send}
     />
   );

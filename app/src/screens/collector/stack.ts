@@ -1,4 +1,6 @@
 import type { StackScreens } from "../../navigation/types";
+import { BlockedScreen } from "./BlockedScreen";
+import { FollowListScreen } from "./FollowListScreen";
 
 export type CollectorParams = {
   Collector: { id: string };
@@ -7,4 +9,8 @@ export type CollectorParams = {
   Blocked: undefined;
 };
 
-export const collectorScreens: Partial<StackScreens<CollectorParams>> = {};
+export const collectorScreens: Partial<StackScreens<CollectorParams>> = {
+  Followers: { component: FollowListScreen, path: "collectors/:id/followers" },
+  Following: { component: FollowListScreen, path: "collectors/:id/following" },
+  Blocked: { component: BlockedScreen, path: "blocked" },
+};

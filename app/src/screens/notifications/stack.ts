@@ -1,7 +1,10 @@
 import type { StackScreens } from "../../navigation/types";
+import { NotificationsScreen } from "./NotificationsScreen";
 
 export type NotificationParams = {
   Notifications: undefined;
 };
 
-export const notificationScreens: Partial<StackScreens<NotificationParams>> = {};
+export const notificationScreens: StackScreens<NotificationParams> = {
+  Notifications: { component: NotificationsScreen, path: "notifications" },
+};

@@ -1,0 +1,48 @@
+import type { Notification } from "@shelfpark/contract";
+import type { QueryKey } from "@tanstack/react-query";
+import { useEffect, useEffectEvent } from "react";
+import { carKey } from "../../api/cars";
+import { commentsKey } from "../../api/comments";
+import { meKey } from "../../api/me";
+import { notificationsKey } from "../../api/notifications";
+import { collectorKey } from "../../api/profiles";
+import { useSocketEvent } from "../../api/socketEvents";
+import { useAppNavigation } from "../../navigation/types";
+import { useAccount } from "../../services/account";
+import { useServices, type PushMessage } from "../../services/appServices";
+import { startPush } from "../../services/push";
+import { openTarget } from "./kinds";
+
+type News = Pick<Notification, "type" | "targetId">;
+
+function outdatedBy({ type, targetId }: News, userId: string): QueryKey[] {
+  if (type === "like") return [carKey(targetId)];
+  if (type === "comment") return [carKey(targetId), commentsKey(targetId)];
+  return type === "follow" ? [meKey, collectorKey(userId)] : [];
+}
+
+/** Keeps the bell, the list and what they tell of up to date, and opens a tapped push. */
+export function useIncomingNotifications(): void {
+  const { queryClient, userId } = useAccount();
+  const { push } = useServices();
+  const navigation = useAppNavigation();
+
+  function refresh(news?: News): void {
+    for (const queryKey of [notificationsKey, ...(news ? outdatedBy(news, userId) : [])]) {
+      void queryClient.invalidateQueries({ queryKey });
+    }
+  }
+
+  useSocketEvent("notification.new", ({ notification }) => refresh(notification));
+  useSocketEvent("connected", () => refresh());
+  // Reading a conversation also reads its notification.
+  useSocketEvent("read", (frame) => {
+    if (frame.userId === userId) refresh();
+  });
+
+  const onPush = useEffectEvent((message: PushMessage) => {
+    refresh(message);
+    if (message.opened) openTarget(navigation, message);
+  });
+  useEffect(() => push && startPush(push, userId, (message) => onPush(message)), [push, userId]);
+}

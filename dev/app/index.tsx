@@ -3,10 +3,12 @@ import type { AppServices } from "@shelfpark/app/src/services/appServices";
 import { serverAddress } from "@shelfpark/app/src/services/platform/address";
 import { registerRootComponent } from "expo";
 import { localPush } from "./localPush";
+import { localSubscriptions } from "./subscriptions";
 
 const services: AppServices = {
   serverUrl: serverAddress(process.env.EXPO_PUBLIC_API_URL),
   push: localPush,
+  subscriptions: localSubscriptions,
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -1,5 +1,6 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
+import type { Tokens } from "@shelfpark/contract";
 
 const NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
@@ -17,4 +18,16 @@ export function chromiumOptions() {
   const executablePath = process.env.CHROMIUM_PATH ?? onPath.find((file) => existsSync(file));
   if (!executablePath) throw new Error("Install Chromium, or set CHROMIUM_PATH to where it is.");
   return { executablePath, args: ["--disable-gpu", "--disable-quic"] };
+}
+
+/** A browser context's `storageState` in which the app starts signed in. */
+export function signedInState(
+  origin: string,
+  { id, accessToken, refreshToken }: Tokens & { id: string },
+) {
+  const value = JSON.stringify({ userId: id, tokens: { accessToken, refreshToken } });
+  return {
+    cookies: [],
+    origins: [{ origin, localStorage: [{ name: "shelfpark.session", value }] }],
+  };
 }

@@ -6,6 +6,8 @@ import { CollectionScreen } from "../screens/collection/CollectionScreen";
 import { CommunityScreen } from "../screens/community/CommunityScreen";
 import { ExploreScreen } from "../screens/explore/ExploreScreen";
 import { useIncomingNotifications } from "../screens/notifications/useIncomingNotifications";
+import { usePurchaseRecovery } from "../screens/paywall/usePurchase";
+import { useQuotaPrompt } from "../screens/paywall/useQuotaPrompt";
 import { ProfileScreen } from "../screens/profile/ProfileScreen";
 import { useServices } from "../services/appServices";
 import { containerOptions } from "./containerOptions";
@@ -20,6 +22,8 @@ const Tab = createBottomTabNavigator<TabParams>();
 function Tabs(): ReactElement {
   // The tabs stay mounted under every other screen.
   useIncomingNotifications();
+  useQuotaPrompt();
+  usePurchaseRecovery();
   return (
     <Tab.Navigator
       initialRouteName="Collection"

@@ -1,3 +1,6 @@
+import { renewSubscriptions } from "../services/subscriptions";
 import type { Job } from "./job";
 
-export const subscriptionJobs: Job[] = [];
+export const subscriptionJobs: Job[] = [
+  { name: "renewSubscriptions", schedule: "*/10 * * * *", run: renewSubscriptions },
+];

@@ -1,3 +1,9 @@
-import type { Handler } from "./handle";
+import { routes } from "@shelfpark/contract";
+import { claimPurchase } from "../services/subscriptions";
+import { handle, type Handler } from "./handle";
 
-export const subscriptionHandlers: Handler[] = [];
+export const subscriptionHandlers: Handler[] = [
+  handle(routes.claimPurchase, (ctx, { viewer, body }) =>
+    claimPurchase(ctx, viewer.id, body.proof),
+  ),
+];

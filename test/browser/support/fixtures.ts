@@ -1,4 +1,6 @@
 import { test as base, expect, type BrowserContext, type Page } from "@playwright/test";
+import { localBilling } from "../../../dev/server/billing";
+import { signedInState } from "../../support/chromium";
 import type { Collector } from "../../support/collectors";
 import { startSite, type Site } from "../../support/site";
 import { browserBuild } from "./buildApp";
@@ -23,7 +25,7 @@ export const test = base.extend<{ openApp: OpenApp; complaints: string[] }, { si
   site: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here.
     async ({}, provide) => {
-      const site = await startSite({ browserBuild });
+      const site = await startSite({ browserBuild, billing: localBilling });
       await provide(site);
       await site.stop();
     },
@@ -43,12 +45,8 @@ export const test = base.extend<{ openApp: OpenApp; complaints: string[] }, { si
 
   async openApp({ browser, site, complaints }, provide) {
     const devices: BrowserContext[] = [];
-    await provide(async ({ id, accessToken, refreshToken }, path = "") => {
-      const session = JSON.stringify({ userId: id, tokens: { accessToken, refreshToken } });
-      const origins = [
-        { origin: site.url, localStorage: [{ name: "shelfpark.session", value: session }] },
-      ];
-      const device = await browser.newContext({ storageState: { cookies: [], origins } });
+    await provide(async (collector, path = "") => {
+      const device = await browser.newContext({ storageState: signedInState(site.url, collector) });
       devices.push(device);
       watchConsole(device, complaints);
       const page = await device.newPage();

@@ -1,7 +1,10 @@
 import type { StackScreens } from "../../navigation/types";
+import { PaywallScreen } from "./PaywallScreen";
 
 export type PaywallParams = {
   Paywall: undefined;
 };
 
-export const paywallScreens: Partial<StackScreens<PaywallParams>> = {};
+export const paywallScreens: StackScreens<PaywallParams> = {
+  Paywall: { component: PaywallScreen, path: "subscribe" },
+};

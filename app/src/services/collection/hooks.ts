@@ -35,10 +35,13 @@ export function useAlbums(): AlbumInfo[] {
   return useView((view) => view.shelf.albums);
 }
 
+export function useQueuedPosts(): number {
+  return useView((view) => view.queuedPosts);
+}
+
 /** After the posts that are queued. Infinity for a subscriber. */
 export function usePostsLeft(): number {
-  const queuedPosts = useView((view) => view.queuedPosts);
-  return Math.max(0, postsLeft(useMe()) - queuedPosts);
+  return Math.max(0, postsLeft(useMe()) - useQueuedPosts());
 }
 
 /** How many cars, albums and requests have changes that the server lacks. */

@@ -1,0 +1,112 @@
+import { postsLeft, type Me, type SubscriptionStatus } from "@shelfpark/contract";
+import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useMe } from "../../api/me";
+import { useBlockingError } from "../../api/useBlockingError";
+import { EmptyState } from "../../components/EmptyState";
+import { ErrorState } from "../../components/ErrorState";
+import { Notice } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { ScrollBody } from "../../components/ScrollBody";
+import { Bone, Skeleton } from "../../components/Skeleton";
+import { Text } from "../../components/Text";
+import { radii } from "../../constants/theme";
+import { useServices, type Plan } from "../../services/appServices";
+import { useQueuedPosts } from "../../services/collection/hooks";
+import { useIsOnline } from "../../services/connectivity";
+import { formatDate, plural } from "../../utils/format";
+import { Checkout } from "./Checkout";
+import { PlanCard } from "./PlanCard";
+import { UsageCard } from "./UsageCard";
+import { useNoteOffer } from "./useQuotaPrompt";
+
+const STATUS_NOTICES: Partial<Record<SubscriptionStatus, string>> = {
+  past_due: "Your last payment failed. Update your payment method in the store, then tap Restore.",
+  canceled: "Your subscription has ended.",
+};
+
+function Subscribed({ me: { subscriptionRenewsAt } }: { me: Me }): ReactElement {
+  const period = subscriptionRenewsAt
+    ? ` This period runs until ${formatDate(subscriptionRenewsAt)}.`
+    : "";
+  return (
+    <EmptyState
+      icon="checkmark-circle-outline"
+      title="You're subscribed"
+      hint={`Post as many cars as you like.${period}`}
+    />
+  );
+}
+
+function Usage({ me }: { me: Me }): ReactElement {
+  const waiting = useQueuedPosts() - postsLeft(me);
+  const subject = waiting === 1 ? "Your new car is" : `${plural(waiting, "new car")} are`;
+  const statusNotice = STATUS_NOTICES[me.subscriptionStatus];
+  return (
+    <>
+      {statusNotice ? <Notice icon="alert-circle-outline" message={statusNotice} /> : null}
+      <UsageCard me={me} />
+      {waiting > 0 && (
+        <Notice
+          icon="save-outline"
+          message={`${subject} saved on this device, and will be posted once you're subscribed.`}
+        />
+      )}
+    </>
+  );
+}
+
+function Offer({ plan }: { plan: UseQueryResult<Plan> }): ReactElement {
+  const { subscriptions } = useServices();
+  const error = useBlockingError(plan);
+  if (!subscriptions) {
+    return (
+      <EmptyState
+        icon="card-outline"
+        title="Subscribing is unavailable"
+        hint="Ask whoever runs your Shelfpark for a subscription."
+      />
+    );
+  }
+  if (error) return <ErrorState error={error} onRetry={plan.refetch} />;
+  if (!plan.data)
+    return (
+      <Skeleton>
+        <Bone height={200} borderRadius={radii.card} />
+      </Skeleton>
+    );
+  return (
+    <>
+      <PlanCard plan={plan.data} />
+      <Text variant="caption" color="secondary" centered>
+        Renews every {plan.data.period} until you cancel. Editing, comments, boards and messages are
+        always free.
+      </Text>
+    </>
+  );
+}
+
+export function PaywallScreen(): ReactElement {
+  const me = useMe();
+  const isOnline = useIsOnline();
+  const { subscriptions: store } = useServices();
+  const plan = useQuery({ queryKey: ["plan"], queryFn: store ? () => store.getPlan() : skipToken });
+  useNoteOffer();
+
+  const isSubscribed = me.subscriptionStatus === "active";
+  const canBuy = store && plan.data && isOnline && !isSubscribed;
+  return (
+    <Screen title="Subscription" footer={canBuy && <Checkout store={store} />}>
+      <ScrollBody>
+        {isSubscribed ? (
+          <Subscribed me={me} />
+        ) : (
+          <>
+            <Usage me={me} />
+            <Offer plan={plan} />
+          </>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}

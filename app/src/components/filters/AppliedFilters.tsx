@@ -1,4 +1,5 @@
 import {
+  CHASE_KINDS,
   CHASE_LABELS,
   CONDITION_LABELS,
   PACKAGING_LABELS,
@@ -37,8 +38,10 @@ function describe(filters: CarFilters, catalog: Catalog): AppliedFilter[] {
   add(color, { color: undefined });
   add(packaging && PACKAGING_LABELS[packaging], { packaging: undefined });
   add(condition && CONDITION_LABELS[condition], { condition: undefined });
-  for (const kind of chaseKind ?? []) {
-    add(CHASE_LABELS[kind], { chaseKind: toggled(chaseKind, kind) });
+  if (chaseKind?.length === CHASE_KINDS.length) {
+    add("Any chase", { chaseKind: undefined });
+  } else {
+    chaseKind?.forEach((kind) => add(CHASE_LABELS[kind], { chaseKind: toggled(chaseKind, kind) }));
   }
   add(country && countryName(country), { country: undefined });
   return applied;

@@ -17,7 +17,7 @@ import { ManufacturersFilter, ScaleFilter } from "./CatalogFilters";
 import { AnyOfFilter, OneOfFilter } from "./ChipFilters";
 import { ColorFilter, YearsFilter, type TypedYears } from "./TypedFilters";
 
-interface FilterSheetProps {
+export interface FilterSheetProps {
   filters: CarFilters;
   /** The filters that make no sense on this screen. */
   without?: ("country" | "forSale")[];

@@ -1,7 +1,10 @@
 import type { StackScreens } from "../../navigation/types";
+import { ForSaleScreen } from "./ForSaleScreen";
 
 export type ExploreParams = {
   ForSale: undefined;
 };
 
-export const exploreScreens: Partial<StackScreens<ExploreParams>> = {};
+export const exploreScreens: StackScreens<ExploreParams> = {
+  ForSale: { component: ForSaleScreen, path: "for-sale" },
+};

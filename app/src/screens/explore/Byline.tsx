@@ -1,0 +1,58 @@
+import type { Car } from "@shelfpark/contract";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Avatar } from "../../components/Avatar";
+import { Icon } from "../../components/Icon";
+import { LikeButton } from "../../components/social/LikeButton";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { spacing, TOUCH_TARGET } from "../../constants/theme";
+import { useAppNavigation } from "../../navigation/types";
+import { countryName, formatAge, formatCount, plural } from "../../utils/format";
+
+/** Who posted a car, where and when, and what others made of it. */
+export function Byline({ car }: { car: Car }): ReactElement {
+  const navigation = useAppNavigation();
+  const { owner, commentCount } = car;
+  return (
+    <View style={styles.byline}>
+      <Touchable
+        onPress={() => navigation.navigate("Collector", { id: owner.id })}
+        style={styles.owner}
+      >
+        <Avatar user={owner} size={32} />
+        <View style={styles.words}>
+          <Text variant="label" numberOfLines={1}>
+            {owner.handle}
+          </Text>
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {[formatAge(car.createdAt), countryName(owner.country)].filter(Boolean).join(" · ")}
+          </Text>
+        </View>
+      </Touchable>
+      {commentCount > 0 && (
+        <View
+          accessible
+          role="img"
+          aria-label={plural(commentCount, "comment")}
+          style={styles.comments}
+        >
+          <Icon name="chatbubble-outline" size={21} color="secondary" />
+          <Text variant="smallStrong" color="secondary">
+            {formatCount(commentCount)}
+          </Text>
+        </View>
+      )}
+      <LikeButton car={car} />
+    </View>
+  );
+}
+
+const line = { flexDirection: "row", alignItems: "center", gap: spacing.sm } as const;
+
+const styles = StyleSheet.create({
+  byline: { ...line, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  owner: { ...line, flex: 1, minHeight: TOUCH_TARGET },
+  words: { flex: 1 },
+  comments: { ...line, gap: spacing.xs },
+});

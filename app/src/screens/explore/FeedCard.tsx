@@ -1,0 +1,81 @@
+import { carTitle, CONDITION_LABELS, PACKAGING_LABELS, type Car } from "@shelfpark/contract";
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useOpenCar } from "../../api/cars";
+import { useCatalog } from "../../api/catalog";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { CarPhoto } from "../../components/CarPhoto";
+import { makerLine } from "../../components/cars/makerLine";
+import { ribbonsOf } from "../../components/cars/ribbonsOf";
+import { Ribbons } from "../../components/Ribbons";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { spacing } from "../../constants/theme";
+import { useAppNavigation } from "../../navigation/types";
+import { useAccount } from "../../services/account";
+import { formatMoney } from "../../utils/format";
+import { Byline } from "./Byline";
+
+export const PHOTO_ASPECT = 16 / 10;
+
+interface FeedCardProps {
+  car: Car;
+  offersContact?: boolean;
+}
+
+/** Memoized, so that a like redraws its own card alone. */
+export const FeedCard = memo(function FeedCard({
+  car,
+  offersContact,
+}: FeedCardProps): ReactElement {
+  const { userId } = useAccount();
+  const navigation = useAppNavigation();
+  const openCar = useOpenCar();
+  const facts = [
+    makerLine(car, useCatalog()),
+    CONDITION_LABELS[car.condition],
+    PACKAGING_LABELS[car.packaging],
+  ];
+  return (
+    <Card flush role="article">
+      <Touchable onPress={() => openCar(car)}>
+        <CarPhoto photoKey={car.photoKeys[0]} size="thumb" style={styles.photo} />
+        <View style={styles.words}>
+          <Text variant="strong" color="heading" numberOfLines={2}>
+            {carTitle(car)}
+          </Text>
+          <Text variant="small" color="secondary" numberOfLines={2}>
+            {facts.filter(Boolean).join(" · ")}
+          </Text>
+          {car.forSale && car.askingPrice !== null && (
+            <View style={styles.offer}>
+              <Text variant="title" color="accent">
+                {formatMoney(car.askingPrice, car.currency)}
+              </Text>
+              {car.openToTrades && <Text variant="label">Open to trades</Text>}
+            </View>
+          )}
+        </View>
+        <Ribbons ribbons={ribbonsOf(car)} />
+      </Touchable>
+      <Byline car={car} />
+      {offersContact && car.forSale && car.ownerId !== userId && (
+        <Button
+          variant="outlined"
+          icon="chatbubble-outline"
+          label="Contact seller"
+          onPress={() => navigation.navigate("Chat", { userId: car.ownerId, carId: car.id })}
+          style={styles.contact}
+        />
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  photo: { aspectRatio: PHOTO_ASPECT },
+  words: { padding: spacing.md, paddingBottom: spacing.xs, gap: 2 },
+  offer: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.md },
+  contact: { marginHorizontal: spacing.md, marginBottom: spacing.md },
+});

@@ -32,7 +32,7 @@ export function useOpenCar(): (car: Car | { id: string }) => void {
   return useCallback(
     (car) => {
       if ("owner" in car) queryClient.setQueryData(carKey(car.id), car);
-      navigation.navigate("CarDetail", { id: car.id });
+      navigation.push("CarDetail", { id: car.id });
     },
     [queryClient, navigation],
   );

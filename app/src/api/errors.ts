@@ -28,6 +28,10 @@ export class ApiError extends ExplainedError {
   }
 }
 
+export function isNotFound(error: unknown): error is ApiError {
+  return error instanceof ApiError && error.status === 404;
+}
+
 export function messageOf(error: unknown): string {
   return error instanceof ExplainedError ? error.message : "Something went wrong. Try again.";
 }

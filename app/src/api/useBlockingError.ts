@@ -1,5 +1,5 @@
 import { useIsOnline } from "../services/connectivity";
-import { ApiError, OfflineError } from "./errors";
+import { isNotFound, OfflineError } from "./errors";
 
 const offline = new OfflineError();
 
@@ -13,6 +13,5 @@ export function useBlockingError({
 }): Error | null {
   const isOnline = useIsOnline();
   if (!isOnline) return offline;
-  const isGone = error instanceof ApiError && error.status === 404;
-  return data === undefined || isGone ? error : null;
+  return data === undefined || isNotFound(error) ? error : null;
 }

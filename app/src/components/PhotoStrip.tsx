@@ -10,25 +10,15 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { usePhotoChooser } from "./usePhotoChooser";
 
-/** What a strip's photos are, where they are not plain URIs. */
-export interface PhotoKind {
-  fromUri(uri: string): Promise<string>;
-  toUri(photo: string): Promise<string>;
-  render(photo: string): ReactElement;
-}
-
-const PLAIN_URIS: PhotoKind = {
-  fromUri: (uri) => Promise.resolve(uri),
-  toUri: (uri) => Promise.resolve(uri),
-  render: (uri) => <Image source={uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />,
-};
-
 interface PhotoStripProps {
+  /** URIs, or the keys that `keep` gives. */
   photos: readonly string[];
+  /** Where each photo is loaded from, if `photos` holds keys. */
+  uris?: readonly (string | undefined)[];
   limit: number;
   /** Takes an updater, as the list may change while a photo is being prepared. */
   onChange(update: (photos: string[]) => string[]): void;
-  kind?: PhotoKind;
+  keep?(uri: string): Promise<string>;
 }
 
 function moveTo(photos: string[], photo: string, place: number): string[] {
@@ -39,28 +29,30 @@ function moveTo(photos: string[], photo: string, place: number): string[] {
 /** Photos being chosen. A tap on one offers to move, rotate or remove it. */
 export function PhotoStrip({
   photos,
+  uris = photos,
   limit,
   onChange,
-  kind = PLAIN_URIS,
+  keep = (uri) => Promise.resolve(uri),
 }: PhotoStripProps): ReactElement {
   const [menu, setMenu] = useState({ place: 0, visible: false });
   const chooser = usePhotoChooser({
     limit: limit - photos.length,
-    async onPicked(uris) {
-      for (const uri of uris) {
-        const photo = await kind.fromUri(uri);
+    async onPicked(picked) {
+      for (const uri of picked) {
+        const photo = await keep(uri);
         onChange((all) => [...all, photo]);
       }
     },
   });
 
-  async function rotate(photo: string): Promise<void> {
-    const turned = await kind.fromUri(await rotatePhoto(await kind.toUri(photo)));
+  async function rotate(photo: string, uri: string): Promise<void> {
+    const turned = await keep(await rotatePhoto(uri));
     onChange((all) => all.map((other) => (other === photo ? turned : other)));
   }
 
   function actionsAt(place: number): (SheetAction | false)[] {
     const photo = photos[place];
+    const uri = uris[place];
     if (photo === undefined) return [];
     const move = (to: number) => () => onChange((all) => moveTo(all, photo, to));
     const remove = (): void => onChange((all) => all.filter((other) => other !== photo));
@@ -69,7 +61,11 @@ export function PhotoStrip({
       place > 1 && { label: "Move to front", icon: "star-outline", onPress: move(0) },
       place > 0 && { label: "Move left", icon: "arrow-back", onPress: move(place - 1) },
       !isLast && { label: "Move right", icon: "arrow-forward", onPress: move(place + 1) },
-      { label: "Rotate", icon: "refresh-outline", onPress: () => rotate(photo) },
+      uri !== undefined && {
+        label: "Rotate",
+        icon: "refresh-outline",
+        onPress: () => rotate(photo, uri),
+      },
       { label: "Remove", icon: "trash-outline", destructive: true, onPress: remove },
     ];
   }
@@ -107,7 +103,7 @@ export function PhotoStrip({
             onPress={() => setMenu({ place, visible: true })}
             style={styles.tile}
           >
-            {kind.render(photo)}
+            <Image source={uris[place]} accessibilityLabel="" style={StyleSheet.absoluteFill} />
             {place === 0 && photos.length > 1 && (
               <Ribbons ribbons={[{ label: "Cover", tone: "grey" }]} />
             )}

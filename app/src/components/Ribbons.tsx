@@ -14,13 +14,26 @@ export interface RibbonProps {
   tone: keyof typeof TONES;
 }
 
+interface RibbonsProps {
+  ribbons: RibbonProps[];
+  /** As tags on a line among other content. */
+  inline?: boolean;
+}
+
 /** Sits in the top left corner of a card that clips its content. Several stack downwards. */
-export function Ribbons({ ribbons }: { ribbons: RibbonProps[] }): ReactElement | null {
+export function Ribbons({ ribbons, inline }: RibbonsProps): ReactElement | null {
   if (ribbons.length === 0) return null;
   return (
-    <View style={styles.corner}>
+    <View style={inline ? styles.line : styles.corner}>
       {ribbons.map(({ label, tone }) => (
-        <View key={label} style={[styles.ribbon, { backgroundColor: colors[TONES[tone].fill] }]}>
+        <View
+          key={label}
+          style={[
+            styles.ribbon,
+            inline ? styles.tag : styles.flag,
+            { backgroundColor: colors[TONES[tone].fill] },
+          ]}
+        >
           <Text variant="badge" color={TONES[tone].text} maxFontSizeMultiplier={1.4}>
             {label}
           </Text>
@@ -42,6 +55,8 @@ const styles = StyleSheet.create({
   ribbon: {
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
-    borderBottomRightRadius: radii.control,
   },
+  flag: { borderBottomRightRadius: radii.control },
+  line: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
+  tag: { borderRadius: radii.tag },
 });

@@ -39,7 +39,12 @@ async function reencode(uri: string): Promise<string> {
 }
 
 export function rotatePhoto(uri: string): Promise<string> {
-  return saveAsJpeg(ImageManipulator.manipulate(uri).rotate(90));
+  return saveAsJpeg(ImageManipulator.manipulate(uri).rotate(90)).catch(() => {
+    // An uploaded photo has to be fetched first.
+    throw new ExplainedError(
+      "That photo couldn't be rotated. Check your connection and try again.",
+    );
+  });
 }
 
 async function launch(source: PhotoSource, limit: number): Promise<ImagePicker.ImagePickerResult> {

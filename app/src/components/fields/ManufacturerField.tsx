@@ -1,5 +1,6 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { useMemo, type ReactElement } from "react";
-import { useCatalog } from "../../api/catalog";
+import { catalogKey, useCatalog } from "../../api/catalog";
 import { PickerField, type PickerFieldProps } from "./PickerField";
 
 interface ManufacturerFieldProps extends Pick<
@@ -14,6 +15,7 @@ export function ManufacturerField({
   recentIds = [],
   ...field
 }: ManufacturerFieldProps): ReactElement {
+  const queryClient = useQueryClient();
   const { manufacturers } = useCatalog();
   const options = useMemo(
     () =>
@@ -30,6 +32,8 @@ export function ManufacturerField({
       label="Manufacturer"
       placeholder="Choose a manufacturer"
       options={options}
+      // A requested name may have been approved a moment ago.
+      onOpen={() => void queryClient.invalidateQueries({ queryKey: catalogKey })}
       sections={[
         { title: "Recent", options: recent },
         { title: "All manufacturers", options },

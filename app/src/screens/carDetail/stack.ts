@@ -1,7 +1,10 @@
 import type { StackScreens } from "../../navigation/types";
+import { CarDetailScreen } from "./CarDetailScreen";
 
 export type CarDetailParams = {
   CarDetail: { id: string };
 };
 
-export const carDetailScreens: Partial<StackScreens<CarDetailParams>> = {};
+export const carDetailScreens: StackScreens<CarDetailParams> = {
+  CarDetail: { component: CarDetailScreen, path: "cars/:id" },
+};

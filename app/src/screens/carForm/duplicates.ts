@@ -54,10 +54,9 @@ function disagree(a: Described, b: Described): boolean {
   );
 }
 
-/** The car that is likely the same release. An owned one comes before one on the wishlist. */
-export function findDuplicate(index: DuplicateIndex, car: Described): OwnCar | undefined {
+/** The cars that are likely the same release, the surest first. */
+export function findDuplicates(index: DuplicateIndex, car: Described): OwnCar[] {
   const byNumber = index.get(numberKey(car)) ?? [];
   const byTitle = index.get(titleKey(car))?.filter((other) => !disagree(car, other)) ?? [];
-  const matches = [...byNumber, ...byTitle];
-  return matches.find((match) => match.owned) ?? matches[0];
+  return [...new Set([...byNumber, ...byTitle])];
 }

@@ -68,10 +68,11 @@ export function readCarForm(
   values: CarFormValues,
   saved: CarFields,
   needsPhoto: boolean,
-): { patch: CarPatch; problems: FieldErrors } {
+): { patch: CarPatch; problems?: FieldErrors } {
   const patch: CarPatch = {};
   const unreadable: FieldErrors = {};
-  for (const name of Object.keys(typedChanges(values, saved)) as FieldName[]) {
+  // A blank car's model is the one saved value that breaks a rule, so it is always read.
+  for (const name of ["model", ...Object.keys(typedChanges(values, saved))] as FieldName[]) {
     const { data, error } = carFieldsSchema.shape[name].safeParse(toInput(values, name));
     const problem = error?.issues[0]?.message;
     if (problem) unreadable[name] = problem;
@@ -81,18 +82,6 @@ export function readCarForm(
   if (!values.forSale) delete unreadable.askingPrice;
 
   const car = { ...saved, ...patch };
-  return { patch, problems: { ...carProblems(car, needsPhoto || isPosted(car)), ...unreadable } };
-}
-
-/**
- * Carries a choice of photos over a change to the saved ones: an upload gives a queued photo a new
- * key, and another device may replace or remove one.
- */
-export function followPhotos(chosen: string[], before: string[], now: string[]): string[] {
-  if (isSame(chosen, before)) return now;
-  return chosen.flatMap((key) => {
-    if (!before.includes(key) || now.includes(key)) return key;
-    const successor = now[before.indexOf(key)];
-    return successor === undefined || before.includes(successor) ? [] : successor;
-  });
+  const problems = { ...carProblems(car, needsPhoto || isPosted(car)), ...unreadable };
+  return Object.keys(problems).length > 0 ? { patch, problems } : { patch };
 }

@@ -64,7 +64,7 @@ export function ReportSheet({
             label="What's wrong?"
             choices={PROBLEMS}
             value={field.state.value}
-            onChange={field.handleChange}
+            onChange={(problem) => field.handleChange(problem)}
             error={errorOf(field)}
           />
         )}

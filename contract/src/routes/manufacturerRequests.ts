@@ -20,7 +20,7 @@ export const newManufacturerSchema = manufacturerNameSchema.extend({
 });
 export type NewManufacturer = z.output<typeof newManufacturerSchema>;
 
-const ratioRule = "Enter a number from 1 to 10,000, with up to 2 decimals.";
+const ratioRule = "Enter a number from 1 to 10000, with up to 2 decimals.";
 export const newScaleSchema = z.strictObject({
   ratio: z.number(ratioRule).min(1, ratioRule).max(10_000, ratioRule).multipleOf(0.01, ratioRule),
 });

@@ -1,0 +1,40 @@
+import { routes, type Suspension } from "@shelfpark/contract";
+import type { ReactElement } from "react";
+import { useAdminCall, useSuspensions } from "../../api/admin";
+import { Button } from "../../components/Button";
+import { EmptyState } from "../../components/EmptyState";
+import { QueryList } from "../../components/QueryList";
+import { CollectorRow } from "../../components/social/CollectorRow";
+import { useToast } from "../../components/Toast";
+import { formatDate } from "../../utils/format";
+
+export function SuspendedTab(): ReactElement {
+  const suspensions = useSuspensions();
+  const call = useAdminCall();
+  const toast = useToast();
+
+  async function lift({ id, handle }: Suspension): Promise<void> {
+    await call(routes.liftSuspension, { params: { id } });
+    toast.show(`${handle} is no longer suspended.`);
+  }
+
+  return (
+    <QueryList
+      query={suspensions}
+      renderItem={(user) => (
+        <CollectorRow
+          user={user}
+          detail={`Suspended ${formatDate(user.suspendedAt)}`}
+          action={<Button variant="outlined" label="Lift" onPress={() => lift(user)} />}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="people-outline"
+          title="No one is suspended"
+          hint="Collectors suspended over a report are listed here, where you can lift it."
+        />
+      }
+    />
+  );
+}

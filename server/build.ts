@@ -2,7 +2,8 @@ import { build } from "esbuild";
 import manifest from "./package.json" with { type: "json" };
 
 await build({
-  entryPoints: ["src/main.ts"],
+  entryPoints: ["src/main.ts", "src/services/importing/files/printWorkbook.js"],
+  entryNames: "[name]",
   outdir: "dist",
   bundle: true,
   platform: "node",

@@ -6,6 +6,7 @@ export * from "./cars/labels";
 export * from "./cars/makes";
 export * from "./cars/sales";
 export * from "./cars/search";
+export * from "./cars/sheetFields";
 export * from "./cars/sorting";
 export * from "./cars/standing";
 export * from "./cars/views";

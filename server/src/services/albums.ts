@@ -37,7 +37,7 @@ function requireAlbum({ albums }: OpenCollection, albumId: string): AlbumRow {
   return album;
 }
 
-async function markAlbumsChanged({ tx, owner, revision }: OpenCollection): Promise<void> {
+export async function markAlbumsChanged({ tx, owner, revision }: OpenCollection): Promise<void> {
   await updateUser(tx, owner.id, { revision, albumsRevision: revision });
 }
 

@@ -1,0 +1,38 @@
+/** What a column of a spreadsheet can hold, with the title that our own exports give it. */
+export const SHEET_FIELD_LABELS = {
+  name: "Full name",
+  manufacturer: "Manufacturer",
+  scale: "Scale",
+  make: "Make",
+  model: "Model",
+  year: "Year",
+  series: "Series",
+  castingName: "Casting name",
+  color: "Color",
+  condition: "Condition",
+  packaging: "Packaging",
+  state: "Status",
+  quantity: "Quantity",
+  purchasePrice: "Purchase price",
+  currentValue: "Current value",
+  currency: "Currency",
+  purchaseDate: "Purchase date",
+  itemNumber: "Item number",
+  releaseYear: "Release year",
+  chaseKind: "Chase",
+  variation: "Variation",
+  storagePlace: "Storage place",
+  albums: "Albums",
+  forSale: "For sale",
+  askingPrice: "Asking price",
+  openToTrades: "Open to trades",
+  private: "Private",
+  notes: "Public notes",
+  privateNote: "Private note",
+  sales: "Sales",
+  requestedManufacturer: "Requested manufacturer",
+  id: "Shelfpark ID",
+} as const;
+
+export type SheetField = keyof typeof SHEET_FIELD_LABELS;
+export const SHEET_FIELDS = Object.keys(SHEET_FIELD_LABELS) as SheetField[];

@@ -1,0 +1,125 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+import type { ColumnUse, ImportOptions, SheetField } from "@shelfpark/contract";
+import { InputError } from "../../../errors";
+import { OWN_COLUMNS } from "../../ownSheet";
+import { splitName } from "../cells/names";
+import { readYear } from "../cells/numbers";
+import type { SheetRow } from "../files/sheet";
+import { shareOf, type Recognize } from "./contents";
+import type { Table } from "./layout";
+import { scoreColumn } from "./scores";
+import { countKnownTitles, fieldsTitled } from "./titles";
+
+export interface Column {
+  index: number;
+  /** Empty where the sheet has no header. */
+  title: string;
+  /** Filled cells from all over the sheet. */
+  sample: string[];
+  use: ColumnUse;
+}
+
+const SAMPLE_ROWS = 200;
+const SHARED_USES: ColumnUse[] = ["privateNote", "extra", "skip"];
+
+function spread<Item>(items: Item[]): Item[] {
+  const step = Math.ceil(items.length / SAMPLE_ROWS);
+  return items.filter((_, index) => index % step === 0);
+}
+
+/** Our own export, whose titles are certain and whose text is taken exactly as it stands. */
+export function isOwnSheet({ header }: Table): boolean {
+  return header?.cells.some((title) => fieldsTitled(title).includes("id")) ?? false;
+}
+
+async function listColumns({ header, rows }: Table): Promise<Column[]> {
+  const width = rows.reduce((most, { cells }) => Math.max(most, cells.length), 0);
+  const columns: Column[] = [];
+  for (let index = 0; index < width; index++) {
+    const cells = spread(rows.filter(({ cells }) => cells[index]));
+    const sample = cells.map(({ cells }) => cells[index] ?? "");
+    const title = header?.cells[index] ?? "";
+    if (sample.length > 0) columns.push({ index, title, sample, use: "extra" });
+    await nextTurn();
+  }
+  return columns;
+}
+
+function assign(columns: Column[], column: Column, use: ColumnUse): void {
+  const isFree = SHARED_USES.includes(use) || columns.every((other) => other.use !== use);
+  if (column.use === "extra" && isFree) column.use = use;
+}
+
+async function assignByScore(table: Table, columns: Column[], recognize: Recognize): Promise<void> {
+  const hasKnownTitles = countKnownTitles(table.header?.cells ?? []) > 1;
+  const claims: { column: Column; field: SheetField; score: number }[] = [];
+  for (const column of columns) {
+    for (const [field, score] of scoreColumn(column, recognize, hasKnownTitles)) {
+      claims.push({ column, field, score });
+    }
+    await nextTurn();
+  }
+  claims.sort((a, b) => b.score - a.score);
+  for (const { column, field } of claims) assign(columns, column, field);
+}
+
+/** Every car needs a name. With no title to go by, it follows the make or holds the most makes. */
+function ensureName(columns: Column[]): void {
+  if (columns.some(({ use }) => use === "model" || use === "name" || use === "castingName")) return;
+  const free = columns.filter(({ use }) => use === "extra");
+  const make = columns.find(({ use }) => use === "make");
+  const afterMake = make && free.find(({ index }) => index === make.index + 1);
+  const likeness = ({ sample }: Column): number =>
+    shareOf(sample, (cell) => splitName(cell).make) +
+    Math.round(shareOf(sample, (cell) => /\p{L}{2}/u.test(cell)));
+  const likeliest = afterMake ?? free.toSorted((a, b) => likeness(b) - likeness(a))[0];
+  if (likeliest) likeliest.use = make ? "model" : "name";
+  else if (columns.length === 1 && columns[0]) columns[0].use = "name";
+}
+
+/** Beside "'67 Camaro", a "Year" of 2019 is when the toy came out. */
+function checkYear(columns: Column[], rows: SheetRow[]): void {
+  const using = (use: ColumnUse): Column | undefined => columns.find((one) => one.use === use);
+  const year = using("year");
+  const name = using("name") ?? using("castingName") ?? using("model");
+  if (!year || !name || using("releaseYear")) return;
+  const dated = spread(rows)
+    .map(({ cells }) => [
+      splitName(cells[name.index] ?? "").year,
+      readYear(cells[year.index] ?? ""),
+    ])
+    .filter((years) => years.every(Boolean));
+  if (shareOf(dated, ([named, given]) => named !== given) > 0.5) year.use = "releaseYear";
+}
+
+/** A field that the collector gives to one column is taken from the column that had it. */
+function applyChoices(columns: Column[], choices: ImportOptions["columns"] = {}): void {
+  const taken = Object.values(choices).filter((use) => !SHARED_USES.includes(use));
+  if (new Set(taken).size < taken.length) {
+    throw new InputError({ options: "Two columns can't fill the same field." });
+  }
+  for (const column of columns) {
+    column.use = choices[column.index] ?? (taken.includes(column.use) ? "extra" : column.use);
+  }
+}
+
+/** Decides what each column that has something in it is used for. */
+export async function matchColumns(
+  table: Table,
+  recognize: Recognize,
+  choices: ImportOptions["columns"],
+): Promise<Column[]> {
+  const columns = await listColumns(table);
+  if (isOwnSheet(table)) {
+    for (const column of columns) {
+      const own = OWN_COLUMNS.find(({ title }) => title === column.title);
+      assign(columns, column, own?.use ?? fieldsTitled(column.title)[0] ?? "extra");
+    }
+  } else {
+    await assignByScore(table, columns, recognize);
+    ensureName(columns);
+    checkYear(columns, table.rows);
+  }
+  applyChoices(columns, choices);
+  return columns;
+}

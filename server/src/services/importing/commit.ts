@@ -1,0 +1,89 @@
+import { randomUUID } from "node:crypto";
+import type { ImportOptions, ImportResult, SheetCar } from "@shelfpark/contract";
+import type { Context } from "../../context";
+import type { CarRecord } from "../../db/tables/collections";
+import { insertAlbum } from "../../models/albums";
+import { insertImport, insertImportedRows } from "../../models/imports";
+import { markAlbumsChanged } from "../albums";
+import { writeCars } from "../carWrites";
+import { changeCollection, wishlistIdOf, type OpenCollection } from "../collection";
+import { albumKey } from "./albumNames";
+import { batchesOf } from "./batches";
+import { readSheetFile } from "./files/readSheetFile";
+import { excerpt } from "./lineNotes";
+import { inTurn, planImport, type Plan } from "./plan";
+
+async function createAlbums(collection: OpenCollection, names: string[]): Promise<string[]> {
+  const { tx, owner, albums } = collection;
+  const before = albums.length;
+  for (const name of names) {
+    const album = await insertAlbum(tx, { ownerId: owner.id, name, kind: "custom" });
+    if (album) albums.push(album);
+  }
+  if (names.length > 0) await markAlbumsChanged(collection);
+  return albums.slice(before).map(({ id }) => id);
+}
+
+function recordMaker(collection: OpenCollection, plan: Plan): (car: SheetCar) => CarRecord {
+  const idsByName = new Map(
+    collection.albums.toReversed().map(({ name, id }) => [albumKey(name, plan), id]),
+  );
+  // Our own export names every album of a car, Wishlist included.
+  const wishlistId = plan.isOwn ? undefined : wishlistIdOf(collection);
+  // A millisecond apart, so that sorting by date keeps the sheet's order.
+  let addedAt = Date.now() - plan.newRows.length;
+
+  return (car) => {
+    const albumIds = car.albums.map((name) => idsByName.get(albumKey(name, plan)));
+    if (!car.owned) albumIds.push(wishlistId);
+    return {
+      ...car,
+      id: randomUUID(),
+      photoKeys: [],
+      albumIds: [...new Set(albumIds.filter((id) => id !== undefined))],
+      sales: car.sales.map((sale) => ({ ...sale, id: randomUUID() })),
+      removed: false,
+      createdAt: new Date(++addedAt),
+    };
+  };
+}
+
+async function carryOut(collection: OpenCollection, plan: Plan, fileName: string): Promise<string> {
+  const { tx, owner, revision } = collection;
+  const { id: importId } = await insertImport(tx, {
+    ownerId: owner.id,
+    fileName: excerpt(fileName),
+    created: plan.newRows.length,
+    albumIds: await createAlbums(collection, plan.newAlbums),
+    revision,
+  });
+
+  const toRecord = recordMaker(collection, plan);
+  for await (const batch of batchesOf(plan.newRows)) {
+    const added = batch.map(({ car, identity }) => ({ after: toRecord(car), identity }));
+    await writeCars(collection, added);
+    await insertImportedRows(
+      tx,
+      added.map(({ after, identity }) => ({ ...identity, importId, carId: after.id })),
+    );
+  }
+  return importId;
+}
+
+export function createImport(
+  { db }: Context,
+  ownerId: string,
+  upload: { name: string; bytes: Buffer },
+  options: ImportOptions,
+): Promise<ImportResult> {
+  return inTurn(async () => {
+    const file = await readSheetFile(upload.bytes);
+    // Planned under the owner's lock, so that a second press sees the rows of the first.
+    return changeCollection(db, ownerId, async (collection) => {
+      const plan = await planImport(collection.tx, collection, file, options);
+      const id = await carryOut(collection, plan, upload.name);
+      const created = plan.newRows.length;
+      return { id, created, skipped: plan.rows.length - created, problems: plan.problems };
+    });
+  });
+}

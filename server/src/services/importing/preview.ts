@@ -1,0 +1,104 @@
+import {
+  carState,
+  fromCents,
+  PREVIEW_ROWS,
+  worthInCents,
+  type ImportOptions,
+  type ImportPreview,
+} from "@shelfpark/contract";
+import type { Context } from "../../context";
+import { selectAlbums } from "../../models/albums";
+import { requireAccount } from "../profile";
+import type { Column } from "./columns/matchColumns";
+import { readSheetFile } from "./files/readSheetFile";
+import { excerpt } from "./lineNotes";
+import { inTurn, planImport, type Plan } from "./plan";
+import type { PlannedRow } from "./rows/readRow";
+
+const EXAMPLES = 3;
+const MAX_UNLISTED_SHOWN = 30;
+
+function totalsOf(rows: PlannedRow[]): ImportPreview["totals"] {
+  const totals = new Map<string, { paid: bigint; worth: bigint }>();
+  for (const { car } of rows.filter((row) => carState(row.car) === "owned")) {
+    const { purchasePrice, quantity, currency } = car;
+    if ((purchasePrice ?? car.currentValue) === null) continue;
+    const total = totals.get(currency) ?? { paid: 0n, worth: 0n };
+    total.paid += worthInCents({ currentValue: null, purchasePrice, quantity });
+    total.worth += worthInCents(car);
+    totals.set(currency, total);
+  }
+  return [...totals].map(([currency, { paid, worth }]) => ({
+    currency,
+    paid: fromCents(paid),
+    worth: fromCents(worth),
+  }));
+}
+
+function countLacking(rows: PlannedRow[]): ImportPreview["lacking"] {
+  const counts = {
+    manufacturerId: 0,
+    scaleId: 0,
+    currency: 0,
+    condition: 0,
+    packaging: 0,
+    owned: 0,
+  };
+  for (const { lacks } of rows) for (const field of lacks) counts[field]++;
+  return counts;
+}
+
+function describeColumn({ index, title, sample, use }: Column): ImportPreview["columns"][number] {
+  const examples = [...new Set(sample)].slice(0, EXAMPLES).map((cell) => excerpt(cell));
+  return { index, title: excerpt(title), examples, use };
+}
+
+function toPreview(plan: Plan, sheets: string[]): ImportPreview {
+  const { rows, newRows, counts, problems, ignored, questions, hasHeader, defaults } = plan;
+  const unlisted = new Set(newRows.flatMap((row) => row.unlistedManufacturer ?? []));
+  return {
+    rows: rows
+      .slice(0, PREVIEW_ROWS)
+      .map(({ line, car, outcome, problems, remarks }) => ({
+        line,
+        car,
+        outcome,
+        problems,
+        remarks,
+      })),
+    counts,
+    problems,
+    ignored,
+    questions,
+    sheets,
+    sheet: plan.name,
+    hasHeader,
+    columns: plan.columns.map(describeColumn),
+    defaults,
+    lacking: countLacking(rows),
+    unlistedManufacturers: [...unlisted].slice(0, MAX_UNLISTED_SHOWN),
+    unreadableRows: rows.filter((row) => row.isUnreadable).length,
+    newAlbums: plan.newAlbums,
+    totals: totalsOf(newRows),
+  };
+}
+
+export function previewImport(
+  { db }: Context,
+  ownerId: string,
+  bytes: Buffer,
+  options: ImportOptions,
+): Promise<ImportPreview> {
+  return inTurn(async () => {
+    const file = await readSheetFile(bytes);
+    const [owner, albums] = await Promise.all([
+      requireAccount(db, ownerId),
+      selectAlbums(db, ownerId),
+    ]);
+    const plan = await planImport(db, { owner, albums }, file, options);
+    return toPreview(
+      plan,
+      file.sheets.flatMap(({ name }) => name ?? []),
+    );
+  });
+}

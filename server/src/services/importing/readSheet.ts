@@ -1,0 +1,118 @@
+import {
+  CAR_DEFAULTS,
+  MAX_IMPORT_ROWS,
+  type ImportDefaults,
+  type ImportOptions,
+  type ImportQuestion,
+  type LineNote,
+} from "@shelfpark/contract";
+import { InputError } from "../../errors";
+import { batchesOf } from "./batches";
+import type { Catalog } from "./catalog";
+import { recognizer } from "./columns/contents";
+import { findTable, type Table } from "./columns/layout";
+import { isOwnSheet, matchColumns, type Column } from "./columns/matchColumns";
+import { countKnownTitles } from "./columns/titles";
+import { conventionsOf, studyHabits } from "./conventions";
+import { FileError, type Sheet, type SheetFile } from "./files/sheet";
+import { rowReader, type PlannedRow, type RowContext } from "./rows/readRow";
+
+export interface SheetReading {
+  name: string | null;
+  hasHeader: boolean;
+  isOwn: boolean;
+  columns: Column[];
+  defaults: ImportDefaults;
+  rows: PlannedRow[];
+  ignored: LineNote[];
+  questions: ImportQuestion[];
+}
+
+/** Unless one is asked for, the first that has column titles: a cover sheet has none. */
+function chooseSheet({ sheets }: SheetFile, name: string | undefined): Sheet {
+  const [first] = sheets;
+  if (!first) throw new FileError("no_rows");
+  const hasTitles = ({ rows }: Sheet): boolean =>
+    rows.slice(0, 10).some(({ cells }) => countKnownTitles(cells) > 1);
+  if (name === undefined) return sheets.find(hasTitles) ?? first;
+
+  const named = sheets.find((sheet) => sheet.name === name);
+  if (!named) throw new InputError({ options: "The file has no filled sheet of that name." });
+  return named;
+}
+
+function checkChoices({ defaults, manufacturers = {} }: ImportOptions, catalog: Catalog): void {
+  const ids = [defaults?.manufacturerId, ...Object.values(manufacturers)];
+  if (ids.some((id) => id && !catalog.manufacturerWithId(id))) {
+    throw new InputError({ options: "That manufacturer isn't listed. Choose another." });
+  }
+  if (defaults?.scaleId && !catalog.hasScale(defaults.scaleId)) {
+    throw new InputError({ options: "That scale isn't listed. Choose another." });
+  }
+}
+
+function boundsOf({ header, rows }: Table): RowContext["bounds"] {
+  const widths = Uint32Array.from(rows, ({ width = 0 }) => width).sort();
+  const usual = widths[Math.floor((widths.length - 1) / 2)] ?? 0;
+  if (header?.width) return { width: Math.max(usual, header.width), filled: header.width };
+  // Lines typed by hand have as many cells as each needs, and a longer one proves nothing.
+  const isRegular = widths[Math.floor(widths.length * 0.9)] === widths[0];
+  return { width: isRegular ? usual : Infinity, filled: Infinity };
+}
+
+/** Turns one sheet of a file into cars, without looking at the collection. */
+export async function readSheet(
+  file: SheetFile,
+  options: ImportOptions,
+  owner: { id: string; defaultCurrency: string },
+  catalog: Catalog,
+): Promise<SheetReading> {
+  checkChoices(options, catalog);
+  const sheet = chooseSheet(file, options.sheet);
+  const recognize = recognizer(catalog);
+  const table = await findTable(sheet.rows, recognize, options.hasHeader);
+  if (table.rows.length > MAX_IMPORT_ROWS) throw new FileError("too_many_rows");
+
+  const columns = await matchColumns(table, recognize, options.columns);
+  const usualCurrency = options.defaults?.currency ?? owner.defaultCurrency;
+  const habits = await studyHabits(table.rows, columns, file.currencySigns);
+  const conventions = conventionsOf(habits, options.answers, usualCurrency);
+  const { manufacturerId, scaleId, condition, packaging, owned } = CAR_DEFAULTS;
+  const sign = columns.some(({ use }) => use === "currency") ? undefined : conventions.soleSign;
+  const currency = (sign && conventions.currencyOf(sign)) ?? usualCurrency;
+  const defaults = {
+    manufacturerId,
+    scaleId,
+    condition,
+    packaging,
+    owned,
+    currency,
+    ...options.defaults,
+  };
+
+  const isOwn = isOwnSheet(table);
+  const bounds = boundsOf(table);
+  const readRow = rowReader({
+    ownerId: owner.id,
+    columns,
+    catalog,
+    conventions,
+    isOwn,
+    defaults,
+    options,
+    bounds,
+  });
+  const rows: PlannedRow[] = [];
+  for await (const batch of batchesOf(table.rows)) rows.push(...batch.map(readRow));
+
+  return {
+    name: sheet.name,
+    hasHeader: table.header !== undefined,
+    isOwn,
+    columns,
+    defaults,
+    rows,
+    ignored: table.ignored,
+    questions: conventions.questions(),
+  };
+}

@@ -4,6 +4,7 @@ import { notify } from "@shelfpark/server/services/notifications";
 import { expect, test } from "vitest";
 import { signUp, type Collector } from "../support/collectors";
 import { siteForTests } from "../support/siteForTests";
+import { openSocket } from "../support/socket";
 
 const site = await siteForTests();
 
@@ -90,6 +91,27 @@ test("only their owner marks one or all as read", async () => {
   expect(await listOf(owner)).toMatchObject([{ read: true }, { read: false }]);
   await owner.call(routes.readAllNotifications);
   expect(await unreadOf(owner)).toBe(0);
+});
+
+test("what comes after marking all is unread, a further message too", async () => {
+  const { owner, fan, car } = await ownerAndFan();
+  const conversationId = randomUUID();
+  await fan.call(routes.likeCar, { params: car });
+  await raise(owner, "message", fan, conversationId);
+  await owner.call(routes.readAllNotifications);
+  await raise(owner, "message", fan, conversationId);
+  expect(await listOf(owner)).toMatchObject([{ read: false }, { read: true }, { read: true }]);
+  expect(await unreadOf(owner)).toBe(1);
+});
+
+test("the socket brings a notification just as the list has it", async () => {
+  const { owner, fan, car } = await ownerAndFan();
+  const socket = await openSocket(site.url, owner.accessToken);
+  await socket.settle();
+  await fan.call(routes.likeCar, { params: car });
+  const { notification } = await socket.next("notification.new");
+  expect([notification]).toEqual(await listOf(owner));
+  await socket.close();
 });
 
 test("a long list pages to its end, and its unread count stops at 100", async () => {

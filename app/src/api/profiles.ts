@@ -26,13 +26,17 @@ export function useCollector(id: string): UseQueryResult<CollectorProfile> {
   });
 }
 
-export function useCollectorCars(id: string, ordering: CarOrdering): PagedQuery<Car> {
+export function useCollectorCars(
+  id: string,
+  ordering: CarOrdering,
+  { enabled }: { enabled: boolean },
+): PagedQuery<Car> {
   const api = useApi();
   return usePages(
     ["cars", "of", id, ordering],
     (cursor, signal) =>
       api.call(routes.listUserCars, { params: { id }, query: { ...ordering, cursor }, signal }),
-    { staleTime: 0, placeholderData: keepPreviousData },
+    { enabled, staleTime: 0, placeholderData: keepPreviousData },
   );
 }
 

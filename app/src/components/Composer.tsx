@@ -22,9 +22,10 @@ interface ComposerProps {
   onAddPhoto?(): void;
   /** There is something to send even with no text, such as a photo. */
   hasAttachment?: boolean;
+  onFocusChange?(isFocused: boolean): void;
 }
 
-/** The capsule for writing a comment, a reply or a message. It goes in a Page's footer. */
+/** The capsule for writing a comment, a reply or a message. */
 export function Composer({
   label,
   value,
@@ -33,6 +34,7 @@ export function Composer({
   onSend,
   onAddPhoto,
   hasAttachment,
+  onFocusChange,
 }: ComposerProps): ReactElement {
   const [isFocused, setFocused] = useState(false);
   const [isSending, setSending] = useState(false);
@@ -42,6 +44,11 @@ export function Composer({
   const isBlank = value.trim() === "";
   const problem = isBlank ? undefined : schema.safeParse(value).error?.issues[0]?.message;
   const error = problem ?? failure;
+
+  function changeFocus(focused: boolean): void {
+    setFocused(focused);
+    onFocusChange?.(focused);
+  }
 
   async function send(): Promise<void> {
     if (running.current) return;
@@ -77,8 +84,8 @@ export function Composer({
             placeholder={label}
             value={value}
             onChangeText={onChangeText}
-            onFocus={() => setFocused(true)}
-            onBlur={() => setFocused(false)}
+            onFocus={() => changeFocus(true)}
+            onBlur={() => changeFocus(false)}
             style={[StyleSheet.absoluteFill, styles.text]}
           />
         </View>

@@ -14,6 +14,11 @@ export interface NotificationRow
   threadTitle: string | null;
   photoKey: string | null;
   text: string | null;
+  readSeq: number;
+}
+
+function readSeqOf(userId: string): RawBuilder<number> {
+  return sql`coalesce((select "readSeq" from "notificationMarks" where "userId" = ${userId}), 0)`;
 }
 
 /** Filtered when read, so that an actor or a car that has been hidden since is gone at once. */
@@ -37,7 +42,8 @@ async function selectWhere(
 ): Promise<NotificationRow[]> {
   const { rows } = await sql<NotificationRow>`
     select notifications.*, actor.handle, actor."avatarKey", actor.country, comments.text,
-      cars.make, cars.model, cars."photoKeys"[1] as "photoKey", threads.title as "threadTitle"
+      cars.make, cars.model, cars."photoKeys"[1] as "photoKey", threads.title as "threadTitle",
+      ${readSeqOf(userId)} as "readSeq"
     ${fromVisibleNotifications(userId)} and ${condition}
     order by notifications.seq desc limit ${limit}
   `.execute(db);
@@ -63,7 +69,8 @@ export function findNotifications(
 export async function countUnread(db: Database, userId: string): Promise<number> {
   const { rows } = await sql<{ count: number }>`
     select count(*) from (
-      select ${fromVisibleNotifications(userId)} and not notifications.read
+      select ${fromVisibleNotifications(userId)}
+        and not notifications.read and notifications.seq > ${readSeqOf(userId)}
       order by notifications.seq desc limit ${MAX_UNREAD_NOTIFICATIONS}
     ) as unread
   `.execute(db);

@@ -25,17 +25,27 @@ export function notificationInsert(
     returning id, "userId"`;
 }
 
-/** With nothing to match, marks all of the user's. */
 export async function markNotificationsRead(
   db: Database,
   userId: string,
-  matching: { id?: string; type?: NotificationType; targetId?: string } = {},
+  matching: { id?: string; type?: NotificationType; targetId?: string },
 ): Promise<void> {
   await db
     .updateTable("notifications")
     .set({ read: true })
     .where((where) => where.and({ ...matching, userId, read: false }))
     .execute();
+}
+
+/** Moves one mark, so that it costs the same however many are unread. */
+export async function markAllNotificationsRead(db: Database, userId: string): Promise<void> {
+  await sql`
+    insert into "notificationMarks" as marks ("userId", "readSeq")
+    select "userId", seq from notifications where "userId" = ${userId} order by seq desc limit 1
+    on conflict ("userId") do update set "readSeq" = greatest(marks."readSeq", excluded."readSeq")
+  `.execute(db);
+  // Until its own row is read, a message's notification holds back that of the next message.
+  await markNotificationsRead(db, userId, { type: "message" });
 }
 
 export async function deleteCommentNotification(db: Database, commentId: string): Promise<void> {

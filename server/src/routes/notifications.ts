@@ -2,7 +2,8 @@ import { routes } from "@shelfpark/contract";
 import {
   countUnreadNotifications,
   listNotifications,
-  readNotifications,
+  readAllNotifications,
+  readNotification,
 } from "../services/notifications";
 import { handle, type Handler } from "./handle";
 
@@ -14,7 +15,7 @@ export const notificationHandlers: Handler[] = [
     countUnreadNotifications(ctx, viewer.id),
   ),
   handle(routes.readNotification, (ctx, { viewer, params }) =>
-    readNotifications(ctx, viewer.id, params),
+    readNotification(ctx, viewer.id, params.id),
   ),
-  handle(routes.readAllNotifications, (ctx, { viewer }) => readNotifications(ctx, viewer.id)),
+  handle(routes.readAllNotifications, (ctx, { viewer }) => readAllNotifications(ctx, viewer.id)),
 ];

@@ -9,6 +9,7 @@ import {
   type NotificationRow,
 } from "../models/notificationReads";
 import {
+  markAllNotificationsRead,
   markNotificationsRead,
   notificationInsert,
   type NewNotification,
@@ -41,7 +42,7 @@ function toNotification(ctx: Context, row: NotificationRow): Notification {
     thumbUrl: row.photoKey && publicPhoto(ctx, row.photoKey).thumbUrl,
     text: row.text,
     gone: !isAboutTheActor && title === null,
-    read: row.read,
+    read: row.read || row.seq <= row.readSeq,
     createdAt: row.createdAt.toISOString(),
   };
 }
@@ -75,11 +76,10 @@ export async function countUnreadNotifications(
   return { count: await countUnread(db, userId) };
 }
 
-/** Marks one notification or, given none, all of the user's. */
-export function readNotifications(
-  { db }: Context,
-  userId: string,
-  only?: { id: string },
-): Promise<void> {
-  return markNotificationsRead(db, userId, only);
+export function readNotification({ db }: Context, userId: string, id: string): Promise<void> {
+  return markNotificationsRead(db, userId, { id });
+}
+
+export function readAllNotifications({ db }: Context, userId: string): Promise<void> {
+  return markAllNotificationsRead(db, userId);
 }

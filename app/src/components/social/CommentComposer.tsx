@@ -15,7 +15,12 @@ function draftOf(text: string | undefined): Draft | undefined {
   return text ? { text } : undefined;
 }
 
-export function CommentComposer({ carId }: { carId: string }): ReactElement {
+interface CommentComposerProps {
+  carId: string;
+  onFocusChange(isFocused: boolean): void;
+}
+
+export function CommentComposer({ carId, onFocusChange }: CommentComposerProps): ReactElement {
   const addComment = useAddComment(carId);
   const [draft, setDraft] = useStoredState<Draft | undefined>(`commentDraft:${carId}`, undefined);
   const text = draft?.text ?? "";
@@ -35,6 +40,7 @@ export function CommentComposer({ carId }: { carId: string }): ReactElement {
       value={text}
       onChangeText={(typed) => setDraft(draftOf(typed))}
       onSend={send}
+      onFocusChange={onFocusChange}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { mayDeleteComment, type Comment } from "@shelfpark/contract";
 import { useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ScrollViewProps } from "react-native";
 import { useCar } from "../../api/cars";
 import { useComments } from "../../api/comments";
 import { spacing } from "../../constants/theme";
@@ -11,9 +11,11 @@ import { RowsSkeleton } from "../Skeleton";
 import { Text } from "../Text";
 import { usePullToRefresh } from "../usePullToRefresh";
 import { CommentCard } from "./CommentCard";
+import { CommentComposer } from "./CommentComposer";
 import { CommentMenu, type CommentOptions } from "./CommentMenu";
+import { useComposerInView } from "./useComposerInView";
 
-interface CommentListProps {
+interface CommentListProps extends Pick<ScrollViewProps, "onScroll"> {
   carId: string;
   ownerId: string;
   /** The car, from edge to edge. */
@@ -28,6 +30,7 @@ export function CommentList({
   ownerId,
   header,
   enabled = true,
+  onScroll,
 }: CommentListProps): ReactElement {
   const { userId } = useAccount();
   const car = useCar(carId, { enabled });
@@ -35,6 +38,7 @@ export function CommentList({
   const refreshControl = usePullToRefresh(
     async () => enabled && Promise.all([car.refetch(), comments.refetch()]),
   );
+  const { listRef, onLayout, onFocusChange } = useComposerInView<Comment>();
   const [chosen, setChosen] = useState<CommentOptions & { visible: boolean }>();
   // The car's own count includes comments that a block hides from this viewer.
   const count = comments.hasNextPage ? car.data?.commentCount : comments.data?.length;
@@ -53,17 +57,22 @@ export function CommentList({
   }
 
   return (
-    <>
+    <View onLayout={onLayout} style={styles.fill}>
       <QueryList
+        ref={listRef}
+        onScroll={onScroll}
         query={comments}
         renderItem={renderComment}
         ListHeaderComponent={
           <>
             {header}
             {enabled && (
-              <Text role="heading" variant="subtitle" color="heading" style={styles.heading}>
-                {count ? plural(count, "comment") : "Comments"}
-              </Text>
+              <View style={styles.heading}>
+                <Text role="heading" variant="subtitle" color="heading">
+                  {count ? plural(count, "comment") : "Comments"}
+                </Text>
+                <CommentComposer carId={carId} onFocusChange={onFocusChange} />
+              </View>
             )}
           </>
         }
@@ -86,12 +95,18 @@ export function CommentList({
       {chosen && (
         <CommentMenu {...chosen} onClose={() => setChosen({ ...chosen, visible: false })} />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   content: { paddingBottom: spacing.xxl },
-  heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  heading: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+    gap: spacing.md,
+  },
   inset: { paddingHorizontal: spacing.lg },
 });

@@ -56,7 +56,7 @@ export function IdentityCard({ user }: { user: CollectorProfile }): ReactElement
       <CollectorCounts user={user} />
       {user.id === userId ? (
         <Text variant="small" color="secondary" centered>
-          Other collectors see the cars below. Private and wishlist cars stay hidden.
+          Others see the cars below, but never your private cars or what you paid.
         </Text>
       ) : (
         <ContactButtons user={user} />

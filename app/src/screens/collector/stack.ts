@@ -1,5 +1,6 @@
 import type { StackScreens } from "../../navigation/types";
 import { BlockedScreen } from "./BlockedScreen";
+import { CollectorScreen } from "./CollectorScreen";
 import { FollowListScreen } from "./FollowListScreen";
 
 export type CollectorParams = {
@@ -9,7 +10,8 @@ export type CollectorParams = {
   Blocked: undefined;
 };
 
-export const collectorScreens: Partial<StackScreens<CollectorParams>> = {
+export const collectorScreens: StackScreens<CollectorParams> = {
+  Collector: { component: CollectorScreen, path: "collectors/:id" },
   Followers: { component: FollowListScreen, path: "collectors/:id/followers" },
   Following: { component: FollowListScreen, path: "collectors/:id/following" },
   Blocked: { component: BlockedScreen, path: "blocked" },

@@ -63,5 +63,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     -- Some kinds are sent once for good, and a message once until it is read.
     create unique index notifications_once on notifications ("userId", type, "actorId", "targetId")
       where type in ('like', 'follow', 'wishlist') or (type = 'message' and not read);
+
+    -- All of a user's notifications up to this one are read, whatever their own rows say.
+    create table "notificationMarks" (
+      "userId" uuid primary key references users on delete cascade,
+      "readSeq" bigint not null
+    );
   `.execute(db);
 }

@@ -4,8 +4,10 @@ import manifest from "./package.json" with { type: "json" };
 await build({
   entryPoints: ["src/main.ts", "src/services/importing/files/printWorkbook.js"],
   entryNames: "[name]",
-  outdir: "dist",
+  outdir: process.argv[2] ?? "dist",
   bundle: true,
+  // Keeps what is imported on demand out of memory until then.
+  splitting: true,
   platform: "node",
   format: "esm",
   sourcemap: true,

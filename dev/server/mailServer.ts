@@ -14,10 +14,7 @@ export interface MailServer {
 }
 
 /** A real SMTP server on a free loopback port, which hands over each mail and delivers none. */
-export async function startMailServer(
-  onMail: (mail: ReceivedMail) => void,
-  port = 0,
-): Promise<MailServer> {
+export async function startMailServer(onMail: (mail: ReceivedMail) => void): Promise<MailServer> {
   const smtp = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
@@ -29,7 +26,7 @@ export async function startMailServer(
         .then(() => done(), done);
     },
   });
-  const listener = smtp.listen(port, "127.0.0.1");
+  const listener = smtp.listen(0, "127.0.0.1");
   await once(listener, "listening");
   return {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,

@@ -1,18 +1,36 @@
-import { spawn } from "node:child_process";
+import { execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
+import { rmSync } from "node:fs";
+import { createInterface } from "node:readline";
 import { setTimeout as sleep } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
 import type { Environment } from "@shelfpark/server/settings";
 
-const entry = fileURLToPath(new URL("../../server/src/main.ts", import.meta.url));
+const serverFolder = fileURLToPath(new URL("../../server", import.meta.url));
+const KEPT_LINES = 1000;
+let build: string | undefined;
 
-/** The production entry point in a process of its own. Several can share one `env` but for PORT. */
-export async function startServerProcess(env: Environment, nodeArguments: string[] = []) {
-  const child = spawn(process.execPath, ["--import", "tsx", ...nodeArguments, entry], {
+/** A build of its own, as other test files may be making theirs at the same moment. */
+function buildServer() {
+  const folder = `${serverFolder}/../node_modules/.cache/shelfpark-${process.pid}`;
+  process.on("exit", () => rmSync(folder, { recursive: true, force: true }));
+  execFileSync(process.execPath, ["--import", "tsx", "build.ts", folder], { cwd: serverFolder });
+  return folder;
+}
+
+/** The production build in a process of its own. Several can share one `env` but for PORT. */
+export async function startServerProcess(
+  env: Environment,
+  nodeArguments: string[] = [],
+  folder = (build ??= buildServer()),
+) {
+  const child = spawn(process.execPath, [...nodeArguments, `${folder}/main.js`], {
     env: { ...process.env, ...env },
-    stdio: ["ignore", "inherit", "inherit"],
+    stdio: ["ignore", "pipe", "inherit"],
   });
-  const exited = once(child, "exit");
+  const exited = once(child, "close");
+  const log: string[] = [];
+  createInterface(child.stdout).on("line", (line) => log.length < KEPT_LINES && log.push(line));
   const url = `http://127.0.0.1:${env.PORT}`;
   const killNow = () => child.kill("SIGKILL");
   process.on("exit", killNow);
@@ -31,6 +49,8 @@ export async function startServerProcess(env: Environment, nodeArguments: string
   return {
     url,
     pid: child.pid!,
+    /** The first lines that it logged. */
+    log,
     /** Gives the exit code. */
     async stop(signal: NodeJS.Signals = "SIGTERM") {
       child.kill(signal);

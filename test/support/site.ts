@@ -1,29 +1,18 @@
-import { randomBytes } from "node:crypto";
-import { once } from "node:events";
+import { randomBytes, randomInt } from "node:crypto";
 import { mkdtemp, rm } from "node:fs/promises";
-import { createServer, type AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { startServer, type ServerOptions } from "@shelfpark/server/server";
 import { readSettings, type Environment } from "@shelfpark/server/settings";
 import { databaseUrlFor, dropDatabase, ensureDatabase } from "../../dev/server/databases";
 import { startMailServer, type ReceivedMail } from "../../dev/server/mailServer";
+import { isPortFree } from "../../dev/server/network";
 
 /** Taken from below the range of outgoing connections, one of which could else grab it first. */
 export async function freePort(): Promise<number> {
-  const probe = createServer().listen(
-    10_000 + (randomBytes(2).readUInt16BE() % 20_000),
-    "127.0.0.1",
-  );
-  try {
-    await once(probe, "listening");
-  } catch {
-    return freePort();
-  }
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), "close");
-  // Browsers and fetch refuse this one.
-  return port === 10_080 ? freePort() : port;
+  // From above 10080, the last port that browsers and fetch refuse.
+  const port = randomInt(10_100, 32_000);
+  return (await isPortFree("127.0.0.1", port)) ? port : freePort();
 }
 
 /** What a server needs around it: a new database, a photo folder and a mail server. */
@@ -49,7 +38,6 @@ export async function prepareSurroundings() {
     env,
     url: env.PUBLIC_URL,
     mails,
-    mailServer,
     codeFor(email: string) {
       return mails.findLast((mail) => mail.recipients.includes(email))!.text!.match(/\d{8}/)![0];
     },

@@ -1,0 +1,94 @@
+import { execFile } from "node:child_process";
+import { promisify } from "node:util";
+import { routes } from "@shelfpark/contract";
+import { sql } from "kysely";
+import { expect, test } from "vitest";
+import { clusterForTest } from "../support/cluster";
+import { signUp } from "../support/collectors";
+
+const valueOf = async (db, query) => Object.values((await query.execute(db)).rows[0])[0];
+
+test("a shutdown finishes the request under way, and the log holds no secret or typed text", async () => {
+  const site = await clusterForTest();
+  const server = await site.start({ LOG_LEVEL: "debug" });
+  const ann = await signUp(site);
+  const search = await ann.send(routes.searchCars, { query: { q: 'typed"\n{"level":60}' } });
+  const body = await ann.carInput({ notes: "typed" });
+
+  const { saving, stopping } = await site.db.transaction().execute(async (tx) => {
+    await tx.selectFrom("users").select("id").forUpdate().execute();
+    const saving = ann.call(routes.createCar, { body });
+    const waiting = sql`select count(*) from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock' and query like '%no key update'`;
+    await expect.poll(() => valueOf(site.db, waiting)).toBe(1);
+    const stopping = server.stop();
+    await expect.poll(() => fetch(`${server.url}/health`).catch(() => "refused")).toBe("refused");
+    return { saving, stopping };
+  });
+  expect(await saving).toMatchObject({ id: body.id });
+  expect(await stopping).toBe(0);
+
+  expect(server.log.map((line) => JSON.parse(line))).toContainEqual(
+    expect.objectContaining({
+      requestId: search.headers.get("x-request-id"),
+      route: "/cars",
+      status: 200,
+    }),
+  );
+  for (const secret of [
+    ann.accessToken,
+    ann.refreshToken,
+    ann.email,
+    body.photoKeys[0],
+    site.env.AUTH_SECRET,
+    "typed",
+  ]) {
+    expect(server.log.join()).not.toContain(secret);
+  }
+});
+
+test("two processes catch up on a missed daily job, and run it once", async () => {
+  const site = await clusterForTest();
+  const first = await site.start();
+  await (await signUp(site)).addCar();
+  await expect
+    .poll(() => valueOf(site.db, sql`select count(*) from graphile_worker._private_known_crontabs`))
+    .toBeGreaterThan(0);
+  await first.stop();
+
+  await sql`
+    update graphile_worker._private_known_crontabs
+    set known_since = now() - interval '3 days', last_execution = now() - interval '3 days'
+    where identifier = 'writeSnapshots';
+    delete from "valueSnapshots";
+    create table runs ();
+    create function count_run() returns trigger language plpgsql
+      as 'begin insert into runs default values; return null; end';
+    create trigger count_run after insert on "valueSnapshots" execute function count_run();
+  `.execute(site.db);
+  const servers = await site.startTwo();
+  await expect.poll(() => valueOf(site.db, sql`select count(*) from "valueSnapshots"`)).toBe(1);
+  await Promise.all(servers.map((server) => server.stop()));
+
+  const runOrWaiting = sql`select (select count(*) from runs) + (select count(*) from graphile_worker.jobs where task_identifier = 'writeSnapshots')`;
+  expect(await valueOf(site.db, runOrWaiting)).toBe(1);
+});
+
+test("the operator's commands need only the database's address", async () => {
+  const site = await clusterForTest();
+  await site.start();
+  const ann = await signUp(site);
+  const env = { ...process.env, DATABASE_URL: site.env.DATABASE_URL };
+  const admin = (...words) =>
+    promisify(execFile)("npm", ["run", "-s", "admin", "--", ...words], { env });
+
+  await Promise.all([
+    admin("promote", ann.email.toUpperCase()),
+    admin("grant", ann.email, "--until", "2999-01-31"),
+    expect(admin("grant", ann.email, "--until", "31/01/2999")).rejects.toThrow("Usage:"),
+  ]);
+  expect(await ann.call(routes.getMe)).toMatchObject({
+    role: "admin",
+    subscriptionStatus: "active",
+    subscriptionRenewsAt: "2999-01-31T23:59:59.000Z",
+  });
+});

@@ -1,4 +1,5 @@
 import type { ClientFrame, ServerFrame } from "@shelfpark/contract";
+import { createSignal } from "../utils/signal";
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
@@ -18,7 +19,7 @@ interface SocketOptions {
 /** The app's line to /ws, which it keeps open from `start` to `stop`. */
 export class Socket {
   isConnected = false;
-  private readonly listeners = new Set<(event: SocketEvent) => void>();
+  private readonly events = createSignal<SocketEvent>();
   private line?: WebSocket;
   private failures = 0;
   private isAnswerDue = false;
@@ -45,7 +46,7 @@ export class Socket {
       line.onopen = line.onmessage = line.onclose = null;
       line.close();
     }
-    if (isConnected) this.emit({ type: "disconnected" });
+    if (isConnected) this.events.emit({ type: "disconnected" });
   }
 
   /** Does nothing while disconnected. */
@@ -58,11 +59,9 @@ export class Socket {
 
   /** Gives the function that stops listening. */
   on<Type extends SocketEvent["type"]>(type: Type, listener: SocketListener<Type>): () => void {
-    const filtered = (event: SocketEvent): void => {
+    return this.events.subscribe((event) => {
       if (event.type === type) listener(event as Extract<SocketEvent, { type: Type }>);
-    };
-    this.listeners.add(filtered);
-    return () => void this.listeners.delete(filtered);
+    });
   }
 
   private async dial(): Promise<void> {
@@ -77,13 +76,13 @@ export class Socket {
     line.onopen = () => {
       this.isConnected = true;
       this.rest();
-      this.emit({ type: "connected" });
+      this.events.emit({ type: "connected" });
     };
     line.onmessage = ({ data }) => {
       // Only now, so that a server which accepts and at once closes is still backed off from.
       this.failures = 0;
       this.rest();
-      this.emit(JSON.parse(data));
+      this.events.emit(JSON.parse(data));
     };
   }
 
@@ -111,9 +110,5 @@ export class Socket {
   private schedule(step: () => void, delayMs: number): void {
     clearTimeout(this.nextStep);
     this.nextStep = setTimeout(step, delayMs);
-  }
-
-  private emit(event: SocketEvent): void {
-    for (const listener of [...this.listeners]) listener(event);
   }
 }

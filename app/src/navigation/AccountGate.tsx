@@ -5,6 +5,7 @@ import { SocketProvider } from "../api/SocketProvider";
 import { ErrorState } from "../components/ErrorState";
 import { colors } from "../constants/theme";
 import { CreateProfileScreen } from "../screens/signIn/CreateProfileScreen";
+import { ChatUpkeep } from "../services/chat/ChatUpkeep";
 import { CollectorNavigator } from "./CollectorNavigator";
 
 /** Shows a signed-in user what their account is ready for. */
@@ -14,6 +15,7 @@ export function AccountGate(): ReactElement {
   if (me) {
     return (
       <SocketProvider>
+        <ChatUpkeep />
         <CollectorNavigator />
       </SocketProvider>
     );

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useUnreadMessageCount } from "../api/conversations";
 import { Badge, withUnread } from "../components/Badge";
 import { Icon } from "../components/Icon";
 import { Text } from "../components/Text";
@@ -16,6 +17,8 @@ const ICONS = {
 } as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const unreadMessages = useUnreadMessageCount();
+
   function tab(name: keyof TabParams, unread = 0): ReactElement {
     const target = state.routes.find((route) => route.name === name)?.key;
     const active = state.routes[state.index]?.name === name;
@@ -68,7 +71,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             <Icon name="add" size={28} color="onAccent" />
           </View>
         </Touchable>
-        {tab("Community")}
+        {tab("Community", unreadMessages)}
         {tab("Profile")}
       </View>
     </View>

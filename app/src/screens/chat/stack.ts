@@ -1,8 +1,12 @@
+import type { ChatTarget } from "../../api/chat";
 import type { StackScreens } from "../../navigation/types";
+import { ChatScreen } from "./ChatScreen";
 
 export type ChatParams = {
-  /** Opened by `conversationId`, or by the other member's `userId`. */
-  Chat: { conversationId?: string; userId?: string; carId?: string };
+  /** `carId` is the car that it was opened from. */
+  Chat: ChatTarget & { carId?: string };
 };
 
-export const chatScreens: Partial<StackScreens<ChatParams>> = {};
+export const chatScreens: StackScreens<ChatParams> = {
+  Chat: { component: ChatScreen, path: "chat" },
+};

@@ -1,6 +1,27 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
+import { useUnreadMessageCount } from "../../api/conversations";
 import { Screen } from "../../components/Screen";
+import { TextTabs } from "../../components/TextTabs";
+import type { TabParams } from "../../navigation/types";
+import { ConversationList } from "../chat/ConversationList";
 
-export function CommunityScreen(): ReactElement {
-  return <Screen title="Community">{null}</Screen>;
+const SECTIONS = [{ key: "messages", label: "Messages", Pane: ConversationList }] as const;
+
+export function CommunityScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParams, "Community">): ReactElement {
+  const unread = useUnreadMessageCount();
+  const { key, Pane } = SECTIONS.find((it) => it.key === route.params?.section) ?? SECTIONS[0];
+  return (
+    <Screen title="Community">
+      <TextTabs
+        tabs={SECTIONS.map((it) => ({ ...it, count: it.key === "messages" ? unread : 0 }))}
+        active={key}
+        onChange={(section) => navigation.setParams({ section })}
+      />
+      <Pane />
+    </Screen>
+  );
 }

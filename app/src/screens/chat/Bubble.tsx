@@ -1,0 +1,102 @@
+import type { CarCard } from "@shelfpark/contract";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useOpenCar } from "../../api/cars";
+import { CarPhoto } from "../../components/CarPhoto";
+import { Icon, type IconName } from "../../components/Icon";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { colors, radii, spacing, TOUCH_TARGET } from "../../constants/theme";
+import { absenceOf, type Delivery, type Line } from "../../services/chat/timeline";
+import { formatTime } from "../../utils/format";
+import { BubblePhoto } from "./BubblePhoto";
+
+const DELIVERIES: Record<Delivery, { label: string; icon: IconName }> = {
+  sending: { label: "Sending", icon: "time-outline" },
+  failed: { label: "Failed", icon: "alert-circle-outline" },
+  sent: { label: "Sent", icon: "checkmark" },
+  read: { label: "Read", icon: "checkmark-done" },
+};
+
+function QuotedCar({ car }: { car: CarCard }): ReactElement {
+  const openCar = useOpenCar();
+  return (
+    <Touchable aria-label={`About ${car.title}`} onPress={() => openCar(car)} style={styles.car}>
+      <CarPhoto
+        photoKey={car.photoKey ?? undefined}
+        size="thumb"
+        iconSize={20}
+        style={styles.carPhoto}
+      />
+      <Text variant="label" numberOfLines={1} style={styles.carTitle}>
+        {car.title}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function Bubble({ line }: { line: Line }): ReactElement {
+  const absence = absenceOf(line);
+  if (absence) {
+    return (
+      <View style={[styles.bubble, styles.absent]}>
+        <Text variant="small" color="secondary" style={styles.absence}>
+          {absence}
+        </Text>
+      </View>
+    );
+  }
+
+  const delivery = line.delivery && DELIVERIES[line.delivery];
+  const time = formatTime(line.createdAt);
+  return (
+    <View style={[styles.bubble, delivery ? styles.own : styles.theirs]}>
+      {line.car && <QuotedCar car={line.car} />}
+      {line.image || line.photoKey ? (
+        <BubblePhoto image={line.image} photoKey={line.photoKey} />
+      ) : null}
+      {line.text ? (
+        <Text selectable color={delivery ? "onAccent" : "heading"}>
+          {line.text}
+        </Text>
+      ) : null}
+      <View style={styles.foot}>
+        <Text variant="caption" color={delivery ? "onAccent" : "secondary"}>
+          {delivery ? `${time} · ${delivery.label}` : time}
+        </Text>
+        {delivery && <Icon name={delivery.icon} size={14} color="onAccent" />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    maxWidth: "80%",
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    gap: 2,
+    borderWidth: 1,
+    borderColor: colors.skeleton,
+    borderRadius: radii.dialog,
+  },
+  own: {
+    borderBottomRightRadius: radii.tag,
+    borderColor: colors.accent,
+    backgroundColor: colors.accent,
+  },
+  theirs: { borderBottomLeftRadius: radii.tag, backgroundColor: colors.card },
+  absent: { borderStyle: "dashed", borderColor: colors.border },
+  absence: { fontStyle: "italic" },
+  foot: { flexDirection: "row", alignItems: "center", justifyContent: "flex-end", gap: spacing.xs },
+  car: {
+    marginVertical: spacing.xs,
+    flexDirection: "row",
+    alignItems: "center",
+    overflow: "hidden",
+    borderRadius: radii.control,
+    backgroundColor: colors.field,
+  },
+  carPhoto: { width: TOUCH_TARGET, height: TOUCH_TARGET },
+  carTitle: { flexShrink: 1, paddingHorizontal: spacing.sm },
+});

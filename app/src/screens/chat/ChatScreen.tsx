@@ -1,0 +1,74 @@
+import { useEffect, useMemo, type ReactElement } from "react";
+import { useChat } from "../../api/chat";
+import { ErrorState } from "../../components/ErrorState";
+import { Notice } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import type { ScreenProps } from "../../navigation/types";
+import { useAccount } from "../../services/account";
+import { lastCarIn, timelineOf } from "../../services/chat/timeline";
+import { useOutbox } from "../../services/chat/useOutbox";
+import { useIsOnline } from "../../services/connectivity";
+import { ChatComposer } from "./ChatComposer";
+import { ChatMenu } from "./ChatMenu";
+import { ChatSkeleton, EmptyChat } from "./ChatPlaceholders";
+import { MessageList } from "./MessageList";
+import { OpenedCar, PinnedCar } from "./PinnedCar";
+import { useMessageReport } from "./useMessageReport";
+import { useReadReceipts } from "./useReadReceipts";
+import { useRefetchOnFocus } from "./useRefetchOnFocus";
+
+const OFFLINE = "Offline. Your messages will be sent when you reconnect.";
+
+export function ChatScreen({ route, navigation }: ScreenProps<"Chat">): ReactElement {
+  const { carId, ...target } = route.params ?? {};
+  const { userId } = useAccount();
+  const { query, older } = useChat(target);
+  const { data: chat, error, refetch } = query;
+  const { unsent } = useOutbox();
+  const isOnline = useIsOnline();
+  const report = useMessageReport();
+  useReadReceipts(chat);
+  useRefetchOnFocus(query);
+
+  // In the address, it finds the conversation again while offline or after a block.
+  const conversationId = chat?.id ?? target.conversationId;
+  useEffect(() => navigation.setParams({ conversationId }), [navigation, conversationId]);
+
+  const lines = useMemo(
+    () =>
+      timelineOf({
+        userId,
+        messages: chat?.messages ?? [],
+        unsent: unsent.filter((message) => message.conversationId === conversationId),
+        otherReadSeq: chat?.otherReadSeq ?? 0,
+      }),
+    [userId, chat, unsent, conversationId],
+  );
+  const lastCar = chat && lastCarIn(chat.messages);
+
+  function body(): ReactElement {
+    if (!chat && !error) return <ChatSkeleton />;
+    if (lines.length > 0) {
+      return <MessageList lines={lines} query={query} older={older} onReport={report.pick} />;
+    }
+    return chat ? <EmptyChat chat={chat} /> : <ErrorState error={error} onRetry={refetch} />;
+  }
+
+  return (
+    <Screen
+      red
+      title={chat?.title ?? "Chat"}
+      actions={chat && <ChatMenu chat={chat} onReportMessage={report.start} />}
+      footer={
+        report.prompt ??
+        (chat && <ChatComposer chat={chat} carId={carId === lastCar?.id ? undefined : carId} />)
+      }
+    >
+      {!isOnline && (chat || lines.length > 0) && (
+        <Notice slim icon="cloud-offline-outline" message={OFFLINE} />
+      )}
+      {carId ? <OpenedCar id={carId} /> : lastCar && <PinnedCar car={lastCar} />}
+      {body()}
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { carTitle, type CarCard } from "@shelfpark/contract";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useCar, useOpenCar } from "../../api/cars";
+import { ApiError } from "../../api/errors";
+import { cardLook } from "../../components/Card";
+import { CarPhoto } from "../../components/CarPhoto";
+import { Icon } from "../../components/Icon";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { radii, spacing } from "../../constants/theme";
+import { formatMoney } from "../../utils/format";
+
+/** The car under discussion. */
+export function PinnedCar({ car }: { car: CarCard }): ReactElement {
+  const openCar = useOpenCar();
+  return (
+    <Touchable onPress={() => openCar(car)} style={styles.card}>
+      <CarPhoto
+        photoKey={car.photoKey ?? undefined}
+        size="thumb"
+        iconSize={24}
+        style={styles.photo}
+      />
+      <View style={styles.words}>
+        <Text variant="smallStrong" color="heading" numberOfLines={1}>
+          {car.title}
+        </Text>
+        {car.askingPrice === null ? (
+          <Text variant="small" color="secondary">
+            Not for sale
+          </Text>
+        ) : (
+          <Text variant="strong" color="accent">
+            {formatMoney(car.askingPrice, car.currency)}
+          </Text>
+        )}
+      </View>
+      <Icon name="chevron-forward" size={18} color="secondary" />
+    </Touchable>
+  );
+}
+
+/** The car that the chat was opened from, which no message may have named yet. */
+export function OpenedCar({ id }: { id: string }): ReactElement | null {
+  const { data: car, error } = useCar(id);
+  if (!car || (error instanceof ApiError && error.status === 404)) return null;
+  const card = {
+    id,
+    title: carTitle(car),
+    photoKey: car.photoKeys[0] ?? null,
+    askingPrice: car.forSale ? car.askingPrice : null,
+    currency: car.currency,
+  };
+  return <PinnedCar car={card} />;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...cardLook,
+    zIndex: 1,
+    marginTop: spacing.md,
+    marginHorizontal: spacing.lg,
+    padding: spacing.sm,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+  },
+  photo: { width: 64, height: 48, borderRadius: radii.control },
+  words: { flex: 1 },
+});

@@ -1,0 +1,96 @@
+import type { SendFrame } from "@shelfpark/contract";
+import { noop } from "@tanstack/react-query";
+import { ApiError, messageOf, OfflineError } from "../../api/errors";
+import type { Socket } from "../../api/socket";
+import { withRetries, type RetryParts } from "../collection/retries";
+import type { StoredValues } from "../storage/storedValues";
+
+export const OUTBOX = "unsentMessages";
+const OFFLINE_PAUSE_MS = 3000;
+
+export interface UnsentMessage {
+  id: string;
+  conversationId: string;
+  createdAt: string;
+  text?: string;
+  carId?: string;
+  /** A photo kept on the device, which gets its `imageKey` once it is uploaded. */
+  photoKey?: string;
+  imageKey?: string;
+  /** Why it was given up on. It then waits for a tap, and holds up no other. */
+  failure?: string;
+}
+
+export interface OutboxParts extends RetryParts {
+  socket: Pick<Socket, "isConnected" | "send" | "on">;
+  values: Pick<StoredValues, "get" | "set" | "subscribe">;
+  uploadPhoto(photoKey: string): Promise<string>;
+}
+
+/** Resolves with the acknowledgement or with the end of the line, and rejects with a refusal. */
+function transmit(socket: OutboxParts["socket"], frame: SendFrame): Promise<void> {
+  const subscriptions: (() => void)[] = [];
+  return new Promise<void>((resolve, reject) => {
+    if (!socket.isConnected) return resolve();
+    subscriptions.push(
+      socket.on("disconnected", () => resolve()),
+      socket.on("message.new", ({ message }) => message.id === frame.id && resolve()),
+      socket.on("error", ({ id, status, error }) => {
+        if (id === frame.id) reject(new ApiError(status, error.code, error.message));
+      }),
+    );
+    socket.send(frame);
+  }).finally(() => subscriptions.forEach((unsubscribe) => unsubscribe()));
+}
+
+/**
+ * Sends the stored messages one by one, so that none overtakes another. Only its acknowledgement
+ * takes a message out of the store. Gives the function that stops.
+ */
+export function keepSendingMessages(parts: OutboxParts): () => void {
+  const { socket, values, uploadPhoto, wait } = parts;
+  const unsent = (): UnsentMessage[] => (values.get(OUTBOX) as UnsentMessage[] | undefined) ?? [];
+  let isSending = false;
+  let isStopped = false;
+
+  function replace(id: string, by: (message: UnsentMessage) => UnsentMessage | []): void {
+    if (!unsent().some((message) => message.id === id)) return;
+    const changed = unsent().flatMap((message) => (message.id === id ? by(message) : message));
+    // If the device is full, the worst that follows is a resend, which the server recognizes.
+    values.set(OUTBOX, changed).catch(noop);
+  }
+
+  async function deliver({ createdAt, photoKey, ...frame }: UnsentMessage): Promise<void> {
+    if (photoKey && !frame.imageKey) {
+      frame.imageKey = await withRetries(parts, () => uploadPhoto(photoKey));
+      replace(frame.id, (message) => ({ ...message, imageKey: frame.imageKey }));
+    }
+    await withRetries(parts, () => transmit(socket, { type: "message.send", ...frame }));
+  }
+
+  async function sendNext(): Promise<void> {
+    const next = unsent().find(({ failure }) => !failure);
+    if (!next || isSending || isStopped || !socket.isConnected) return;
+    isSending = true;
+    try {
+      await deliver(next);
+    } catch (error) {
+      if (error instanceof OfflineError) await wait(OFFLINE_PAUSE_MS);
+      // The upload may be swept before a retry, so that starts afresh.
+      else replace(next.id, (it) => ({ ...it, imageKey: undefined, failure: messageOf(error) }));
+    }
+    isSending = false;
+    void sendNext();
+  }
+
+  const subscriptions = [
+    socket.on("message.new", ({ message }) => replace(message.id, () => [])),
+    socket.on("connected", sendNext),
+    values.subscribe(sendNext),
+  ];
+  void sendNext();
+  return () => {
+    isStopped = true;
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  };
+}

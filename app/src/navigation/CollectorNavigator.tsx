@@ -10,6 +10,7 @@ import { usePurchaseRecovery } from "../screens/paywall/usePurchase";
 import { useQuotaPrompt } from "../screens/paywall/useQuotaPrompt";
 import { ProfileScreen } from "../screens/profile/ProfileScreen";
 import { useServices } from "../services/appServices";
+import { coveredScreens } from "../services/platform/coveredScreens";
 import { containerOptions } from "./containerOptions";
 import { createLinking } from "./linking";
 import { stackScreens } from "./stackScreens";
@@ -28,6 +29,7 @@ function Tabs(): ReactElement {
     <Tab.Navigator
       initialRouteName="Collection"
       backBehavior="initialRoute"
+      screenLayout={coveredScreens.layout}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >
@@ -45,7 +47,10 @@ export function CollectorNavigator(): ReactElement {
   const linking = useMemo(() => createLinking(serverUrl), [serverUrl]);
   return (
     <NavigationContainer linking={linking} {...containerOptions}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={coveredScreens.layout}
+        screenOptions={{ headerShown: false, presentation: coveredScreens.presentation }}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.entries(stackScreens).map(([name, { component }]) => (
           <Stack.Screen key={name} name={name} component={component as ComponentType} />

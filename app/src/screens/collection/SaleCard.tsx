@@ -1,27 +1,23 @@
 import { carTitle, fromCents } from "@shelfpark/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useOpenCar } from "../../api/cars";
 import { Card } from "../../components/Card";
 import { CarPhoto } from "../../components/CarPhoto";
-import { IconButton } from "../../components/IconButton";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { radii, spacing } from "../../constants/theme";
-import { useAppNavigation } from "../../navigation/types";
 import { gainInCents, type CarSale } from "../../services/stats/sales";
 import { formatCount, formatDate, formatMoney } from "../../utils/format";
 import { formatGain } from "../stats/formatGain";
 
 export function SaleCard({ sale, onUndo }: { sale: CarSale; onUndo(): void }): ReactElement {
-  const navigation = useAppNavigation();
+  const openCar = useOpenCar();
   const { car, price, currency, soldOn } = sale;
   const gain = gainInCents(sale);
   return (
     <Card flush style={styles.card}>
-      <Touchable
-        onPress={() => navigation.navigate("CarDetail", { id: car.id })}
-        style={styles.car}
-      >
+      <Touchable onPress={() => openCar(car)} style={styles.car}>
         <CarPhoto photoKey={car.photoKeys[0]} size="thumb" style={styles.photo} />
         <View style={styles.words}>
           <Text variant="smallStrong" color="heading" numberOfLines={2}>
@@ -43,17 +39,19 @@ export function SaleCard({ sale, onUndo }: { sale: CarSale; onUndo(): void }): R
           </View>
         </View>
       </Touchable>
-      <IconButton
-        icon="arrow-undo-outline"
-        label={`Undo the sale of ${carTitle(car)}`}
+      <Touchable
+        aria-label={`Undo the sale of ${carTitle(car)}`}
         onPress={onUndo}
-      />
+        style={styles.undo}
+      >
+        <Text variant="smallStrong">Undo</Text>
+      </Touchable>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingRight: spacing.xs, flexDirection: "row", alignItems: "center" },
+  card: { flexDirection: "row", alignItems: "center" },
   car: {
     flex: 1,
     padding: spacing.md,
@@ -63,6 +61,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   photo: { width: 80, height: 64, borderRadius: radii.control },
+  undo: { alignSelf: "stretch", justifyContent: "center", paddingHorizontal: spacing.lg },
   words: { flex: 1, gap: 2 },
   amounts: {
     flexDirection: "row",

@@ -1,18 +1,18 @@
 import { carTitle, pieceWorth, type OwnCar } from "@shelfpark/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useOpenCar } from "../../api/cars";
 import { useCatalog } from "../../api/catalog";
 import { CarPhoto } from "../../components/CarPhoto";
 import { makerLine } from "../../components/cars/makerLine";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { radii, spacing } from "../../constants/theme";
-import { useAppNavigation } from "../../navigation/types";
 import { formatMoney } from "../../utils/format";
 import { StatsCard } from "./StatsCard";
 
 export function MostValuable({ cars }: { cars: OwnCar[] }): ReactElement {
-  const navigation = useAppNavigation();
+  const openCar = useOpenCar();
   const catalog = useCatalog();
   return (
     <StatsCard
@@ -20,12 +20,8 @@ export function MostValuable({ cars }: { cars: OwnCar[] }): ReactElement {
       note={cars.length === 0 ? "Give your cars a value to see the top ten." : undefined}
     >
       {cars.map((car) => (
-        <Touchable
-          key={car.id}
-          onPress={() => navigation.navigate("CarDetail", { id: car.id })}
-          style={styles.row}
-        >
-          <CarPhoto photoKey={car.photoKeys[0]} size="thumb" style={styles.photo} />
+        <Touchable key={car.id} onPress={() => openCar(car)} style={styles.row}>
+          <CarPhoto photoKey={car.photoKeys[0]} size="thumb" iconSize={24} style={styles.photo} />
           <View style={styles.words}>
             <Text variant="label" color="heading" numberOfLines={2}>
               {carTitle(car)}

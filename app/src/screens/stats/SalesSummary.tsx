@@ -7,16 +7,17 @@ import { StatsCard } from "./StatsCard";
 
 export function SalesSummary({
   sales,
-  children,
+  action,
 }: {
   sales: CarSale[];
-  children?: ReactNode;
+  action?: ReactNode;
 }): ReactElement {
   const { takings, gains } = useMemo(() => salesTotals(sales), [sales]);
   const allHaveGain = gains.reduce((sum, { count }) => sum + count, 0) === sales.length;
   return (
     <StatsCard
       title="Gain on sales"
+      action={action}
       note={
         allHaveGain ? undefined : "A gain needs a purchase price in the same currency as the sale."
       }
@@ -35,7 +36,6 @@ export function SalesSummary({
           figure={formatGain(amount, currency)}
         />
       ))}
-      {children}
     </StatsCard>
   );
 }

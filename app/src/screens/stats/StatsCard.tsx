@@ -6,10 +6,12 @@ interface StatsCardProps {
   title: string;
   /** Small print at the foot: what the figures leave out, or how to get some. */
   note?: string;
+  /** The button that leads on. */
+  action?: ReactNode;
   children: ReactNode;
 }
 
-export function StatsCard({ title, note, children }: StatsCardProps): ReactElement {
+export function StatsCard({ title, note, action, children }: StatsCardProps): ReactElement {
   return (
     <Card role="group" aria-label={title} title={title}>
       {children}
@@ -18,6 +20,7 @@ export function StatsCard({ title, note, children }: StatsCardProps): ReactEleme
           {note}
         </Text>
       )}
+      {action}
     </Card>
   );
 }

@@ -71,13 +71,16 @@ export function StatsScreen({ navigation }: ScreenProps<"Stats">): ReactElement 
           <UnpostedLine cars={cars} />
           {counted.length > 0 && <Breakdowns counted={counted} currency={totals.currency} />}
           {sales.length > 0 && (
-            <SalesSummary sales={sales}>
-              <Button
-                variant="outlined"
-                label="See sold cars"
-                onPress={() => navigation.navigate("Sold")}
-              />
-            </SalesSummary>
+            <SalesSummary
+              sales={sales}
+              action={
+                <Button
+                  variant="outlined"
+                  label="See sold cars"
+                  onPress={() => navigation.navigate("Sold")}
+                />
+              }
+            />
           )}
         </WhenDownloaded>
       </ScrollBody>

@@ -32,8 +32,9 @@ function roundLevels(values: readonly number[]): number[] {
   const magnitude = 10 ** Math.floor(Math.log10(rough));
   const step = magnitude * (ROUND_STEPS.find((round) => round * magnitude >= rough) ?? 10);
   const top = Math.ceil(highest / step);
-  const length = top - Math.floor(floor / step) + 1;
-  return Array.from({ length }, (_, index) => (top - index) * step);
+  // Only zero may lie on the baseline, where anything else would be read as nothing.
+  const bottom = Math.max(0, Math.ceil(floor / step) - 1);
+  return Array.from({ length: top - bottom + 1 }, (_, index) => (top - index) * step);
 }
 
 function scale(start: number, end: number, length: number): (value: number) => number {

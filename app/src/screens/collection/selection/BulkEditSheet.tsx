@@ -4,7 +4,7 @@ import { Button } from "../../../components/Button";
 import { Row } from "../../../components/Row";
 import { Sheet } from "../../../components/Sheet";
 import { plural } from "../../../utils/format";
-import { BULK_FIELD_LABELS, clearsField, readBulkEdit, type BulkFieldName } from "./bulkEdit";
+import { BULK_FIELD_LABELS, canBeCleared, readBulkEdit, type BulkFieldName } from "./bulkEdit";
 import { BulkField } from "./BulkField";
 
 interface BulkEditSheetProps {
@@ -51,10 +51,16 @@ export function BulkEditSheet({ count, onApply, onClose }: BulkEditSheetProps): 
       {...sheet}
       onReset={() => setEdit(undefined)}
       footer={
-        <Button
-          label={`${clearsField(name, value) ? "Clear on" : "Apply to"} ${cars}`}
-          onPress={apply}
-        />
+        <>
+          <Button label={`Apply to ${cars}`} onPress={apply} />
+          {canBeCleared(name) && !value && (
+            <Button
+              variant="text"
+              label={`Clear it on ${cars}`}
+              onPress={() => onApply({ [name]: null })}
+            />
+          )}
+        </>
       }
     >
       <BulkField {...edit} onChange={(typed) => setEdit({ name, value: typed })} />

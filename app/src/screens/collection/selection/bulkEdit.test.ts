@@ -4,8 +4,7 @@ import { readBulkEdit } from "./bulkEdit";
 
 test.each([
   ["currentValue", "12,5", { currentValue: "12.50" }],
-  ["series", " ", { series: null }],
-  ["storagePlace", null, { storagePlace: null }],
+  ["series", " Boulevard ", { series: "Boulevard" }],
   ["private", "private", { private: true }],
   ["private", "public", { private: false }],
   [
@@ -19,4 +18,8 @@ test.each([
 
 test.each(["manufacturerId", "scaleId", "private"] as const)("%s needs a choice", (name) => {
   expect(readBulkEdit(name, null)).toEqual({ problem: "Choose one first." });
+});
+
+test("a blank clears nothing", () => {
+  expect(readBulkEdit("currentValue", " ")).toEqual({ problem: "Fill this in first." });
 });

@@ -20,12 +20,11 @@ const TYPED_FIELD_LABELS = {
 export const BULK_FIELD_LABELS = { ...CHOSEN_FIELD_LABELS, ...TYPED_FIELD_LABELS };
 export type BulkFieldName = keyof typeof BULK_FIELD_LABELS;
 
-/** A typed field that is left blank is cleared on every car. */
-export function clearsField(name: BulkFieldName, value: string | null): boolean {
-  return name in TYPED_FIELD_LABELS && !value?.trim();
+export function canBeCleared(name: BulkFieldName): boolean {
+  return name in TYPED_FIELD_LABELS;
 }
 
-function fieldsFor(name: BulkFieldName, value: string | null): Record<string, unknown> {
+function fieldsFor(name: BulkFieldName, value: string): Record<string, unknown> {
   if (name === "private") return { private: value === "private" };
   // A request for a manufacturer would else move the car again once it is approved.
   if (name === "manufacturerId") return { manufacturerId: value, requestedManufacturer: null };
@@ -36,7 +35,9 @@ export function readBulkEdit(
   name: BulkFieldName,
   value: string | null,
 ): { patch?: CarPatch; problem?: string } {
-  if (value === null && !clearsField(name, value)) return { problem: "Choose one first." };
+  // Clearing a field on many cars has a button of its own, so that a slip can't do it.
+  if (!value?.trim())
+    return { problem: canBeCleared(name) ? "Fill this in first." : "Choose one first." };
   const { data, error } = carPatchSchema.safeParse(fieldsFor(name, value));
   return error ? { problem: fieldErrorsOf(error)[name] } : { patch: data };
 }

@@ -4,6 +4,7 @@ import { createContext } from "react";
 import { createApiClient, type ApiClient } from "../api/client";
 import { createQueryClient } from "../api/queryClient";
 import { useProvided } from "../utils/useProvided";
+import { wait } from "../utils/wait";
 import { openCollection, type Collection } from "./collection/collection";
 import { deviceFor } from "./platform/accountDevice";
 import { persistQueries, restoreQueries } from "./storage/persistedQueries";
@@ -24,10 +25,6 @@ export interface Account {
   collection: Collection;
   /** What the account has on the device stays for its return, unless it was deleted. */
   leave(why: Departure): Promise<void>;
-}
-
-function wait(milliseconds: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, milliseconds));
 }
 
 export async function openAccount(

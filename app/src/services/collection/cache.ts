@@ -44,6 +44,7 @@ export function openCache({ api, storage, queryClient, report }: CacheParts): Ca
   const changed = createSignal();
   const oneAtATime = createLock();
   let restoring: Promise<void> | undefined;
+  let isStored = true;
 
   const copy = (): Copy => queryClient.getQueryData(collectionKey) ?? EMPTY_COPY;
 
@@ -56,13 +57,24 @@ export function openCache({ api, storage, queryClient, report }: CacheParts): Ca
   const restore = (): Promise<void> =>
     (restoring ??= readCopy(storage, show).then(show, () => show(EMPTY_COPY)));
 
+  // A full device must not stop syncing, which is what empties the queue.
+  async function store(): Promise<void> {
+    try {
+      await writeCopy(storage, copy());
+      isStored = true;
+    } catch {
+      if (isStored) report({ type: "problem", message: NOT_KEPT });
+      isStored = false;
+    }
+  }
+
   async function pullPage(): Promise<SyncPage> {
     const before = copy();
     const page = await api.call(routes.sync, { query: { cursor: before.cursor } });
-    if (page.cursor === before.cursor && before.isComplete) return page;
-    show(advance(before, page, storage.newId));
-    await writeCopy(storage, copy()).catch(() => report({ type: "problem", message: NOT_KEPT }));
-    if (!page.hasMore) report({ type: "synced" });
+    const hasNews = page.cursor !== before.cursor || !before.isComplete;
+    if (hasNews) show(advance(before, page, storage.newId));
+    if (hasNews || !isStored) await store();
+    if (hasNews && !page.hasMore) report({ type: "synced" });
     return page;
   }
 

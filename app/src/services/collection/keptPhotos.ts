@@ -48,9 +48,9 @@ export function openKeptPhotos(storage: Storage, api: ApiClient): KeptPhotos {
     return (await storage.readOne<Note>(NOTE_PREFIX + key))?.uploadedAs;
   }
 
-  async function keysNamedIn(...prefixes: string[]): Promise<Set<string>> {
-    const records = await Promise.all(prefixes.map(storage.readAll));
-    return new Set(JSON.stringify(records.map((some) => [...some.values()])).match(LOCAL_KEYS));
+  async function keysNamedIn(prefix: string): Promise<string[]> {
+    const records = await storage.readAll(prefix);
+    return JSON.stringify([...records.values()]).match(LOCAL_KEYS) ?? [];
   }
 
   async function remove(keys: string[]): Promise<void> {
@@ -77,13 +77,15 @@ export function openKeptPhotos(storage: Storage, api: ApiClient): KeptPhotos {
       return key;
     },
     async drop(key) {
-      const isNeeded = (await keysNamedIn(QUEUE_PREFIX)).has(key) || (await uploadedKey(key));
+      const isNeeded = (await keysNamedIn(QUEUE_PREFIX)).includes(key) || (await uploadedKey(key));
       if (!isNeeded) await remove([key]);
     },
     upload: async (key, onProgress) => (await uploadedKey(key)) ?? send(key, onProgress),
     forgetUpload: (key) => note(key),
     async sweep() {
-      const named = await keysNamedIn(VALUE_PREFIX, QUEUE_PREFIX);
+      // In the order that a photo moves in, or one that is being saved could be seen in neither.
+      const drafted = await keysNamedIn(VALUE_PREFIX);
+      const named = new Set([...drafted, ...(await keysNamedIn(QUEUE_PREFIX))]);
       const old = [...(await storage.readAll<Note>(NOTE_PREFIX))]
         .filter(([, { touchedAt }]) => Date.now() - touchedAt > SPARED_MS)
         .map(([noteKey]) => noteKey.slice(NOTE_PREFIX.length));

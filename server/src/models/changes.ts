@@ -25,3 +25,8 @@ export async function selectChanges(
   `.execute(db);
   return rows;
 }
+
+export async function selectEpoch(db: Database): Promise<string> {
+  const { id } = await db.selectFrom("epoch").select("id").executeTakeFirstOrThrow();
+  return id;
+}

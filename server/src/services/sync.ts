@@ -4,7 +4,7 @@ import type { Context } from "../context";
 import { decodeCursor, encodeCursor } from "../db/paging";
 import { selectAlbums } from "../models/albums";
 import { findOwnCars } from "../models/cars";
-import { selectChanges } from "../models/changes";
+import { selectChanges, selectEpoch } from "../models/changes";
 import { toAlbumInfo } from "./albums";
 import { toOwnCar } from "./carViews";
 import { requireAccount } from "./profile";
@@ -13,7 +13,12 @@ const SYNC_PAGE_SIZE = 1000;
 const LAST_ID = "ffffffff-ffff-ffff-ffff-ffffffffffff";
 
 // One revision can span pages, as an import's does, so a position names a car too.
-const positionSchema = z.object({ revision: z.int(), id: z.guid(), albumsRevision: z.int() });
+const positionSchema = z.object({
+  revision: z.int(),
+  id: z.guid(),
+  albumsRevision: z.int(),
+  epoch: z.string().optional(),
+});
 const START: z.output<typeof positionSchema> = { revision: 0, id: LAST_ID, albumsRevision: -1 };
 
 export function syncCollection(
@@ -27,8 +32,9 @@ export function syncCollection(
 
   return snapshot.execute(async (tx) => {
     const { revision, albumsRevision } = await requireAccount(tx, ownerId);
-    // A device that is ahead of the server has outlived a restore from backup.
-    const from = asked && asked.revision <= revision ? asked : START;
+    const epoch = await selectEpoch(tx);
+    // A device from another epoch, or ahead of the server, has outlived a restore from backup.
+    const from = asked?.epoch === epoch && asked.revision <= revision ? asked : START;
 
     const changes = await selectChanges(tx, ownerId, from, SYNC_PAGE_SIZE);
     const idsOf = (deleted: boolean): string[] =>
@@ -43,7 +49,7 @@ export function syncCollection(
       cars: cars.map((car) => toOwnCar(ctx, car)),
       deletedCarIds: idsOf(true),
       albums: albums && albums.map(toAlbumInfo),
-      cursor: encodeCursor({ revision: reached.revision, id: reached.id, albumsRevision }),
+      cursor: encodeCursor({ revision: reached.revision, id: reached.id, albumsRevision, epoch }),
       hasMore: lastOfFullPage !== undefined,
     };
   });

@@ -101,6 +101,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     );
     create index on "deletedCars" ("ownerId", revision, id);
 
+    -- pg_restore computes this anew, which tells devices that revisions have been wound back.
+    create materialized view epoch as select gen_random_uuid() as id;
+
     create table "collectionTotals" (
       "userId" uuid not null references users on delete cascade,
       currency text not null,

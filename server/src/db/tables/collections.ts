@@ -57,6 +57,7 @@ export interface CollectionTables {
   };
   cars: CarsTable;
   deletedCars: { ownerId: string; id: string; revision: number };
+  epoch: { id: string };
   collectionTotals: Totals;
   valueSnapshots: Totals & { date: string };
 }

@@ -1,8 +1,9 @@
-import { routes, type Comment, type NewComment, type Page } from "@shelfpark/contract";
-import type { InfiniteData, QueryClient } from "@tanstack/react-query";
+import { routes, type Comment, type NewComment } from "@shelfpark/contract";
+import type { QueryClient } from "@tanstack/react-query";
 import { useAccount, useApi } from "../services/account";
 import { updateCachedCar } from "./cars";
-import { usePages, type PagedQuery } from "./pages";
+import { updatePages, usePages, type PagedQuery } from "./pages";
+import { readAfresh } from "./readAfresh";
 
 export function commentsKey(carId: string): readonly ["comments", string] {
   return ["comments", carId];
@@ -21,19 +22,13 @@ export function useComments(carId: string, enabled: boolean): PagedQuery<Comment
 /** Shows a comment as added or deleted, without reading every loaded page again. */
 function showChange(queryClient: QueryClient, comment: Comment, change: 1 | -1): void {
   const queryKey = commentsKey(comment.carId);
-  const changePage = (page: Page<Comment>, index: number): Page<Comment> => {
-    const others = page.items.filter(({ id }) => id !== comment.id);
-    return { ...page, items: change === 1 && index === 0 ? [comment, ...others] : others };
-  };
-  const list = queryClient.setQueryData<InfiniteData<Page<Comment>>>(
-    queryKey,
-    (cached) => cached && { ...cached, pages: cached.pages.map(changePage) },
-  );
+  updatePages<Comment>(queryClient, queryKey, (items, pageIndex) => {
+    const others = items.filter(({ id }) => id !== comment.id);
+    return change === 1 && pageIndex === 0 ? [comment, ...others] : others;
+  });
   // A reply that is already on its way doesn't know of the change.
-  if (!list || queryClient.isFetching({ queryKey })) {
-    void queryClient
-      .cancelQueries({ queryKey })
-      .then(() => queryClient.refetchQueries({ queryKey }));
+  if (!queryClient.getQueryData(queryKey) || queryClient.isFetching({ queryKey })) {
+    void readAfresh(queryClient, queryKey);
   }
   updateCachedCar(queryClient, comment.carId, (car) => ({
     ...car,

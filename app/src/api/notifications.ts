@@ -1,7 +1,7 @@
-import { routes, type Notification, type Page } from "@shelfpark/contract";
-import { useQuery, type InfiniteData } from "@tanstack/react-query";
+import { routes, type Notification } from "@shelfpark/contract";
+import { useQuery } from "@tanstack/react-query";
 import { useAccount, useApi } from "../services/account";
-import { usePages, type PagedQuery } from "./pages";
+import { updatePages, usePages, type PagedQuery } from "./pages";
 
 export const notificationsKey = ["notifications"] as const;
 const listKey = [...notificationsKey, "list"];
@@ -33,13 +33,8 @@ export function useMarkNotificationsRead(): (id?: string) => Promise<void> {
     if (id) await api.call(routes.readNotification, { params: { id } });
     else await api.call(routes.readAllNotifications, {});
 
-    const markPage = (page: Page<Notification>): Page<Notification> => ({
-      ...page,
-      items: page.items.map((item) => (!id || item.id === id ? { ...item, read: true } : item)),
-    });
-    queryClient.setQueryData<InfiniteData<Page<Notification>>>(
-      listKey,
-      (list) => list && { ...list, pages: list.pages.map(markPage) },
+    updatePages<Notification>(queryClient, listKey, (items) =>
+      items.map((item) => (!id || item.id === id ? { ...item, read: true } : item)),
     );
     // A reply that is already on its way would show them as unread again.
     void queryClient.invalidateQueries({ queryKey: listKey, fetchStatus: "fetching" });

@@ -2,6 +2,7 @@ import type { Page } from "@shelfpark/contract";
 import {
   useInfiniteQuery,
   type InfiniteData,
+  type QueryClient,
   type QueryKey,
   type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
@@ -34,4 +35,20 @@ export function usePages<Item>(
     select: allItems,
     ...options,
   });
+}
+
+/** Changes the items of each loaded page of a list, without reading it again. */
+export function updatePages<Item>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  change: (items: Item[], pageIndex: number) => Item[],
+): void {
+  queryClient.setQueryData<InfiniteData<Page<Item>>>(
+    queryKey,
+    (list) =>
+      list && {
+        ...list,
+        pages: list.pages.map((page, index) => ({ ...page, items: change(page.items, index) })),
+      },
+  );
 }

@@ -1,5 +1,6 @@
 import type { UserSummary } from "@shelfpark/contract";
 import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { useBlocked, useSetBlocked } from "../../api/blocks";
 import { Button } from "../../components/Button";
 import { Dialog } from "../../components/Dialog";
@@ -20,7 +21,14 @@ export function BlockedScreen(): ReactElement {
         renderItem={(user) => (
           <CollectorRow
             user={user}
-            action={<Button variant="outlined" label="Unblock" onPress={() => setChosen(user)} />}
+            action={
+              <Button
+                variant="text"
+                label="Unblock"
+                onPress={() => setChosen(user)}
+                style={styles.unblock}
+              />
+            }
           />
         )}
         empty={
@@ -43,3 +51,5 @@ export function BlockedScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ unblock: { paddingHorizontal: 0 } });

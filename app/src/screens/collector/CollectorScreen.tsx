@@ -7,13 +7,13 @@ import { NEWEST_FIRST, SortBar } from "../../components/cars/SortBar";
 import { EmptyState } from "../../components/EmptyState";
 import { ErrorState } from "../../components/ErrorState";
 import { Screen } from "../../components/Screen";
+import { CollectorMenu } from "../../components/social/CollectorMenu";
 import type { ScreenProps } from "../../navigation/types";
 import { useAccount } from "../../services/account";
-import { CollectorMenu } from "./CollectorMenu";
 import { IdentityCard, IdentitySkeleton } from "./IdentityCard";
 import { OwnPublicGrid } from "./OwnPublicGrid";
 
-export function CollectorScreen({ route }: ScreenProps<"Collector">): ReactElement {
+export function CollectorScreen({ route, navigation }: ScreenProps<"Collector">): ReactElement {
   const { id } = route.params;
   const isOneself = useAccount().userId === id;
   const [ordering, setOrdering] = useState(NEWEST_FIRST);
@@ -60,7 +60,14 @@ export function CollectorScreen({ route }: ScreenProps<"Collector">): ReactEleme
       red
       wide
       title={isOneself ? "Your profile" : "Collector"}
-      actions={user && !error && !isOneself && <CollectorMenu user={user} />}
+      actions={
+        user &&
+        !error &&
+        !isOneself && (
+          // The screens that led here mostly show the blocked collector too.
+          <CollectorMenu user={user} label="More options" onBlocked={() => navigation.popToTop()} />
+        )
+      }
     >
       {renderBody()}
     </Screen>

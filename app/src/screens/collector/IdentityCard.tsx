@@ -53,14 +53,17 @@ export function IdentityCard({ user }: { user: CollectorProfile }): ReactElement
           {facts.filter(Boolean).join(" · ")}
         </Text>
       </View>
-      <CollectorCounts user={user} />
-      {user.id === userId ? (
-        <Text variant="small" color="secondary" centered>
-          Others see the cars below, but never your private cars or what you paid.
-        </Text>
-      ) : (
-        <ContactButtons user={user} />
-      )}
+      <View style={styles.details}>
+        {" "}
+        <CollectorCounts user={user} />
+        {user.id === userId ? (
+          <Text variant="small" color="secondary" centered>
+            Others see the cars below, but never your private cars or what you paid.
+          </Text>
+        ) : (
+          <ContactButtons user={user} />
+        )}
+      </View>
     </Card>
   );
 }
@@ -84,6 +87,7 @@ const styles = StyleSheet.create({
   bones: { alignItems: "center", marginBottom: spacing.lg },
   identity: { alignItems: "center", gap: spacing.xs },
   handle: { alignSelf: "stretch", marginTop: spacing.xs },
+  details: { width: "100%", maxWidth: 420, alignSelf: "center", gap: spacing.md },
   buttons: { flexDirection: "row", gap: spacing.md },
   button: { flex: 1, paddingHorizontal: spacing.xs },
 });

@@ -6,6 +6,7 @@ import { commentsKey } from "../../api/comments";
 import { meKey } from "../../api/me";
 import { notificationsKey } from "../../api/notifications";
 import { collectorKey } from "../../api/profiles";
+import { readAfresh } from "../../api/readAfresh";
 import { useSocketEvent } from "../../api/socketEvents";
 import { useAppNavigation } from "../../navigation/types";
 import { useAccount } from "../../services/account";
@@ -29,7 +30,7 @@ export function useIncomingNotifications(): void {
 
   function refresh(news?: News): void {
     for (const queryKey of [notificationsKey, ...(news ? outdatedBy(news, userId) : [])]) {
-      void queryClient.invalidateQueries({ queryKey });
+      void readAfresh(queryClient, queryKey);
     }
   }
 

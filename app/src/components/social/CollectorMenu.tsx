@@ -1,20 +1,32 @@
 import type { UserSummary } from "@shelfpark/contract";
 import { useState, type ReactElement } from "react";
-import { ActionSheet } from "../../components/ActionSheet";
-import { IconButton } from "../../components/IconButton";
-import { ReportSheet } from "../../components/ReportSheet";
-import { BlockDialog } from "../../components/social/BlockDialog";
-import { useAppNavigation } from "../../navigation/types";
+import { ActionSheet, type SheetAction } from "../ActionSheet";
+import { IconButton } from "../IconButton";
+import { ReportSheet } from "../ReportSheet";
+import { BlockDialog } from "./BlockDialog";
 
-export function CollectorMenu({ user }: { user: UserSummary }): ReactElement {
-  const navigation = useAppNavigation();
+interface CollectorMenuProps {
+  user: UserSummary;
+  label: string;
+  /** These come before Report and Block. */
+  actions?: (SheetAction | false)[];
+  onBlocked?(): void;
+}
+
+/** A red header's menu for reporting or blocking a collector. */
+export function CollectorMenu({
+  user,
+  label,
+  actions = [],
+  onBlocked,
+}: CollectorMenuProps): ReactElement {
   const [shown, setShown] = useState<"menu" | "report" | "block">();
   const close = (): void => setShown(undefined);
   return (
     <>
       <IconButton
         icon="ellipsis-vertical"
-        label="More options"
+        label={label}
         color="onAccent"
         onPress={() => setShown("menu")}
       />
@@ -23,6 +35,7 @@ export function CollectorMenu({ user }: { user: UserSummary }): ReactElement {
         visible={shown === "menu"}
         onClose={close}
         actions={[
+          ...actions,
           { label: "Report collector", icon: "flag-outline", onPress: () => setShown("report") },
           {
             label: "Block collector",
@@ -33,10 +46,7 @@ export function CollectorMenu({ user }: { user: UserSummary }): ReactElement {
         ]}
       />
       {shown === "report" && <ReportSheet targetType="user" targetId={user.id} onClose={close} />}
-      {shown === "block" && (
-        // The screens that led here are mostly this collector's too.
-        <BlockDialog user={user} onClose={close} onBlocked={() => navigation.popToTop()} />
-      )}
+      {shown === "block" && <BlockDialog user={user} onClose={close} onBlocked={onBlocked} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
 import { colors, radii, spacing } from "../constants/theme";
 import { rotatePhoto } from "../services/photoPicker";
@@ -19,6 +19,8 @@ interface PhotoStripProps {
   /** Takes an updater, as the list may change while a photo is being prepared. */
   onChange(update: (photos: string[]) => string[]): void;
   keep?(uri: string): Promise<string>;
+  /** Tells when a photo is being prepared, which a save would leave out. */
+  onBusyChange?(isBusy: boolean): void;
 }
 
 function moveTo(photos: string[], photo: string, place: number): string[] {
@@ -33,6 +35,7 @@ export function PhotoStrip({
   limit,
   onChange,
   keep = (uri) => Promise.resolve(uri),
+  onBusyChange,
 }: PhotoStripProps): ReactElement {
   const [menu, setMenu] = useState({ place: 0, visible: false });
   const chooser = usePhotoChooser({
@@ -45,9 +48,18 @@ export function PhotoStrip({
     },
   });
 
+  const [isRotating, setRotating] = useState(false);
+  const isBusy = chooser.busy || isRotating;
+  useEffect(() => onBusyChange?.(isBusy), [isBusy, onBusyChange]);
+
   async function rotate(photo: string, uri: string): Promise<void> {
-    const turned = await keep(await rotatePhoto(uri));
-    onChange((all) => all.map((other) => (other === photo ? turned : other)));
+    setRotating(true);
+    try {
+      const turned = await keep(await rotatePhoto(uri));
+      onChange((all) => all.map((other) => (other === photo ? turned : other)));
+    } finally {
+      setRotating(false);
+    }
   }
 
   function actionsAt(place: number): (SheetAction | false)[] {
@@ -100,6 +112,7 @@ export function PhotoStrip({
           <Touchable
             key={photo}
             aria-label={`Photo ${place + 1} of ${photos.length}`}
+            disabled={isRotating}
             onPress={() => setMenu({ place, visible: true })}
             style={styles.tile}
           >

@@ -78,7 +78,16 @@ export function PhotoViewer({
             photos={photos}
             index={index}
             onIndexChange={setIndex}
-            renderPhoto={renderPhoto}
+            renderPhoto={(photo) => (
+              // Only iOS pinches a scroll view. The zoom button works everywhere.
+              <ScrollView
+                maximumZoomScale={2 * ZOOM}
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.fill}
+              >
+                {renderPhoto(photo)}
+              </ScrollView>
+            )}
           />
         )}
         {photos.length > 1 && (

@@ -1,4 +1,6 @@
 import type { Page } from "@playwright/test";
+import { routes } from "@shelfpark/contract";
+import type { Collector } from "../../support/collectors";
 import { smallPhoto } from "../../support/photos";
 import { button, expect, field, openTab } from "./fixtures";
 
@@ -68,4 +70,16 @@ export async function addCarOnScreen(page: Page, entry?: CarEntry) {
 export async function chooseCarAction(page: Page, action: string) {
   await button(page, "More actions").click();
   await page.getByRole("dialog").getByRole("button", { name: action, exact: true }).click();
+}
+
+/** Polls a car on the server, which a change on screen reaches through the queue. */
+export function expectCar(owner: Collector, id: string) {
+  return expect.poll(async () => (await owner.send(routes.getCar, { params: { id } })).json());
+}
+
+/** Waits for Car Detail to show this car, and gives its id. */
+export async function shownCarId(page: Page, title: string) {
+  await expect(page.getByRole("heading", { name: title, exact: true })).toBeVisible();
+  await expect(page).toHaveURL(/\/cars\/[\w-]+$/);
+  return page.url().split("/").at(-1)!;
 }

@@ -7,11 +7,13 @@ interface ManufacturerFieldProps extends Pick<
   PickerFieldProps,
   "value" | "onChange" | "hint" | "error" | "renderFooter"
 > {
+  label?: string;
   /** Listed first, in this order. */
   recentIds?: readonly string[];
 }
 
 export function ManufacturerField({
+  label = "Manufacturer",
   recentIds = [],
   ...field
 }: ManufacturerFieldProps): ReactElement {
@@ -29,7 +31,7 @@ export function ManufacturerField({
   return (
     <PickerField
       {...field}
-      label="Manufacturer"
+      label={label}
       placeholder="Choose a manufacturer"
       options={options}
       // A requested name may have been approved a moment ago.

@@ -86,6 +86,9 @@ export function CarPage({
         carId={car.id}
         ownerId={car.ownerId}
         enabled={hasComments}
+        onScroll={({ nativeEvent }) =>
+          setPastPhotos(nativeEvent.contentOffset.y > CAROUSEL_HEIGHT - TOUCH_TARGET)
+        }
         header={
           <>
             <Carousel photoKeys={car.photoKeys} />

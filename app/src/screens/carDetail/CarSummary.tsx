@@ -1,7 +1,7 @@
 import { carTitle } from "@shelfpark/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { useCatalog } from "../../api/catalog";
+import { useCatalogCovering } from "../../api/catalog";
 import { ribbonsOf, type ShownCar } from "../../components/cars/ribbonsOf";
 import { Icon } from "../../components/Icon";
 import { Ribbons, type RibbonProps } from "../../components/Ribbons";
@@ -19,7 +19,7 @@ function tagsOf({ pending, removed, ...car }: ShownCar): RibbonProps[] {
 function KeyFacts({ car }: { car: ShownCar }): ReactElement {
   return (
     <View style={styles.facts}>
-      {keyFacts(car, useCatalog()).map(({ icon, label, value }) => (
+      {keyFacts(car, useCatalogCovering([car])).map(({ icon, label, value }) => (
         <View key={label} accessible style={styles.fact}>
           <View style={styles.icon}>
             <Icon name={icon} size={18} color="accent" />

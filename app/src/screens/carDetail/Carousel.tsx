@@ -1,3 +1,4 @@
+import { Image } from "expo-image";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { CarPhoto } from "../../components/CarPhoto";
@@ -5,8 +6,10 @@ import { PhotoPager } from "../../components/PhotoPager";
 import { PhotoViewer } from "../../components/PhotoViewer";
 import { Touchable } from "../../components/Touchable";
 import { colors } from "../../constants/theme";
+import { usePhotoUri } from "../../services/collection/usePhotoUri";
 
 export const CAROUSEL_HEIGHT = 280;
+const BLUR = 20;
 
 function renderFullScreen(photoKey: string): ReactElement {
   return (
@@ -20,9 +23,26 @@ function renderFullScreen(photoKey: string): ReactElement {
   );
 }
 
+/** The whole photo, as a carded car is photographed upright, over a blur of itself. */
+function Slide({ photoKey, isNear }: { photoKey: string; isNear: boolean }): ReactElement {
+  const backdrop = usePhotoUri(photoKey, "thumb");
+  return (
+    <>
+      <Image source={backdrop} blurRadius={BLUR} accessibilityLabel="" style={styles.backdrop} />
+      <CarPhoto
+        photoKey={photoKey}
+        size={isNear ? "full" : "thumb"}
+        contentFit="contain"
+        style={styles.clear}
+      />
+    </>
+  );
+}
+
 export function Carousel({ photoKeys }: { photoKeys: readonly string[] }): ReactElement {
   const [swipedTo, setSwipedTo] = useState(0);
   const [viewedAt, setViewedAt] = useState<number>();
+  const index = Math.min(swipedTo, photoKeys.length - 1);
   if (photoKeys.length === 0) {
     return <CarPhoto photoKey={undefined} size="full" iconSize={96} style={styles.frame} />;
   }
@@ -30,16 +50,15 @@ export function Carousel({ photoKeys }: { photoKeys: readonly string[] }): React
     <View style={styles.frame}>
       <PhotoPager
         photos={photoKeys}
-        index={Math.min(swipedTo, photoKeys.length - 1)}
+        index={index}
         onIndexChange={setSwipedTo}
         renderPhoto={(photoKey, place) => (
           <Touchable
             aria-label={`View photo ${place + 1}`}
             onPress={() => setViewedAt(place)}
-            style={styles.fill}
+            style={styles.slide}
           >
-            {/* Whole, not cropped: a carded car is photographed upright. */}
-            <CarPhoto photoKey={photoKey} size="full" contentFit="contain" style={styles.fill} />
+            <Slide photoKey={photoKey} isNear={Math.abs(place - index) <= 1} />
           </Touchable>
         )}
       />
@@ -57,6 +76,9 @@ export function Carousel({ photoKeys }: { photoKeys: readonly string[] }): React
 
 const styles = StyleSheet.create({
   frame: { height: CAROUSEL_HEIGHT, backgroundColor: colors.hairline },
-  fill: { flex: 1 },
+  slide: { flex: 1, overflow: "hidden" },
+  // Larger than the slide, as a blur fades at its edges.
+  backdrop: { position: "absolute", inset: -2 * BLUR },
+  clear: { flex: 1, backgroundColor: "transparent" },
   dark: { flex: 1, backgroundColor: colors.heading },
 });

@@ -1,4 +1,5 @@
 import { CAR_DEFAULTS, carTitle, isPosted, type CarPatch } from "@shelfpark/contract";
+import { useStore } from "@tanstack/react-form";
 import { useState, type ReactElement } from "react";
 import { useCatalog } from "../../api/catalog";
 import { useMe } from "../../api/me";
@@ -14,7 +15,6 @@ import {
 } from "../../services/collection/hooks";
 import { CarFormScreen } from "./CarFormScreen";
 import { DuplicateNotice } from "./DuplicateNotice";
-import { useFormValue } from "./formContext";
 import { PostsLeftNotice } from "./PostsLeftNotice";
 import { BasicsSection } from "./sections/BasicsSection";
 import { OptionalSections } from "./sections/OptionalSections";
@@ -23,10 +23,7 @@ import { anotherLike, nextInSeries } from "./templates";
 import { useCarForm } from "./useCarForm";
 import { useShowSavedCar } from "./useShowSavedCar";
 
-function NewCarPhotos(): ReactElement {
-  const wishHint = "A Wishlist car needs no photo, and uses no post without one.";
-  return <PhotosSection emptyHint={useFormValue("owned") ? undefined : wishHint} />;
-}
+const WISH_HINT = "A Wishlist car needs no photo, and uses no post without one.";
 
 interface NewCarFormProps {
   draftName: string;
@@ -41,6 +38,7 @@ function NewCarForm({ draftName, template, onRestart }: NewCarFormProps): ReactE
   const toast = useToast();
   const blank = { ...CAR_DEFAULTS, currency: useMe().defaultCurrency };
   const form = useCarForm({ draftName, car: blank, template, needsPhoto: ({ owned }) => owned });
+  const isOwned = useStore(form.api.store, ({ values }) => values.owned);
 
   async function save({ addAnother }: { addAnother: boolean }): Promise<void> {
     const saved = await form.submit(({ car }) => addCar({ ...car, id: form.newCarId }));
@@ -67,14 +65,22 @@ function NewCarForm({ draftName, template, onRestart }: NewCarFormProps): ReactE
           <Button
             variant="outlined"
             label="Save and add another"
+            disabled={form.isPreparingPhoto}
             onPress={() => save({ addAnother: true })}
           />
-          <Button label="Save" onPress={() => save({ addAnother: false })} />
+          <Button
+            label="Save"
+            disabled={form.isPreparingPhoto}
+            onPress={() => save({ addAnother: false })}
+          />
         </ButtonRow>
       }
     >
       <PostsLeftNotice />
-      <NewCarPhotos />
+      <PhotosSection
+        emptyHint={isOwned ? undefined : WISH_HINT}
+        onBusyChange={form.setPreparingPhoto}
+      />
       <BasicsSection>
         <DuplicateNotice newCarId={form.newCarId} onUsedInstead={leaveFor} />
       </BasicsSection>

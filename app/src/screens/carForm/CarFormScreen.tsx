@@ -1,9 +1,12 @@
 import { useStore } from "@tanstack/react-form";
 import { useState, type ReactElement, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { Dialog } from "../../components/Dialog";
-import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { spacing, TOUCH_TARGET } from "../../constants/theme";
 import { CarFormBody } from "./CarFormBody";
 import type { CarForm } from "./useCarForm";
 
@@ -18,7 +21,11 @@ function DiscardDraft({ form, onDiscarded }: DraftProps): ReactElement | null {
   if (!isDirty && !form.isResumed) return null;
   return (
     <>
-      <IconButton icon="refresh-outline" label="Start over" onPress={() => setAsking(true)} />
+      <Touchable onPress={() => setAsking(true)} style={styles.startOver}>
+        <Text variant="smallStrong" color="accent" maxFontSizeMultiplier={1.1}>
+          Start over
+        </Text>
+      </Touchable>
       {asking && (
         <Dialog
           destructive
@@ -53,3 +60,7 @@ export function CarFormScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  startOver: { minHeight: TOUCH_TARGET, paddingRight: spacing.md, justifyContent: "center" },
+});

@@ -32,10 +32,11 @@ function EditCarForm({ car, onRestart }: { car: OwnCar; onRestart(): void }): Re
       title={TITLE}
       form={form}
       onDiscarded={onRestart}
-      footer={<Button label="Save" onPress={save} />}
+      footer={<Button label="Save" disabled={form.isPreparingPhoto} onPress={save} />}
     >
       {!wasPosted && <PostsLeftNotice />}
       <PhotosSection
+        onBusyChange={form.setPreparingPhoto}
         emptyHint={wasPosted ? undefined : "Adding a photo posts this car, which uses a post."}
       />
       <BasicsSection />

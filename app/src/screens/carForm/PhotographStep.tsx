@@ -69,7 +69,14 @@ export function PhotographStep({
   function mainButton(): ReactElement {
     if (postsLeft === 0)
       return <Button label="See plans" onPress={() => navigation.navigate("Paywall")} />;
-    if (hasPhoto) return <Button label={carsLeft > 1 ? "Post and next" : "Post"} onPress={post} />;
+    if (hasPhoto)
+      return (
+        <Button
+          label={carsLeft > 1 ? "Post and next" : "Post"}
+          disabled={form.isPreparingPhoto}
+          onPress={post}
+        />
+      );
     return (
       <Button icon="camera-outline" label="Open camera" onPress={() => camera.pick("camera")} />
     );
@@ -90,7 +97,7 @@ export function PhotographStep({
         <Card title={`${plural(carsLeft, "car")} to go`}>
           <CarGlance car={car} />
         </Card>
-        <PhotosSection />
+        <PhotosSection onBusyChange={form.setPreparingPhoto} />
         <WhatBecomesPublic />
         <BasicsSection />
       </CarFormBody>

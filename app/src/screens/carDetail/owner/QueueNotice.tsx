@@ -11,7 +11,7 @@ import type { Pending } from "../../../services/collection/types";
 function describe({ state, reason = "" }: Pending): string {
   switch (state) {
     case "waiting":
-      return "Saved on this device. It will be sent as soon as it can be.";
+      return "Saved on this device. Waiting to upload.";
     case "uploading":
       return "Saved on this device. Uploading photos…";
     case "failed":
@@ -46,7 +46,7 @@ export function QueueNotice({ carId, pending }: { carId: string; pending: Pendin
         <ProgressBar label="Upload" fraction={progress} />
       ) : (
         <ButtonRow>
-          <Button variant="outlined" label="Discard" onPress={() => setAsking(true)} />
+          <Button variant="text" label="Discard" onPress={() => setAsking(true)} />
           {hasFailed && <Button label="Retry" onPress={() => retry(carId)} />}
           {state === "needsSubscription" && (
             <Button label="See plans" onPress={() => navigation.navigate("Paywall")} />

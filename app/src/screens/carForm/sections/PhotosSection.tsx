@@ -8,12 +8,16 @@ import { usePhotoUris } from "../../../services/collection/usePhotoUri";
 import { CarField } from "../CarField";
 import { useFormValue } from "../formContext";
 
-/** `emptyHint` shows until there is a photo. */
+interface PhotosSectionProps {
+  /** Shows until there is a photo. */
+  emptyHint?: string;
+  onBusyChange(isBusy: boolean): void;
+}
+
 export function PhotosSection({
   emptyHint = `Add 1 to ${MAX_CAR_PHOTOS} photos.`,
-}: {
-  emptyHint?: string;
-}): ReactElement {
+  onBusyChange,
+}: PhotosSectionProps): ReactElement {
   const { keepPhoto } = useCollection();
   const photoKeys = useFormValue("photoKeys");
   const uris = usePhotoUris(photoKeys, "full");
@@ -31,6 +35,7 @@ export function PhotosSection({
             limit={MAX_CAR_PHOTOS}
             keep={keepPhoto}
             onChange={onChange}
+            onBusyChange={onBusyChange}
           />
           <FieldNote hint={hint} error={error} />
         </Card>

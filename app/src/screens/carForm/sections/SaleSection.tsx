@@ -11,7 +11,7 @@ export function SaleSection(): ReactElement {
   const isPrivate = useFormValue("private");
   const canList = isOwned && !isPrivate;
   const hint = canList
-    ? "Shows it in For Sale, where collectors can message you."
+    ? "Lists it for other collectors to find."
     : "A private or wishlist car can't be for sale.";
   return (
     <Card title="Selling">

@@ -38,7 +38,7 @@ export function PrivateSwitch(): ReactElement {
     <StandingSwitch
       name="private"
       label="Private"
-      hint="Hides it from other collectors. It still counts in your totals."
+      hint="Only you see it. It stays in your totals."
     />
   );
 }

@@ -3,8 +3,9 @@ import { photoAt, routes, type ReportTargetType } from "@shelfpark/contract";
 import { promoteToAdmin } from "@shelfpark/server/services/admins";
 import { describe, expect, test } from "vitest";
 import { signUpAdmin } from "../support/admins";
+import { messagesAfter, signUpOnline } from "../support/chat";
 import { signUp } from "../support/collectors";
-import { insertExchange, insertThread, report } from "../support/reportable";
+import { haggle, insertThread, report } from "../support/reportable";
 import { siteForTests } from "../support/siteForTests";
 
 const site = await siteForTests();
@@ -87,23 +88,21 @@ describe("removing", () => {
   });
 
   test("a message leaves a marker without its text or image", async () => {
-    const message = await insertExchange(site, ann, bob);
+    const message = await haggle(site, ann, bob);
     await remove("message", message);
-    const removed = await site.db
-      .selectFrom("messages")
-      .select("id")
-      .where("removed", "=", true)
-      .execute();
-    expect(removed).toEqual([{ id: message.id }]);
+    const [shown] = await messagesAfter(ann, message.conversationId, 1);
+    expect(shown).toMatchObject({ id: message.id, removed: true });
+    expect(JSON.stringify(shown)).not.toMatch(/Wire the money|\/media\//);
   });
 
   test("a user suspends them, still signed in, until that is lifted", async () => {
-    const cheat = await signUp(site);
+    const cheat = await signUpOnline(site);
     const avatarKey = await cheat.upload("avatar");
     await cheat.call(routes.updateMe, { body: { avatarKey } });
     const params = await cheat.addCar();
     await remove("user", cheat);
 
+    expect(await cheat.socket.closed).toBe(4401);
     expect(await cheat.call(routes.getMe)).toMatchObject({ suspended: true });
     expect(await cheat.refusal(routes.getCar, { params })).toMatchObject({
       status: 403,

@@ -1,7 +1,7 @@
-import { randomUUID } from "node:crypto";
 import { routes, type ReportTargetType } from "@shelfpark/contract";
 import type { Collector } from "./collectors";
 import type { Site } from "./site";
+import { openSocket } from "./socket";
 
 export function report(
   reporter: Collector,
@@ -39,32 +39,12 @@ export async function insertThread({ db }: Site, author: Collector) {
 }
 
 /** A buyer's question, and the seller's answer with a photo, which is returned. */
-export async function insertExchange({ db }: Site, buyer: Collector, seller: Collector) {
-  const conversationId = randomUUID();
-  const [firstUserId, secondUserId] = [buyer.id, seller.id].sort();
-  await db
-    .insertInto("conversations")
-    .values({ id: conversationId, firstUserId, secondUserId, lastSeq: 2 })
-    .execute();
-  await db
-    .insertInto("conversationMembers")
-    .values([buyer, seller].map(({ id }) => ({ conversationId, userId: id })))
-    .execute();
-  const question = {
-    id: randomUUID(),
-    conversationId,
-    seq: 1,
-    senderId: buyer.id,
-    text: "Is it still for sale?",
-  };
-  const answer = {
-    id: randomUUID(),
-    conversationId,
-    seq: 2,
-    senderId: seller.id,
-    text: "Wire the money first",
-    imageKey: await seller.upload("chat"),
-  };
-  await db.insertInto("messages").values([question, answer]).execute();
-  return answer;
+export async function haggle(site: Site, buyer: Collector, seller: Collector) {
+  const { id } = await buyer.call(routes.startConversation, { body: { userId: seller.id } });
+  async function say(sender: Collector, text: string, imageKey?: string) {
+    const socket = await openSocket(site.url, sender.accessToken);
+    return socket.say(id, { text, imageKey }).finally(socket.close);
+  }
+  await say(buyer, "Is it still for sale?");
+  return say(seller, "Wire the money first", await seller.upload("chat"));
 }

@@ -1,7 +1,9 @@
 import { newReportSchema, routes, type NewReport, type ReportTarget } from "@shelfpark/contract";
+import { revalidateLogic } from "@tanstack/react-form";
 import type { ReactElement } from "react";
 import { TARGET_NOUNS } from "../constants/reportTargets";
 import { useApi } from "../services/account";
+import { useStoredState } from "../services/storage/useStoredState";
 import { Button } from "./Button";
 import { ChoiceField } from "./fields/ChoiceField";
 import { errorOf, problemsIn, useAppForm } from "./fields/form";
@@ -37,10 +39,16 @@ export function ReportSheet({
 }: ReportTarget & { onClose(): void }): ReactElement {
   const api = useApi();
   const toast = useToast();
+  const [draft, keepDraft] = useStoredState<ReportForm | undefined>(
+    `report/${target.targetId}`,
+    undefined,
+  );
   const form = useAppForm({
-    defaultValues: BLANK,
+    defaultValues: draft ?? BLANK,
+    // Either field can put the other's error right.
+    validationLogic: revalidateLogic(),
     validators: {
-      onSubmit: ({ value }) =>
+      onDynamic: ({ value }) =>
         value.problem || value.reason
           ? problemsIn(newReportSchema, toReport(target, value))
           : { fields: { problem: "Choose what's wrong." } },
@@ -49,13 +57,20 @@ export function ReportSheet({
       await api.call(routes.createReport, { body: toReport(target, value) });
       toast.show("Report sent. A moderator will take a look.");
       onClose();
+      await keepDraft(undefined);
     },
   });
+
+  function leave(): void {
+    const { values } = form.state;
+    void keepDraft(values.reason ? values : undefined);
+    onClose();
+  }
 
   return (
     <Sheet
       title={`Report ${TARGET_NOUNS[target.targetType]}`}
-      onClose={onClose}
+      onClose={leave}
       footer={<Button label="Send report" onPress={form.handleSubmit} />}
     >
       <form.Field name="problem">

@@ -18,6 +18,7 @@ import { publish } from "../realtime/events";
 import { signedPhoto } from "./photoAccess";
 import { toUserSummary } from "./userViews";
 
+// PostgreSQL has no year 0, which a made-up cursor could name.
 const position = z.tuple([timestampSchema.startsWith("2"), idSchema]);
 
 /** Sign-ins are kept, as a suspended user can still export and delete the account. */

@@ -34,7 +34,7 @@ export function RequestRow({
     <Card flush>
       <Row
         title={name}
-        detail={createdAt ? `${outcome} · Sent ${formatDate(createdAt)}` : outcome}
+        detail={createdAt ? `${outcome}\nSent ${formatDate(createdAt)}` : outcome}
         leading={<Icon name={icon} color={color} size={28} />}
       />
     </Card>

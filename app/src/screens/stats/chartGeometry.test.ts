@@ -20,7 +20,7 @@ test.each([
   ],
   [
     [2950, 3120],
-    [3150, 3100, 3050, 3000, 2950],
+    [3150, 3100, 3050, 3000, 2950, 2900],
   ],
 ])("the axis for %j is %j", (values, levels) => {
   const points = values.map((value, index) => ({ date: day(index + 1), value }));

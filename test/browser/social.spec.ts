@@ -58,6 +58,7 @@ test("a like and a comment survive failures and reach the owner live", async ({
   await button(owner, "Back").click();
   await ann.call(routes.deleteCar, { params: car });
   await bob.call(routes.followUser, { params: ann });
+  await expect(button(owner, /^Unread.*started following you/)).toBeVisible();
   await button(owner, /liked your car, This car is no longer available/).click();
   await expect(owner.getByRole("status")).toHaveText("This car is no longer available.");
   await button(owner, "Mark all as read").click();

@@ -1,8 +1,8 @@
 import { MAX_UNREAD_NOTIFICATIONS } from "@shelfpark/contract";
 import { sql, type RawBuilder, type Selectable } from "kysely";
 import type { Database } from "../db/database";
-import { isAmong } from "../db/expressions";
 import type { SeqWindow } from "../db/newestFirst";
+import { preparedQuery } from "../db/prepared";
 import type { Tables } from "../db/tables";
 import type { UserRow } from "./users";
 import { carVisibleTo, userVisibleTo } from "./visibility";
@@ -34,36 +34,42 @@ function fromVisibleNotifications(userId: string): RawBuilder<unknown> {
       and (cars.id is not null and (cars.removed or not ${carVisibleTo(userId)})) is not true`;
 }
 
-async function selectWhere(
-  db: Database,
-  userId: string,
-  condition: RawBuilder<unknown>,
-  limit: number,
-): Promise<NotificationRow[]> {
-  const { rows } = await sql<NotificationRow>`
+function visibleNotifications(userId: string): RawBuilder<unknown> {
+  return sql`
     select notifications.*, actor.handle, actor."avatarKey", actor.country, comments.text,
       cars.make, cars.model, cars."photoKeys"[1] as "photoKey", threads.title as "threadTitle",
       ${readSeqOf(userId)} as "readSeq"
-    ${fromVisibleNotifications(userId)} and ${condition}
+    ${fromVisibleNotifications(userId)}`;
+}
+
+export async function selectNotifications(
+  db: Database,
+  userId: string,
+  { before, limit }: SeqWindow,
+): Promise<NotificationRow[]> {
+  const { rows } = await sql<NotificationRow>`
+    ${visibleNotifications(userId)} and notifications.seq < ${before}
     order by notifications.seq desc limit ${limit}
   `.execute(db);
   return rows;
 }
 
-export function selectNotifications(
-  db: Database,
-  userId: string,
-  { before, limit }: SeqWindow,
-): Promise<NotificationRow[]> {
-  return selectWhere(db, userId, sql`notifications.seq < ${before}`, limit);
-}
+// The ids narrow the table first, or the one shared plan could walk a popular user's whole list.
+const byIdsQuery = preparedQuery(
+  (_db, { userId, ids }: { userId: string; ids: string[] }) => sql<NotificationRow>`
+    with notifications as materialized (
+      select * from notifications where id = any((select ${ids}::uuid[])::uuid[])
+    )
+    ${visibleNotifications(userId)} order by notifications.seq
+  `,
+);
 
 export function findNotifications(
   db: Database,
   userId: string,
   ids: string[],
 ): Promise<NotificationRow[]> {
-  return selectWhere(db, userId, isAmong("notifications.id", ids), ids.length);
+  return byIdsQuery(db, { userId, ids });
 }
 
 export async function countUnread(db: Database, userId: string): Promise<number> {

@@ -33,7 +33,9 @@ export async function markNotificationsRead(
   await db
     .updateTable("notifications")
     .set({ read: true })
-    .where((where) => where.and({ ...matching, userId, read: false }))
+    .where((where) => where.and({ ...matching, userId }))
+    // Written as the partial indexes have it: `read is false` would match none of them.
+    .where((where) => where.not("read"))
     .execute();
 }
 

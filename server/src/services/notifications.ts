@@ -54,7 +54,7 @@ export async function loadNotifications(
   ids: string[],
 ): Promise<Notification[]> {
   const rows = await findNotifications(ctx.db, userId, ids);
-  return rows.reverse().map((row) => toNotification(ctx, row));
+  return rows.map((row) => toNotification(ctx, row));
 }
 
 export function listNotifications(

@@ -184,6 +184,10 @@ describe("reading", () => {
     await bob.socket.next("read");
     await ann.socket.say(id, "Again");
     expect(await notificationsOf(bob)).toMatchObject([{ read: false }, { read: true }]);
+
+    await bob.call(routes.readAllNotifications);
+    await ann.socket.say(id, "And again");
+    expect((await notificationsOf(bob)).map(({ read }) => read)).toEqual([false, true, true]);
   });
 
   test("muted messages still count as unread", async () => {

@@ -12,6 +12,8 @@ import { mergeMessages } from "../services/chat/timeline";
 import type { ApiClient } from "./client";
 import { useSocketEvent } from "./socketEvents";
 
+const RECHECK_MS = 5 * 60_000;
+
 /** One of the two is enough. */
 export interface ChatTarget {
   conversationId?: string;
@@ -69,6 +71,7 @@ export function useChat(target: ChatTarget): { query: UseQueryResult<Chat>; olde
     queryKey,
     queryFn: () => fetchChat(api, target, held()).then((fetched) => mergeChats(held(), fetched)),
     staleTime: 0,
+    refetchInterval: RECHECK_MS,
     // A closed chat hears no frames, so its copy is of no further use.
     gcTime: 0,
   });

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
 import { jsonObjectFrom } from "kysely/helpers/postgres";
 import type { Database, Transaction } from "../db/database";
+import { preparedQuery } from "../db/prepared";
 import type { Tables } from "../db/tables";
 import { selectMessages, type MessageRow } from "./messages";
 import type { UserRow } from "./users";
@@ -21,7 +22,13 @@ export interface ConversationRow {
   lastMessage: MessageRow | null;
 }
 
-export type ConversationPosition = [activeAt: Date, id: string];
+/** `activeAt` and `id` are those of the last row on the page before. */
+interface ConversationPage {
+  memberId: string;
+  activeAt: Date | "infinity";
+  id: string;
+  limit: number;
+}
 
 type ConversationQuery = SelectQueryBuilder<
   Tables & { mine: Tables["conversationMembers"] },
@@ -56,30 +63,26 @@ function selectConversations(db: Database, memberId: string): ConversationQuery 
     .where("mine.userId", "=", memberId);
 }
 
-export function findConversation(
+const conversationQuery = preparedQuery((db, { memberId, id }: { memberId: string; id: string }) =>
+  selectConversations(db, memberId).where("id", "=", id),
+);
+
+export async function findConversation(
   db: Database,
   memberId: string,
   id: string,
 ): Promise<ConversationRow | undefined> {
-  return selectConversations(db, memberId).where("id", "=", id).executeTakeFirst();
+  return (await conversationQuery(db, { memberId, id }))[0];
 }
 
-export function findConversations(
-  db: Database,
-  memberId: string,
-  before: ConversationPosition | undefined,
-  limit: number,
-): Promise<ConversationRow[]> {
-  const isOnPage = before
-    ? sql<boolean>`(mine."activeAt", mine."conversationId") < (${before[0]}, ${before[1]})`
-    : sql<boolean>`mine."activeAt" is not null`;
-  return selectConversations(db, memberId)
-    .where(isOnPage)
+export const findConversations = preparedQuery((db, page: ConversationPage) => {
+  const start = sql`(${page.activeAt}, ${page.id})`;
+  return selectConversations(db, page.memberId)
+    .where(sql<boolean>`(mine."activeAt", mine."conversationId") < ${start}`)
     .orderBy("mine.activeAt", "desc")
     .orderBy("mine.conversationId", "desc")
-    .limit(limit)
-    .execute();
-}
+    .limit(page.limit);
+});
 
 /** Gives the id of the pair's one conversation, which from now on is in the opener's list. */
 export async function ensureConversation(

@@ -1,5 +1,6 @@
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { Database } from "../db/database";
+import { preparedQuery } from "../db/prepared";
 import type { Tables } from "../db/tables";
 import type { CarRow } from "./cars";
 import { carVisibleTo } from "./visibility";
@@ -65,18 +66,38 @@ export function findMessage(
   return selectMessages(db, memberId).where("id", "=", id).executeTakeFirst();
 }
 
+interface MessagePage {
+  memberId: string;
+  conversationId: string;
+  limit: number;
+}
+
+// With no gaps in `seq`, a page is a closed range, and no plan can read more than that.
+const laterQuery = preparedQuery((db, page: MessagePage & { after: number }) =>
+  selectMessages(db, page.memberId)
+    .where("conversationId", "=", page.conversationId)
+    .where("seq", ">", page.after)
+    .where("seq", "<=", sql<number>`${page.after}::bigint + ${page.limit}`)
+    .orderBy("seq"),
+);
+
+const earlierQuery = preparedQuery((db, page: MessagePage & { before?: number }) => {
+  const newest = sql<number>`least(
+    ${page.before}::int - 1, (select "lastSeq" from conversations where id = ${page.conversationId})
+  )`;
+  return selectMessages(db, page.memberId)
+    .where("conversationId", "=", page.conversationId)
+    .where("seq", "<=", newest)
+    .where("seq", ">", sql<number>`${newest} - ${page.limit}`)
+    .orderBy("seq", "desc");
+});
+
 export function findMessages(
   db: Database,
-  memberId: string,
-  conversationId: string,
+  page: MessagePage,
   { after, before }: MessageRange,
-  limit: number,
 ): Promise<MessageRow[]> {
-  const all = selectMessages(db, memberId)
-    .where("conversationId", "=", conversationId)
-    .limit(limit);
-  if (after !== undefined) return all.where("seq", ">", after).orderBy("seq").execute();
-  return (before === undefined ? all : all.where("seq", "<", before))
-    .orderBy("seq", "desc")
-    .execute();
+  return after === undefined
+    ? earlierQuery(db, { ...page, before })
+    : laterQuery(db, { ...page, after });
 }

@@ -32,6 +32,8 @@ const conversationPosition = z.tuple([
   idSchema,
 ]);
 
+const TOP_OF_LIST = ["infinity", "00000000-0000-0000-0000-000000000000"] as const;
+
 const messagePosition = z.union([
   z.strictObject({ after: messageSeqSchema }),
   z.strictObject({ before: messageSeqSchema }),
@@ -52,9 +54,9 @@ export async function listConversations(
   memberId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Conversation>> {
-  const before = decodeCursor(cursor, conversationPosition);
+  const [activeAt, id] = decodeCursor(cursor, conversationPosition) ?? TOP_OF_LIST;
   return toPage(
-    await findConversations(ctx.db, memberId, before, limit + 1),
+    await findConversations(ctx.db, { memberId, activeAt, id, limit: limit + 1 }),
     limit,
     (row) => [row.activeAt?.getTime(), row.id],
     (row) => toConversation(ctx, memberId, row),
@@ -69,7 +71,7 @@ async function pageOfMessages(
 ): Promise<Page<Message>> {
   const range: MessageRange = decodeCursor(cursor, messagePosition) ?? { after };
   return toPage(
-    await findMessages(ctx.db, memberId, conversationId, range, limit + 1),
+    await findMessages(ctx.db, { memberId, conversationId, limit: limit + 1 }, range),
     limit,
     ({ seq }) => (range.after === undefined ? { before: seq } : { after: seq }),
     (row) => toMessage(ctx, row),

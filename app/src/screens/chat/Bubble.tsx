@@ -48,13 +48,14 @@ export function Bubble({ line }: { line: Line }): ReactElement {
   }
 
   const delivery = line.delivery && DELIVERIES[line.delivery];
+  const hasPhoto = Boolean(line.image ?? line.photoKey);
   const time = formatTime(line.createdAt);
   return (
-    <View style={[styles.bubble, delivery ? styles.own : styles.theirs]}>
+    <View
+      style={[styles.bubble, delivery ? styles.own : styles.theirs, hasPhoto && styles.withPhoto]}
+    >
       {line.car && <QuotedCar car={line.car} />}
-      {line.image || line.photoKey ? (
-        <BubblePhoto image={line.image} photoKey={line.photoKey} />
-      ) : null}
+      {hasPhoto && <BubblePhoto image={line.image} photoKey={line.photoKey} />}
       {line.text ? (
         <Text selectable color={delivery ? "onAccent" : "heading"}>
           {line.text}
@@ -86,6 +87,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accent,
   },
   theirs: { borderBottomLeftRadius: radii.tag, backgroundColor: colors.card },
+  withPhoto: { width: 250 },
   absent: { borderStyle: "dashed", borderColor: colors.border },
   absence: { fontStyle: "italic" },
   foot: { flexDirection: "row", alignItems: "center", justifyContent: "flex-end", gap: spacing.xs },

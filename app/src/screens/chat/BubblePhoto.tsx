@@ -1,4 +1,4 @@
-import { Image } from "expo-image";
+import { Image, type ImageLoadEventData } from "expo-image";
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Icon } from "../../components/Icon";
@@ -8,19 +8,36 @@ import { colors, radii, spacing } from "../../constants/theme";
 import type { Line } from "../../services/chat/timeline";
 import { usePhotoUri } from "../../services/collection/usePhotoUri";
 
-/** Its frame has a fixed size, so that the list doesn't jump as photos load. A tap shows all of it. */
+// Kept past a row's life, so that one which scrolls back into view has its height at once.
+const knownRatios = new Map<string | undefined, number>();
+
 export function BubblePhoto({ image, photoKey }: Pick<Line, "image" | "photoKey">): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const keptUri = usePhotoUri(photoKey, "full");
   const fullUri = image?.url ?? keptUri;
+  const key = image?.key ?? photoKey;
+  const [aspectRatio, setAspectRatio] = useState(knownRatios.get(key) ?? 4 / 3);
+
+  function fit({ source }: ImageLoadEventData): void {
+    // A panorama or a long screenshot is cropped. A tap shows all of it.
+    const ratio = Math.min(Math.max(source.width / source.height, 2 / 3), 2);
+    knownRatios.set(key, ratio);
+    setAspectRatio(ratio);
+  }
+
   return (
     <>
-      <Touchable aria-label="View photo" onPress={() => setOpen(true)} style={styles.frame}>
+      <Touchable
+        aria-label="View photo"
+        onPress={() => setOpen(true)}
+        style={[styles.frame, { aspectRatio }]}
+      >
         <Icon name="image-outline" size={32} color="secondary" />
         <Image
           // A signed address changes every hour, and the picture doesn't.
           source={image ? { uri: image.thumbUrl, cacheKey: image.key } : keptUri}
           accessibilityLabel=""
+          onLoad={fit}
           style={StyleSheet.absoluteFill}
         />
       </Touchable>
@@ -31,8 +48,7 @@ export function BubblePhoto({ image, photoKey }: Pick<Line, "image" | "photoKey"
 
 const styles = StyleSheet.create({
   frame: {
-    minWidth: 200,
-    height: 170,
+    width: "100%",
     marginVertical: spacing.xs,
     alignItems: "center",
     justifyContent: "center",

@@ -1,6 +1,77 @@
-import type { ReactElement } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { useRef, type ReactElement } from "react";
+import type { ScrollView } from "react-native";
+import { useMe, useMeQuery } from "../../api/me";
+import { useUnreadNotificationCount } from "../../api/notifications";
+import { Card } from "../../components/Card";
+import { OfflineNotice } from "../../components/OfflineNotice";
+import { Row } from "../../components/Row";
+import { RowGroup } from "../../components/RowGroup";
 import { Screen } from "../../components/Screen";
+import { ScrollBody } from "../../components/ScrollBody";
+import { usePullToRefresh } from "../../components/usePullToRefresh";
+import { useAppNavigation } from "../../navigation/types";
+import { formatCount } from "../../utils/format";
+import { useRefetchOnFocus } from "../chat/useRefetchOnFocus";
+import { SignOutRow } from "../settings/SignOutRow";
+import { ProfileCard } from "./ProfileCard";
+import { Shortcuts } from "./Shortcuts";
+
+function AccountRows(): ReactElement {
+  const { navigate } = useAppNavigation();
+  const { role } = useMe();
+  const unread = useUnreadNotificationCount();
+  return (
+    <Card flush>
+      <Row
+        icon="notifications-outline"
+        title="Notifications"
+        detail={unread > 0 ? `${formatCount(unread)} unread` : undefined}
+        onPress={() => navigate("Notifications")}
+      />
+      <Row icon="settings-outline" title="Settings" onPress={() => navigate("Settings")} />
+      {role === "admin" && (
+        <Row icon="shield-checkmark-outline" title="Admin" onPress={() => navigate("Admin")} />
+      )}
+    </Card>
+  );
+}
+
+function CollectionRows(): ReactElement {
+  const { navigate } = useAppNavigation();
+  return (
+    <RowGroup title="Your collection">
+      <Row icon="cash-outline" title="Sold" onPress={() => navigate("Sold")} />
+      <Row icon="download-outline" title="Import" onPress={() => navigate("Import")} />
+      <Row icon="share-outline" title="Export" onPress={() => navigate("Export")} />
+      <Row
+        icon="construct-outline"
+        title="Manufacturer requests"
+        onPress={() => navigate("ManufacturerRequests")}
+      />
+    </RowGroup>
+  );
+}
 
 export function ProfileScreen(): ReactElement {
-  return <Screen title="Profile">{null}</Screen>;
+  const me = useMe();
+  const query = useMeQuery();
+  const refreshControl = usePullToRefresh(query.refetch);
+  const scroller = useRef<ScrollView>(null);
+  useRefetchOnFocus(query);
+  useScrollToTop(scroller);
+  return (
+    <Screen title="Profile">
+      <OfflineNotice />
+      <ScrollBody ref={scroller} refreshControl={refreshControl}>
+        <ProfileCard me={me} />
+        <Shortcuts />
+        <AccountRows />
+        <CollectionRows />
+        <Card flush>
+          <SignOutRow />
+        </Card>
+      </ScrollBody>
+    </Screen>
+  );
 }

@@ -2,6 +2,7 @@ import type { Locator, Page } from "@playwright/test";
 import { routes } from "@shelfpark/contract";
 import { updateUser } from "@shelfpark/server/models/users";
 import { endSessions } from "@shelfpark/server/services/sessions";
+import { signUpAdmin } from "../support/admins";
 import { signUp, type Collector } from "../support/collectors";
 import { addCarOnScreen, fillCarForm } from "./support/carForm";
 import { card, expectGrid, restartOffline } from "./support/collection";
@@ -87,8 +88,14 @@ test("a full device keeps the form, and an upload that fails 4 times waits for a
   await expect(page.getByRole("heading", { name: "Nissan Skyline GT-R" })).toBeVisible();
   await button(page, "Back").click();
   await expect(card(page, "Skyline")).toContainText("Upload failed — tap to retry");
+
+  // The sync after the retry brings a car of a maker that this device's catalog lacks.
+  const admin = await signUpAdmin(site);
+  const maker = await admin.call(routes.addManufacturer, { body: { name: "Brand New Models" } });
+  await ann.addCar({ model: "Figaro", manufacturerId: maker.id });
   await card(page, "Skyline").click();
-  await expect.poll(() => modelsOnServer(ann)).toEqual(["Skyline GT-R"]);
+  await expect.poll(() => modelsOnServer(ann)).toEqual(["Figaro", "Skyline GT-R"]);
+  await expect(card(page, "Figaro")).toContainText("Brand New Models");
 });
 
 test("an account's unsent car awaits its return, unseen by the next, and a deleted one is wiped", async ({

@@ -82,7 +82,8 @@ describe("a queued change", () => {
       return "pass" as const;
     };
     await app.flush();
-    expect([network.count("POST /media"), await postCount(), app.cars()]).toEqual([1, 0, []]);
+    expect([await postCount(), app.cars()]).toEqual([0, []]);
+    expect([network.count("POST /media"), network.count("DELETE /media/")]).toEqual([1, 1]);
   });
 
   test("to a car whose reply was lost still takes effect", async () => {

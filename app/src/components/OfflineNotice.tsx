@@ -10,7 +10,7 @@ export function OfflineNotice(): ReactElement | null {
   if (useIsOnline()) return null;
   const detail =
     unsent > 0
-      ? `${plural(unsent, "change")} will be sent when you reconnect.`
+      ? `${plural(unsent, "change")} will be sent later.`
       : "Showing what's saved on this device.";
   return <Notice slim icon="cloud-offline-outline" message={`Offline. ${detail}`} />;
 }

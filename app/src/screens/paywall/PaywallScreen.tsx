@@ -14,9 +14,10 @@ import { radii } from "../../constants/theme";
 import { useServices, type Plan } from "../../services/appServices";
 import { useQueuedPosts } from "../../services/collection/hooks";
 import { useIsOnline } from "../../services/connectivity";
-import { formatDate, plural } from "../../utils/format";
+import { plural } from "../../utils/format";
 import { Checkout } from "./Checkout";
 import { PlanCard } from "./PlanCard";
+import { SubscribedCard } from "./SubscribedCard";
 import { UsageCard } from "./UsageCard";
 import { useNoteOffer } from "./useQuotaPrompt";
 
@@ -24,19 +25,6 @@ const STATUS_NOTICES: Partial<Record<SubscriptionStatus, string>> = {
   past_due: "Your last payment failed. Update your payment method in the store, then tap Restore.",
   canceled: "Your subscription has ended.",
 };
-
-function Subscribed({ me: { subscriptionRenewsAt } }: { me: Me }): ReactElement {
-  const period = subscriptionRenewsAt
-    ? ` This period runs until ${formatDate(subscriptionRenewsAt)}.`
-    : "";
-  return (
-    <EmptyState
-      icon="checkmark-circle-outline"
-      title="You're subscribed"
-      hint={`Post as many cars as you like.${period}`}
-    />
-  );
-}
 
 function Usage({ me }: { me: Me }): ReactElement {
   const waiting = useQueuedPosts() - postsLeft(me);
@@ -48,7 +36,7 @@ function Usage({ me }: { me: Me }): ReactElement {
       <UsageCard me={me} />
       {waiting > 0 && (
         <Notice
-          icon="save-outline"
+          icon="car-sport-outline"
           message={`${subject} saved on this device, and will be posted once you're subscribed.`}
         />
       )}
@@ -99,7 +87,7 @@ export function PaywallScreen(): ReactElement {
     <Screen title="Subscription" footer={canBuy && <Checkout store={store} />}>
       <ScrollBody>
         {isSubscribed ? (
-          <Subscribed me={me} />
+          <SubscribedCard me={me} />
         ) : (
           <>
             <Usage me={me} />

@@ -2,7 +2,7 @@ import { postsLeft } from "@shelfpark/contract";
 import { noop, useQuery } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 import { useCatalogCovering } from "../../api/catalog";
-import { meKey, useMe } from "../../api/me";
+import { meKey, useMeQuery } from "../../api/me";
 import { useToast } from "../../components/Toast";
 import { useAccount } from "../account";
 import { collectionQuery } from "./hooks";
@@ -17,11 +17,13 @@ function useSending(): void {
   const { collection } = useAccount();
   useEffect(() => keepSending(collection), [collection]);
 
-  const mayPost = postsLeft(useMe()) > 0;
+  const { data: me, dataUpdatedAt } = useMeQuery();
+  const mayPost = me !== undefined && postsLeft(me) > 0;
+  // At every reading of the account, as a refusal can come in just after the subscription.
   useEffect(() => {
     if (!mayPost) return;
     collection.queue.unpark(({ parking }) => parking?.state === "needsSubscription").catch(noop);
-  }, [collection, mayPost]);
+  }, [collection, mayPost, dataUpdatedAt]);
 }
 
 function useEvents(): void {

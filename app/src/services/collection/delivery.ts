@@ -59,6 +59,7 @@ export async function deliver(parts: DeliveryParts, step: Step): Promise<boolean
     return true;
   }
 
+  if (step.change.kind === "deleteCar") await photos.withdraw(step.line.changes);
   const fields = fieldsOf(step);
   try {
     return await send(fields);

@@ -6,6 +6,7 @@ import { useAccount } from "../account";
 import { actionsOn, type CollectionActions } from "./actions";
 import { collectionKey } from "./cache";
 import type { Collection } from "./collection";
+import { hasFailed } from "./queue";
 import type { Copy } from "./storedCopy";
 import type { Shelf, ShelfCar } from "./types";
 import type { View } from "./view";
@@ -62,7 +63,7 @@ export function useCollection(): CollectionActions & { sync(): Promise<void> } {
     () => ({
       ...actionsOn(collection, defaultCurrency),
       async sync() {
-        await collection.queue.unpark(({ parking }) => parking?.state === "failed");
+        await collection.queue.unpark(hasFailed);
         await queryClient.refetchQueries({ queryKey: collectionKey });
       },
     }),

@@ -1,5 +1,6 @@
 import { onlineManager } from "@tanstack/react-query";
 import type { Collection } from "./collection";
+import { hasFailed } from "./queue";
 import { dueSteps } from "./steps";
 
 const PAUSE_MS = 5000;
@@ -19,7 +20,10 @@ export function keepSending({ queue, flush }: Collection): () => void {
 
   function startAfresh(): void {
     if (!onlineManager.isOnline()) return;
-    queue.unpark(({ parking }) => parking?.state === "failed").then(flushIfDue, flushIfDue);
+    queue
+      .load()
+      .then(() => queue.unpark(hasFailed))
+      .then(flushIfDue, flushIfDue);
   }
 
   const timer = setInterval(flushIfDue, PAUSE_MS);

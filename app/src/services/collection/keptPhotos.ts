@@ -4,6 +4,7 @@ import { ApiError } from "../../api/errors";
 import { explainFailedWrite } from "../storage/device";
 import type { Storage } from "../storage/storage";
 import { VALUE_PREFIX } from "../storage/storedValues";
+import type { Change } from "./changes";
 import { QUEUE_PREFIX } from "./queue";
 
 // Shaped like the server's keys, so that the same schemas take both.
@@ -25,6 +26,10 @@ export function keptPhotoName(key: string): string {
   return `${key}.jpg`;
 }
 
+function localKeysIn(records: unknown[]): string[] {
+  return [...new Set(JSON.stringify(records).match(LOCAL_KEYS))];
+}
+
 /** Photos taken on this device, each under a local key. */
 export interface KeptPhotos {
   keep(uri: string): Promise<string>;
@@ -33,6 +38,8 @@ export interface KeptPhotos {
   /** Gives the server's key, and uploads only if that isn't known yet. */
   upload(key: string, onProgress: (fraction: number) => void): Promise<string>;
   forgetUpload(key: string): Promise<void>;
+  /** Deletes the uploads made for changes that will never be sent. The server sweeps any it misses. */
+  withdraw(changes: Change[]): Promise<void>;
   /** Removes what no change or draft names, after a day in which an open form may still hold it. */
   sweep(): Promise<void>;
 }
@@ -49,8 +56,7 @@ export function openKeptPhotos(storage: Storage, api: ApiClient): KeptPhotos {
   }
 
   async function keysNamedIn(prefix: string): Promise<string[]> {
-    const records = await storage.readAll(prefix);
-    return JSON.stringify([...records.values()]).match(LOCAL_KEYS) ?? [];
+    return localKeysIn([...(await storage.readAll(prefix)).values()]);
   }
 
   async function remove(keys: string[]): Promise<void> {
@@ -82,6 +88,12 @@ export function openKeptPhotos(storage: Storage, api: ApiClient): KeptPhotos {
     },
     upload: async (key, onProgress) => (await uploadedKey(key)) ?? send(key, onProgress),
     forgetUpload: (key) => note(key),
+    async withdraw(changes) {
+      for (const localKey of localKeysIn(changes)) {
+        const key = await uploadedKey(localKey);
+        if (key) await api.call(routes.deleteMedia, { params: { key } }).catch(() => undefined);
+      }
+    },
     async sweep() {
       // In the order that a photo moves in, or one that is being saved could be seen in neither.
       const drafted = await keysNamedIn(VALUE_PREFIX);

@@ -32,6 +32,10 @@ export interface Queue {
   subscribe(listener: () => void): () => void;
 }
 
+export function hasFailed({ parking }: Line): boolean {
+  return parking?.state === "failed";
+}
+
 function parkingKey({ keys }: Line): string {
   return keys.at(-1) + PARKED;
 }

@@ -22,8 +22,8 @@ type Outcome = "done" | "overtaken" | Parking;
 /** Throws again what holds for every change alike, which ends the flush and parks nothing. */
 function judge({ report }: SenderParts, change: Change, error: unknown): Outcome {
   if (error instanceof RetriesUsedError) return FAILED;
-  if (!(error instanceof ApiError) || error.status === 401 || error.code === "suspended")
-    throw error;
+  if (!(error instanceof ApiError)) throw error;
+  if (error.status === 401 || error.code === "suspended") throw error;
   if (error.status === 404) return isAboutCar(change) && !isDeletion(change) ? DELETED : "done";
   if (isAboutCar(change)) {
     return { state: error.status === 402 ? "needsSubscription" : "refused", reason: error.message };

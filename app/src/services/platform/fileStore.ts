@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { readDirectoryAsync } from "expo-file-system/legacy";
 import { createStore, delMany, get, keys, set } from "idb-keyval";
 import { Platform } from "react-native";
 import type { FileStore } from "../storage/device";
@@ -19,7 +20,8 @@ function onPhone(place: string, keeping: Keeping): FileStore {
   }
 
   return {
-    names: async () => (folder.exists ? folder.list().map(({ name }) => name) : []),
+    // `folder.list()` would block the screen while it makes an object for each of 10,000 files.
+    names: async () => (folder.exists ? readDirectoryAsync(folder.uri) : []),
     copy: (name, uri) => save(name, (file) => new File(uri).copy(file, { overwrite: true })),
     download: (name, url) =>
       save(name, (file) => File.downloadFileAsync(url, file, { idempotent: true })),

@@ -17,6 +17,12 @@ import { deviceFor } from "./accountDevice";
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+jest.mock("expo-file-system/legacy", () => ({
+  async readDirectoryAsync(uri: string) {
+    const { Directory } = jest.requireActual<typeof import("expo-file-system")>("expo-file-system");
+    return new Directory(uri).list().map(({ name }) => name);
+  },
+}));
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 jest.mock("expo-secure-store", () => {
   const keychain = new Map<string, string>();

@@ -54,6 +54,13 @@ export function openStorage({ texts, ...device }: Device): Storage {
 
   return {
     ...device,
+    thumbnails: {
+      ...device.thumbnails,
+      async download(name, url) {
+        await device.thumbnails.download(name, url);
+        if (isWiped) await device.thumbnails.remove([name]);
+      },
+    },
     keys,
     read,
     remove,

@@ -88,6 +88,7 @@ export function PhotoStrip({
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
         contentContainerStyle={styles.strip}
       >
         {photos.length < limit && (
@@ -140,7 +141,9 @@ export function PhotoStrip({
 const centered = { alignItems: "center", justifyContent: "center" } as const;
 
 const styles = StyleSheet.create({
-  strip: { gap: spacing.sm },
+  // It runs into the margins, where a cut-off tile shows that there are more.
+  scroller: { marginHorizontal: -spacing.lg },
+  strip: { paddingHorizontal: spacing.lg, gap: spacing.sm },
   tile: {
     width: 100,
     height: 100,

@@ -9,7 +9,7 @@ import { colors } from "../../constants/theme";
 import { usePhotoUri } from "../../services/collection/usePhotoUri";
 
 export const CAROUSEL_HEIGHT = 280;
-const BLUR = 20;
+const BLUR = 32;
 
 function renderFullScreen(photoKey: string): ReactElement {
   return (
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   frame: { height: CAROUSEL_HEIGHT, backgroundColor: colors.hairline },
   slide: { flex: 1, overflow: "hidden" },
   // Larger than the slide, as a blur fades at its edges.
-  backdrop: { position: "absolute", inset: -2 * BLUR },
+  backdrop: { position: "absolute", inset: -2 * BLUR, opacity: 0.7 },
   clear: { flex: 1, backgroundColor: "transparent" },
   dark: { flex: 1, backgroundColor: colors.heading },
 });

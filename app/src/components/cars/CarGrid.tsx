@@ -1,14 +1,18 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useCallback, useEffect, useRef, type ReactElement } from "react";
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from "react";
 import { Keyboard } from "react-native";
 import { useCatalog } from "../../api/catalog";
 import type { PagedQuery } from "../../api/pages";
+import { useDebounced } from "../../utils/useDebounced";
 import { QueryList } from "../QueryList";
 import { CarGridSkeleton } from "./CarGridSkeleton";
 import { GridCard, type GridCardProps } from "./GridCard";
 import { gridStyles, useColumnCount } from "./gridLayout";
 import type { ShownCar } from "./ribbonsOf";
+
+const TYPING_PAUSE_MS = 400;
+const FIRST_SCREENS = 100;
 
 /** Keep the handlers stable: a new one redraws every card. */
 interface GridProps<Item> extends Pick<
@@ -61,7 +65,7 @@ export interface CarGridProps<Item>
   extends GridProps<Item>, Pick<FlashListProps<Item>, "refreshControl"> {
   cars: readonly Item[];
   /** What the cars were asked for by. When it changes, the grid returns to its top. */
-  topic?: string;
+  topic?: unknown;
 }
 
 /** A virtualised grid of cars that are all at hand. */
@@ -76,11 +80,15 @@ export function CarGrid<Item extends ShownCar>({
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToTop(), [topic]);
+  // Each typed letter may replace every card, so what is off the screen waits for a pause.
+  const isSettled = useDebounced(topic, TYPING_PAUSE_MS) === topic;
+  const shown = useMemo(() => (isSettled ? cars : cars.slice(0, FIRST_SCREENS)), [isSettled, cars]);
   return (
     <FlashList
       {...look}
       ref={list}
-      data={cars}
+      data={shown}
+      drawDistance={isSettled ? undefined : 0}
       keyExtractor={(car) => car.id}
       renderItem={renderItem}
       ListEmptyComponent={grid.empty}

@@ -36,6 +36,8 @@ export function CollectionScreen(): ReactElement {
     [found, filters],
   );
 
+  const topic = useMemo(() => ({ shelf, query, filters }), [shelf, query, filters]);
+
   function emptyState(): ReactElement {
     if (found.length > 0)
       return <AllFilteredOut count={found.length} onClear={() => setFilters({})} />;
@@ -91,7 +93,7 @@ export function CollectionScreen(): ReactElement {
       <FindBar query={query} filters={filters} onQuery={setQuery} onFilters={setFilters} />
       <CarGrid
         {...gridProps}
-        topic={JSON.stringify([shelf, query, filters])}
+        topic={topic}
         cars={shown}
         showsState={hits !== undefined}
         header={header}

@@ -17,8 +17,13 @@ export function useCarSearch(search: CarSearch): PagedQuery<Car> {
   return usePages(
     searchKey(search),
     (cursor, signal) => api.call(routes.searchCars, { query: { ...search, cursor }, signal }),
-    // A search that is made again starts afresh, not by fetching every page that it once had.
-    { placeholderData: keepPreviousData, gcTime: 0 },
+    {
+      placeholderData: keepPreviousData,
+      // A search that is made again starts afresh, not by fetching every page that it once had.
+      gcTime: 0,
+      // Coming back to the app would else move the place of a reader who is far down.
+      staleTime: ({ state }) => (state.data?.pages[1] ? Infinity : 0),
+    },
   );
 }
 

@@ -1,10 +1,28 @@
+import { CAR_FIELD_NAMES } from "@shelfpark/contract";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { Database } from "../db/database";
 import type { Tables } from "../db/tables";
 import type { CarRow } from "./cars";
 import { carVisibleTo } from "./visibility";
 
-export interface ViewedCarRow extends CarRow {
+// Reading a page's cells is the largest part of serving it, so the sort keys stay behind.
+const SHOWN_COLUMNS = [
+  ...CAR_FIELD_NAMES,
+  "id",
+  "ownerId",
+  "sales",
+  "removed",
+  "listed",
+  "likeCount",
+  "commentCount",
+  "postSeq",
+  "createdAt",
+  "updatedAt",
+] as const;
+
+export type ShownCarRow = Pick<CarRow, (typeof SHOWN_COLUMNS)[number]>;
+
+export interface ViewedCarRow extends ShownCarRow {
   ownerHandle: string | null;
   ownerAvatarKey: string | null;
   ownerCountry: string | null;
@@ -27,7 +45,7 @@ export function selectVisibleCars(db: Database, viewerId: string): ViewedCarQuer
   return db
     .selectFrom("cars")
     .innerJoin("users as owner", "owner.id", "cars.ownerId")
-    .selectAll("cars")
+    .select(SHOWN_COLUMNS.map((column) => `cars.${column}` as const))
     .select([
       "owner.handle as ownerHandle",
       "owner.avatarKey as ownerAvatarKey",

@@ -1,12 +1,11 @@
 import type { Car, OwnCar } from "@shelfpark/contract";
 import type { Context } from "../context";
-import type { ViewedCarRow } from "../models/carReads";
-import type { CarRow } from "../models/cars";
+import type { ShownCarRow, ViewedCarRow } from "../models/carReads";
 import { publicPhoto, signedPhoto } from "./photoAccess";
 import { toUserSummary } from "./userViews";
 
 // Fields are named one by one, so that a new column stays private until it is added here.
-function toPublicFields(ctx: Context, car: CarRow): Omit<Car, "owner" | "liked"> {
+function toPublicFields(ctx: Context, car: ShownCarRow): Omit<Car, "owner" | "liked"> {
   const toPhoto = car.removed ? signedPhoto : publicPhoto;
   return {
     id: car.id,
@@ -42,7 +41,7 @@ function toPublicFields(ctx: Context, car: CarRow): Omit<Car, "owner" | "liked">
   };
 }
 
-export function toOwnCar(ctx: Context, car: CarRow): OwnCar {
+export function toOwnCar(ctx: Context, car: ShownCarRow): OwnCar {
   return Object.assign(toPublicFields(ctx, car), {
     purchasePrice: car.purchasePrice,
     purchaseDate: car.purchaseDate,

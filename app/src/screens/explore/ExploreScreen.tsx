@@ -21,7 +21,11 @@ export function ExploreScreen(): ReactElement {
       header={
         <>
           <Masthead />
-          <SearchPanel controls={controls} label="Cars or collectors" action={<NotificationBell />}>
+          <SearchPanel
+            controls={controls}
+            label="Search cars or collectors"
+            action={<NotificationBell />}
+          >
             <Chip
               label="For Sale"
               icon="pricetag-outline"
@@ -38,8 +42,7 @@ export function ExploreScreen(): ReactElement {
       }
     >
       <Feed
-        search={controls.search}
-        onClear={controls.clear}
+        controls={controls}
         header={HANDLE_BEGINNING.test(q) ? <FoundCollectors q={q} /> : undefined}
       />
     </Page>

@@ -1,4 +1,4 @@
-import type { Car, CarSearch } from "@shelfpark/contract";
+import type { Car } from "@shelfpark/contract";
 import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
 import { hashKey } from "@tanstack/react-query";
@@ -13,12 +13,12 @@ import { FeedCard } from "./FeedCard";
 import { FeedSkeleton } from "./FeedSkeleton";
 import { NoCarsFound } from "./NoCarsFound";
 import { useFreshFeed } from "./useFreshFeed";
+import type { SearchControls } from "./useSearchControls";
 
 const CARS_PER_AD = 12;
 
 interface FeedProps {
-  search: CarSearch;
-  onClear(): void;
+  controls: SearchControls;
   header?: ReactElement;
 }
 
@@ -26,7 +26,8 @@ function precedesAd(index: number): boolean {
   return (index + 1) % CARS_PER_AD === 0;
 }
 
-export function Feed({ search, onClear, header }: FeedProps): ReactElement {
+export function Feed({ controls, header }: FeedProps): ReactElement {
+  const { search } = controls;
   const list = useRef<FlashListRef<Car>>(null);
   const { query, restart } = useFreshFeed(search, list);
   const refreshControl = usePullToRefresh(restart);
@@ -46,13 +47,7 @@ export function Feed({ search, onClear, header }: FeedProps): ReactElement {
       onScrollBeginDrag={Keyboard.dismiss}
       ListHeaderComponent={header}
       skeleton={<FeedSkeleton />}
-      empty={
-        query.isPlaceholderData ? (
-          <FeedSkeleton />
-        ) : (
-          <NoCarsFound search={search} onClear={onClear} />
-        )
-      }
+      empty={query.isPlaceholderData ? <FeedSkeleton /> : <NoCarsFound controls={controls} />}
       getItemType={(_, index) => (precedesAd(index) ? "carAndAd" : "car")}
       renderItem={(car, index) => (
         <>

@@ -32,11 +32,14 @@ export const FeedCard = memo(function FeedCard({
   const { userId } = useAccount();
   const navigation = useAppNavigation();
   const openCar = useOpenCar();
-  const facts = [
-    makerLine(car, useCatalog()),
-    CONDITION_LABELS[car.condition],
-    PACKAGING_LABELS[car.packaging],
-  ];
+  const factLines = [
+    [
+      makerLine(car, useCatalog()),
+      CONDITION_LABELS[car.condition],
+      PACKAGING_LABELS[car.packaging],
+    ],
+    [car.year, car.castingName, car.itemNumber],
+  ].map((facts) => facts.filter(Boolean).join(" · "));
   return (
     <Card flush role="article">
       <Touchable onPress={() => openCar(car)}>
@@ -45,9 +48,11 @@ export const FeedCard = memo(function FeedCard({
           <Text variant="strong" color="heading" numberOfLines={2}>
             {carTitle(car)}
           </Text>
-          <Text variant="small" color="secondary" numberOfLines={2}>
-            {facts.filter(Boolean).join(" · ")}
-          </Text>
+          {factLines.filter(Boolean).map((line, index) => (
+            <Text key={index} variant="small" color="secondary" numberOfLines={1}>
+              {line}
+            </Text>
+          ))}
           {car.forSale && car.askingPrice !== null && (
             <View style={styles.offer}>
               <Text variant="title" color="accent">

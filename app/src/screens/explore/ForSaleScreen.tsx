@@ -26,7 +26,7 @@ export function ForSaleScreen({ navigation }: ScreenProps<"ForSale">): ReactElem
         </>
       }
     >
-      <Feed search={controls.search} onClear={controls.clear} />
+      <Feed controls={controls} />
     </Page>
   );
 }

@@ -1,17 +1,14 @@
-import { hasFilters, type CarSearch } from "@shelfpark/contract";
+import { hasFilters } from "@shelfpark/contract";
 import type { ReactElement } from "react";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
 import { useAppNavigation } from "../../navigation/types";
+import type { SearchControls } from "./useSearchControls";
 
-interface NoCarsFoundProps {
-  search: CarSearch;
-  onClear(): void;
-}
-
-export function NoCarsFound({ search, onClear }: NoCarsFoundProps): ReactElement {
+export function NoCarsFound({ controls }: { controls: SearchControls }): ReactElement {
+  const { search, filters, clear } = controls;
   const navigation = useAppNavigation();
-  const isFiltered = hasFilters(search);
+  const isFiltered = hasFilters(filters);
   if (isFiltered || search.q) {
     return (
       <EmptyState
@@ -23,7 +20,7 @@ export function NoCarsFound({ search, onClear }: NoCarsFoundProps): ReactElement
             : "Search by make, model, casting or item number."
         }
       >
-        <Button label={isFiltered ? "Clear filters" : "Show all cars"} onPress={onClear} />
+        <Button label={isFiltered ? "Clear filters" : "Show all cars"} onPress={clear} />
       </EmptyState>
     );
   }

@@ -54,7 +54,6 @@ export function IdentityCard({ user }: { user: CollectorProfile }): ReactElement
         </Text>
       </View>
       <View style={styles.details}>
-        {" "}
         <CollectorCounts user={user} />
         {user.id === userId ? (
           <Text variant="small" color="secondary" centered>

@@ -79,6 +79,11 @@ export default defineConfig(
           selector: "Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]",
           message: "Colours live in app/src/constants/.",
         },
+        {
+          selector:
+            "JSXElement[openingElement.name.name!=/Text$/] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.value=/./][expression.raw!='null'])",
+          message: "A phone fails on text, even a space, outside <Text>.",
+        },
       ],
     },
   },

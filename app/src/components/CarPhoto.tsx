@@ -42,7 +42,7 @@ export function CarPhoto({
       {standIn ? (
         <Image {...shared} source={standIn} accessibilityLabel={hasFailed ? label : ""} />
       ) : null}
-      {photoKey && !hasFailed ? (
+      {uri && !hasFailed ? (
         <Image
           {...shared}
           source={uri}

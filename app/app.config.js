@@ -1,3 +1,4 @@
+const { env } = require("node:process");
 const { withGradleProperties } = require("expo/config-plugins");
 
 /** Android's async-storage holds 6 MB by default, and 10,000 cars take about that. */
@@ -12,6 +13,10 @@ function withRoomForCollections(config) {
 
 // Absolute, so that the development project can share this config.
 const asset = (name) => require.resolve(`./assets/${name}.png`);
+
+// Uploads a phone build's source maps and symbols, which needs an account at Sentry.
+const { SENTRY_ORG: organization, SENTRY_PROJECT: project, SENTRY_URL: url } = env;
+const sentry = organization ? [["@sentry/react-native/expo", { organization, project, url }]] : [];
 
 module.exports = {
   name: "Shelfpark",
@@ -46,5 +51,6 @@ module.exports = {
       },
     ],
     withRoomForCollections,
+    ...sentry,
   ],
 };

@@ -33,6 +33,10 @@ test("every missing setting is named at once", () => {
 test.each([
   [{ AUTH_SECRET: "short" }, /^AUTH_SECRET must be at least 32/],
   [{ PUBLIC_URL: "http://cars.example.com" }, /^PUBLIC_URL must begin with https/],
+  [{ TERMS_URL: "javascript:alert(1)" }, /^TERMS_URL must be an address/],
+  [{ SUPPORT_URL: "help@example.com" }, /^SUPPORT_URL must be an address such as mailto:/],
+  [{ MINIMUM_AGE: "0" }, /^MINIMUM_AGE must be an age/],
+  [{ SENTRY_DSN: 'https://key@sentry.example.com/"/1' }, /^SENTRY_DSN must be a DSN/],
   [{ TRUST_PROXY: "true" }, /^TRUST_PROXY must be/],
   [{ S3_BUCKET: "photos" }, /^S3_ACCESS_KEY_ID must be set/],
 ])("%j is refused", (env, message) => {

@@ -10,6 +10,10 @@ function address(protocol: RegExp, example: string): z.ZodURL {
 const databaseUrl = address(/^postgres(ql)?$/, "postgres://localhost/shelfpark");
 const secretRule = "must be at least 32 random characters (try: openssl rand -hex 32)";
 const senderRule = "must be a sender such as Shelfpark <hello@example.com>";
+const ageRule = "must be an age in whole years";
+
+const dsnRule = "must be a DSN such as https://key@sentry.example.com/1";
+const sentryDsn = z.url(dsnRule).regex(/^https?:\/\/\w+@[\w.:-]+(\/[\w-]+)*\/\d+$/, dsnRule);
 
 const httpsRule = "must begin with https://, or sign-ins would cross the network unencrypted";
 
@@ -49,6 +53,11 @@ const settingsSchema = z
     S3_REGION: z.string().default("us-east-1"),
     S3_ACCESS_KEY_ID: z.string().default(""),
     S3_SECRET_ACCESS_KEY: z.string().default(""),
+    TERMS_URL: address(/^https?$/, "https://example.com/terms").optional(),
+    PRIVACY_URL: address(/^https?$/, "https://example.com/privacy").optional(),
+    SUPPORT_URL: address(/^(https?|mailto)$/, "mailto:help@example.com").optional(),
+    MINIMUM_AGE: z.coerce.number(ageRule).int(ageRule).min(1, ageRule).max(99, ageRule).default(13),
+    SENTRY_DSN: sentryDsn.optional(),
     TRUST_PROXY: proxiesSchema.default(0),
     REQUESTS_PER_MINUTE: z.coerce.number("must be a number above 0").int().min(1).default(6000),
     LOG_LEVEL: z

@@ -7,10 +7,12 @@ import { colors } from "../constants/theme";
 import { CreateProfileScreen } from "../screens/signIn/CreateProfileScreen";
 import { ChatUpkeep } from "../services/chat/ChatUpkeep";
 import { CollectorNavigator } from "./CollectorNavigator";
+import { SuspendedNavigator } from "./SuspendedNavigator";
 
 /** Shows a signed-in user what their account is ready for. */
 export function AccountGate(): ReactElement {
   const { data: me, error, refetch } = useMeQuery();
+  if (me?.suspended) return <SuspendedNavigator />;
   if (me?.handle === null) return <CreateProfileScreen />;
   if (me) {
     return (

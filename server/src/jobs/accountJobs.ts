@@ -1,3 +1,4 @@
+import { purgeAccountsJob } from "../services/accountPurge";
 import type { Job } from "./job";
 
-export const accountJobs: Job[] = [];
+export const accountJobs: Job[] = [purgeAccountsJob];

@@ -27,8 +27,15 @@ export async function countUnattached(db: Database, ownerId: string): Promise<nu
   return count;
 }
 
+/** A deleted account's photos are gone at once, though their rows wait for the purge. */
 export function findMedia(db: Database, key: string): Promise<MediaRow | undefined> {
-  return db.selectFrom("media").selectAll().where("key", "=", key).executeTakeFirst();
+  return db
+    .selectFrom("media")
+    .innerJoin("users", "users.id", "media.ownerId")
+    .selectAll("media")
+    .where("key", "=", key)
+    .where("users.deletedAt", "is", null)
+    .executeTakeFirst();
 }
 
 /** Returns how many of the keys were the holder's to take. */

@@ -1,7 +1,8 @@
 import DataLoader from "dataloader";
-import { sql, type Insertable } from "kysely";
+import { sql, type Insertable, type Selectable } from "kysely";
 import type { Database } from "../db/database";
 import { ago } from "../db/expressions";
+import type { SeqWindow } from "../db/newestFirst";
 import { preparedQuery } from "../db/prepared";
 import type { Tables } from "../db/tables";
 import type { UserRow } from "./users";
@@ -54,6 +55,21 @@ export function findSessionHolder(
     });
   loaders.set(db, loader);
   return loader.load(session);
+}
+
+export function selectSessions(
+  db: Database,
+  userId: string,
+  { before, limit }: SeqWindow,
+): Promise<Selectable<Tables["sessions"]>[]> {
+  return db
+    .selectFrom("sessions")
+    .selectAll()
+    .where("userId", "=", userId)
+    .where("seq", "<", before)
+    .orderBy("seq", "desc")
+    .limit(limit)
+    .execute();
 }
 
 export async function insertSession(

@@ -47,6 +47,10 @@ export async function deleteCode(db: Database, id: number): Promise<void> {
   await db.deleteFrom("signInCodes").where("id", "=", id).execute();
 }
 
+export async function deleteCodesSentTo(tx: Transaction, emailHash: string): Promise<void> {
+  await tx.deleteFrom("signInCodes").where("emailHash", "=", emailHash).execute();
+}
+
 export async function deleteOldCodes(db: Database): Promise<void> {
   await db.deleteFrom("signInCodes").where("createdAt", "<", ago("1 day")).execute();
 }

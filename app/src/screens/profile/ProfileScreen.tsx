@@ -3,6 +3,7 @@ import { useRef, type ReactElement } from "react";
 import type { ScrollView } from "react-native";
 import { useMe, useMeQuery } from "../../api/me";
 import { useUnreadNotificationCount } from "../../api/notifications";
+import { Badge } from "../../components/Badge";
 import { Card } from "../../components/Card";
 import { OfflineNotice } from "../../components/OfflineNotice";
 import { Row } from "../../components/Row";
@@ -11,7 +12,6 @@ import { Screen } from "../../components/Screen";
 import { ScrollBody } from "../../components/ScrollBody";
 import { usePullToRefresh } from "../../components/usePullToRefresh";
 import { useAppNavigation } from "../../navigation/types";
-import { formatCount } from "../../utils/format";
 import { useRefetchOnFocus } from "../chat/useRefetchOnFocus";
 import { SignOutRow } from "../settings/SignOutRow";
 import { ProfileCard } from "./ProfileCard";
@@ -26,7 +26,7 @@ function AccountRows(): ReactElement {
       <Row
         icon="notifications-outline"
         title="Notifications"
-        detail={unread > 0 ? `${formatCount(unread)} unread` : undefined}
+        trailing={unread > 0 ? <Badge count={unread} /> : undefined}
         onPress={() => navigate("Notifications")}
       />
       <Row icon="settings-outline" title="Settings" onPress={() => navigate("Settings")} />

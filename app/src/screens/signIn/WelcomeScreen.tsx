@@ -7,6 +7,7 @@ import { Notice } from "../../components/Notice";
 import { Text } from "../../components/Text";
 import { colors, column, spacing } from "../../constants/theme";
 import type { Departure } from "../../services/account";
+import { SmallPrint } from "./SmallPrint";
 
 const FAREWELLS: Partial<Record<Departure, string>> = {
   refused: "You were signed out. Sign in again, and any cars still waiting will upload.",
@@ -41,6 +42,7 @@ export function WelcomeScreen({ departure, onSignIn }: WelcomeScreenProps): Reac
           Catalog and value your diecast, see what others have found, and trade with them.
         </Text>
         <Button label="Sign in" onPress={onSignIn} style={styles.button} />
+        <SmallPrint />
       </View>
     </ScrollView>
   );
@@ -57,6 +59,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     backgroundColor: colors.field,
   },
-  words: { ...column, padding: spacing.xxl, gap: spacing.md },
+  words: { ...column, padding: spacing.xxl, paddingBottom: 0, gap: spacing.md },
   button: { marginTop: spacing.md },
 });

@@ -29,6 +29,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       check (email is not null or "deletedAt" is not null)
     ) with (fillfactor = 80);
     create unique index users_handle on users (lower(handle collate "C"));
+    create index on users ("deletedAt") where "deletedAt" is not null;
 
     create table "signInCodes" (
       id bigint generated always as identity primary key,
@@ -44,6 +45,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     create table sessions (
       id uuid primary key,
+      seq bigint generated always as identity,
       "userId" uuid not null references users on delete cascade,
       "tokenHash" text not null,
       "previousTokenHash" text,
@@ -51,7 +53,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "createdAt" timestamptz(3) not null default now(),
       "refreshedAt" timestamptz(3) not null default now()
     );
-    create index on sessions ("userId");
+    create index on sessions ("userId", seq);
 
     create table media (
       key text primary key,

@@ -39,6 +39,7 @@ export interface AccountTables {
   };
   sessions: {
     id: string;
+    seq: Generated<number>;
     userId: string;
     tokenHash: string;
     previousTokenHash: string | null;

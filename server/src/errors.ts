@@ -32,6 +32,14 @@ export class NotFoundError extends ApiError {
   }
 }
 
+/** An id that the client made up is in use for something that isn't a resend of the same. */
+export class IdTakenError extends ApiError {
+  constructor(thing: string) {
+    const message = `That id belongs to another ${thing}.`;
+    super(409, "id_taken", message, { id: message });
+  }
+}
+
 export class TooManyRequestsError extends ApiError {
   constructor(
     message: string,

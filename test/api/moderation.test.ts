@@ -5,7 +5,7 @@ import { describe, expect, test } from "vitest";
 import { signUpAdmin } from "../support/admins";
 import { messagesAfter, signUpOnline } from "../support/chat";
 import { signUp } from "../support/collectors";
-import { haggle, insertThread, report } from "../support/reportable";
+import { haggle, report, threadWithReply } from "../support/reportable";
 import { siteForTests } from "../support/siteForTests";
 
 const site = await siteForTests();
@@ -76,7 +76,7 @@ describe("removing", () => {
     ["thread", "threads"],
     ["reply", "replies"],
   ] as const)("a %s hides its photos", async (type, table) => {
-    const post = (await insertThread(site, bob))[type];
+    const post = (await threadWithReply(bob))[type];
     await remove(type, post);
     const removed = await site.db
       .selectFrom(table)

@@ -4,7 +4,7 @@ import { sweepUploads } from "@shelfpark/server/services/media";
 import { expect, test } from "vitest";
 import { signUpAdmin } from "../support/admins";
 import { signUp, type Collector } from "../support/collectors";
-import { haggle, insertThread, report } from "../support/reportable";
+import { haggle, report, threadWithReply } from "../support/reportable";
 import { siteForTests } from "../support/siteForTests";
 
 const site = await siteForTests();
@@ -71,7 +71,7 @@ test("a moderator sees each target in its context, across blocks", async () => {
     params: await ann.addCar(),
     body: { text: "Junk" },
   });
-  const { reply } = await insertThread(site, cheat);
+  const { reply } = await threadWithReply(cheat);
   const message = await haggle(site, ann, cheat);
   await report(ann, "comment", comment);
   await report(ann, "reply", reply);
@@ -96,7 +96,7 @@ test("after a block, only a conversation and its other member can be reported", 
   const cheat = await signUp(site);
   const car = await cheat.addCar();
   const comment = await admin.call(routes.createComment, { params: car, body: { text: "Nice" } });
-  const { thread, reply } = await insertThread(site, cheat);
+  const { thread, reply } = await threadWithReply(cheat);
   const message = await haggle(site, ann, cheat);
   await cheat.call(routes.blockUser, { params: ann });
   await cheat.call(routes.blockUser, { params: bob });

@@ -1,4 +1,5 @@
 import { routes, type ReportTargetType } from "@shelfpark/contract";
+import { replyTo, startThread } from "./boards";
 import type { Collector } from "./collectors";
 import type { Site } from "./site";
 import { openSocket } from "./socket";
@@ -13,29 +14,10 @@ export function report(
 }
 
 /** A thread and a reply to it, each with a photo. */
-export async function insertThread({ db }: Site, author: Collector) {
-  const board = await db.selectFrom("boards").select("id").executeTakeFirstOrThrow();
-  const post = async (body: string) => ({
-    authorId: author.id,
-    body,
-    photoKeys: [await author.upload("board")],
-  });
-  const thread = await db
-    .insertInto("threads")
-    .values({
-      boardId: board.id,
-      title: "Cheap chases",
-      replyCount: 1,
-      ...(await post("Ask me how")),
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  const reply = await db
-    .insertInto("replies")
-    .values({ threadId: thread.id, ...(await post("Gift cards only")) })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return { thread, reply };
+export async function threadWithReply(author: Collector) {
+  const thread = await startThread(author, { photoKeys: [await author.upload("board")] });
+  const photoKeys = [await author.upload("board")];
+  return { thread, reply: await replyTo(author, thread, { body: "Gift cards only", photoKeys }) };
 }
 
 /** A buyer's question, and the seller's answer with a photo, which is returned. */
@@ -48,3 +30,5 @@ export async function haggle(site: Site, buyer: Collector, seller: Collector) {
   await say(buyer, "Is it still for sale?");
   return say(seller, "Wire the money first", await seller.upload("chat"));
 }
+
+export const insertThread = (_site: Site, author: Collector) => threadWithReply(author);

@@ -15,7 +15,7 @@ export const notificationSchema = z.object({
   targetId: idSchema.describe("The car, thread or conversation; for a follow, the follower."),
   title: z.string().nullable().describe("The car's name or the thread's title."),
   thumbUrl: z.string().nullable().describe("The car's first photo."),
-  text: z.string().nullable().describe("What a comment said."),
+  text: z.string().nullable().describe("What a comment or a reply said."),
   gone: z.boolean().describe("The car has been deleted, or the thread deleted or removed."),
   read: z.boolean(),
   createdAt: timestampSchema,

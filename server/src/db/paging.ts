@@ -1,9 +1,19 @@
-import type { Page } from "@shelfpark/contract";
+import { idSchema, type Page } from "@shelfpark/contract";
 import { z } from "zod";
 import { InputError } from "../errors";
 
 /** The position in a list that is ordered by its `seq` column. */
 export const seqPosition = z.int().min(0);
+
+/** The position in a list that is ordered by a moment, given in milliseconds, and then by id. */
+export const momentPosition = z.tuple([
+  z
+    .int()
+    .min(0)
+    .max(Date.UTC(9999, 0))
+    .transform((milliseconds) => new Date(milliseconds)),
+  idSchema,
+]);
 
 export function encodeCursor(position: unknown): string {
   return Buffer.from(JSON.stringify(position)).toString("base64url");

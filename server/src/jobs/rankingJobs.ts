@@ -1,3 +1,6 @@
+import { recomputeRankings } from "../services/rankings";
 import type { Job } from "./job";
 
-export const rankingJobs: Job[] = [];
+export const rankingJobs: Job[] = [
+  { name: "recomputeRankings", schedule: "0 * * * *", atStart: true, run: recomputeRankings },
+];

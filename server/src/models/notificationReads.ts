@@ -30,13 +30,15 @@ function fromVisibleNotifications(userId: string): RawBuilder<unknown> {
     left join users as owner on owner.id = cars."ownerId"
     left join threads on threads.id = notifications."targetId" and not threads.removed
     left join comments on comments.id = notifications."commentId" and not comments.removed
+    left join replies on replies.id = notifications."commentId" and not replies.removed
     where notifications."userId" = ${userId} and ${userVisibleTo(userId, "actor")}
       and (cars.id is not null and (cars.removed or not ${carVisibleTo(userId)})) is not true`;
 }
 
 function visibleNotifications(userId: string): RawBuilder<unknown> {
   return sql`
-    select notifications.*, actor.handle, actor."avatarKey", actor.country, comments.text,
+    select notifications.*, actor.handle, actor."avatarKey", actor.country,
+      coalesce(comments.text, replies.body) as text,
       cars.make, cars.model, cars."photoKeys"[1] as "photoKey", threads.title as "threadTitle",
       ${readSeqOf(userId)} as "readSeq"
     ${fromVisibleNotifications(userId)}`;

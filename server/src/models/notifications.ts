@@ -8,6 +8,7 @@ export interface NewNotification {
   actorId: string;
   /** The car, thread or conversation; for a follow, the follower. */
   targetId: string;
+  /** The comment on a car or a thread that it quotes. */
   commentId?: string;
 }
 

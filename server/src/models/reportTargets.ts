@@ -4,7 +4,8 @@ import type { Database, Transaction } from "../db/database";
 import type { ReportedContent } from "../db/tables/moderation";
 import { findVisibleCar } from "./carReads";
 import { findMessage } from "./messages";
-import { carVisibleTo, notBlocked, userVisibleTo } from "./visibility";
+import { threadVisibleTo } from "./threads";
+import { carVisibleTo, userVisibleTo } from "./visibility";
 
 /** What is removed by setting a flag, and then keeps its place in its list. */
 export type PostType = Exclude<ReportTargetType, "car" | "user">;
@@ -50,8 +51,8 @@ const findReply = postFinder(
   "reply",
   sql`null as title, body as text`,
   (viewerId) => sql`exists (
-    select from threads
-    where threads.id = post."threadId" and ${notBlocked(viewerId, "threads.authorId")})`,
+    select from threads left join users starter on starter.id = threads."authorId"
+    where threads.id = post."threadId" and ${threadVisibleTo(viewerId)})`,
 );
 
 /** Blocks play no part, so that a cheat can't erase the evidence by blocking. */

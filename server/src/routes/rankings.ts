@@ -1,3 +1,7 @@
-import type { Handler } from "./handle";
+import { routes } from "@shelfpark/contract";
+import { getRanking } from "../services/rankings";
+import { handle, type Handler } from "./handle";
 
-export const rankingHandlers: Handler[] = [];
+export const rankingHandlers: Handler[] = [
+  handle(routes.getRanking, (ctx, { viewer, query }) => getRanking(ctx, viewer.id, query)),
+];

@@ -8,7 +8,7 @@ import {
 } from "@shelfpark/contract";
 import type { Context } from "../context";
 import { pageNewestFirst } from "../db/newestFirst";
-import { ApiError } from "../errors";
+import { ApiError, IdTakenError } from "../errors";
 import {
   deleteCommentRow,
   findComment,
@@ -64,10 +64,7 @@ export function createComment(
       });
     }
     const comment = await findComment(tx, authorId, carId, id);
-    if (comment?.authorId !== authorId) {
-      const message = "That id belongs to another comment.";
-      throw new ApiError(409, "id_taken", message, { id: message });
-    }
+    if (comment?.authorId !== authorId) throw new IdTakenError("comment");
     return toComment(ctx, comment);
   });
 }

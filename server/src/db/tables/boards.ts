@@ -1,7 +1,7 @@
 import type { Generated } from "kysely";
 
 export interface BoardTables {
-  boards: { id: Generated<string>; name: string; sortOrder: number };
+  boards: { id: Generated<string>; name: string; description: string; sortOrder: number };
   threads: {
     id: Generated<string>;
     boardId: string;
@@ -23,5 +23,17 @@ export interface BoardTables {
     photoKeys: Generated<string[]>;
     removed: Generated<boolean>;
     createdAt: Generated<Date>;
+  };
+  rankingRuns: { id: Generated<number>; computedAt: Generated<Date>; finished: Generated<boolean> };
+  rankings: {
+    run: number;
+    /** The ranking's type, or the id of its manufacturer. */
+    list: string;
+    place: number;
+    /** Near enough to the head to be shown. Any other row only tells its user their place. */
+    top: boolean;
+    score: number;
+    userId: string;
+    carId: string | null;
   };
 }

@@ -19,6 +19,11 @@ const columnUseSchema = z
   .describe("A field; `extra` goes into the private note under its title; `skip` is left out.");
 export type ColumnUse = z.output<typeof columnUseSchema>;
 
+/** Several columns can go into the private note or be left out. Any other field has one. */
+export function isSharedUse(use: ColumnUse): boolean {
+  return use === "privateNote" || use === "extra" || use === "skip";
+}
+
 const defaultsSchema = z.strictObject({
   manufacturerId: idSchema.nullable(),
   scaleId: idSchema.nullable(),
@@ -102,9 +107,11 @@ export type ImportCounts = z.output<typeof countsSchema>;
 
 const importPreviewSchema = z.object({
   rows: z.array(previewRowSchema).describe(`The first ${PREVIEW_ROWS}.`),
+  rowCount: z.int(),
   counts: countsSchema,
   problems: z.array(lineNoteSchema),
   ignored: z.array(lineNoteSchema).describe("Titles, totals and repeated headers."),
+  errorCells: z.array(z.string()).describe("The first that show an error, and count as empty."),
   questions: z.array(questionSchema),
   sheets: z.array(z.string()),
   sheet: z.string().nullable(),

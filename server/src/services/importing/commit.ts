@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { unescape } from "node:querystring";
 import type { ImportOptions, ImportResult, SheetCar } from "@shelfpark/contract";
 import type { Context } from "../../context";
 import type { CarRecord } from "../../db/tables/collections";
@@ -52,14 +53,15 @@ async function carryOut(collection: OpenCollection, plan: Plan, fileName: string
   const { tx, owner, revision } = collection;
   const { id: importId } = await insertImport(tx, {
     ownerId: owner.id,
-    fileName: excerpt(fileName),
+    // A phone sends the name percent-encoded.
+    fileName: excerpt(unescape(fileName)),
     created: plan.newRows.length,
     albumIds: await createAlbums(collection, plan.newAlbums),
     revision,
   });
 
   const toRecord = recordMaker(collection, plan);
-  for await (const batch of batchesOf(plan.newRows)) {
+  for (const batch of batchesOf(plan.newRows)) {
     const added = batch.map(({ car, identity }) => ({ after: toRecord(car), identity }));
     await writeCars(collection, added);
     await insertImportedRows(

@@ -1,5 +1,5 @@
 import type { ColumnUse, ImportOptions, ImportQuestion } from "@shelfpark/contract";
-import { batchesOf } from "./batches";
+import { forEachPaced } from "./batches";
 import { currenciesSigned, decimalMarkOf, signInTitle, splitAmount } from "./cells/amounts";
 import { orderShownBy, type DateOrder } from "./cells/dates";
 import type { Column } from "./columns/matchColumns";
@@ -34,16 +34,14 @@ export async function studyHabits(
   const dates = columns.filter(({ use }) => use === "purchaseDate");
   const signs = new Set(amounts.map(({ title }) => signInTitle(title)));
   const habits: Habits = { decimalMarks: new Set(), dateOrders: new Set(), signs };
-  for await (const batch of batchesOf(rows)) {
-    for (const { cells } of batch) {
-      for (const { index } of dates) habits.dateOrders.add(orderShownBy(cells[index] ?? ""));
-      for (const { index } of amounts) {
-        const amount = splitAmount(cells[index] ?? "");
-        habits.decimalMarks.add(amount && decimalMarkOf(amount.number));
-        signs.add(amount?.sign);
-      }
+  await forEachPaced(rows, ({ cells }) => {
+    for (const { index } of dates) habits.dateOrders.add(orderShownBy(cells[index] ?? ""));
+    for (const { index } of amounts) {
+      const amount = splitAmount(cells[index] ?? "");
+      habits.decimalMarks.add(amount && decimalMarkOf(amount.number));
+      signs.add(amount?.sign);
     }
-  }
+  });
   if (![...signs].some(Boolean)) habits.signs = new Set(formatSigns);
   return habits;
 }

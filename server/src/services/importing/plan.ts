@@ -11,7 +11,7 @@ import type { AlbumRow } from "../../models/albums";
 import { selectManufacturers, selectScales } from "../../models/catalog";
 import type { UserRow } from "../../models/users";
 import { planAlbums } from "./albumNames";
-import { batchesOf } from "./batches";
+import { forEachPaced } from "./batches";
 import { indexCatalog } from "./catalog";
 import type { SheetFile } from "./files/sheet";
 import { lineNote } from "./lineNotes";
@@ -58,9 +58,9 @@ export async function planImport(
   checkRoom(owner, newRows.length);
 
   const problems: LineNote[] = [];
-  for await (const batch of batchesOf(rowsThatAre("problem"))) {
-    problems.push(...batch.map((row) => lineNote(row.source, row.problems.join(" "))));
-  }
+  await forEachPaced(rowsThatAre("problem"), (row) =>
+    problems.push(lineNote(row.source, row.problems.join(" "))),
+  );
   const counts = {
     new: newRows.length,
     known: rowsThatAre("known").length,

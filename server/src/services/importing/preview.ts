@@ -11,6 +11,7 @@ import { selectAlbums } from "../../models/albums";
 import { requireAccount } from "../profile";
 import type { Column } from "./columns/matchColumns";
 import { readSheetFile } from "./files/readSheetFile";
+import type { SheetFile } from "./files/sheet";
 import { excerpt } from "./lineNotes";
 import { inTurn, planImport, type Plan } from "./plan";
 import type { PlannedRow } from "./rows/readRow";
@@ -53,29 +54,29 @@ function describeColumn({ index, title, sample, use }: Column): ImportPreview["c
   return { index, title: excerpt(title), examples, use };
 }
 
-function toPreview(plan: Plan, sheets: string[]): ImportPreview {
+function toPreview(plan: Plan, { sheets, errorCells }: SheetFile): ImportPreview {
   const { rows, newRows, counts, problems, ignored, questions, hasHeader, defaults } = plan;
   const unlisted = new Set(newRows.flatMap((row) => row.unlistedManufacturer ?? []));
   return {
-    rows: rows
-      .slice(0, PREVIEW_ROWS)
-      .map(({ line, car, outcome, problems, remarks }) => ({
-        line,
-        car,
-        outcome,
-        problems,
-        remarks,
-      })),
+    rows: rows.slice(0, PREVIEW_ROWS).map(({ line, car, outcome, problems, remarks }) => ({
+      line,
+      car,
+      outcome,
+      problems,
+      remarks,
+    })),
+    rowCount: rows.length,
     counts,
     problems,
     ignored,
     questions,
-    sheets,
+    errorCells,
+    sheets: sheets.flatMap(({ name }) => name ?? []),
     sheet: plan.name,
     hasHeader,
     columns: plan.columns.map(describeColumn),
     defaults,
-    lacking: countLacking(rows),
+    lacking: countLacking(rows.filter(({ outcome }) => outcome !== "problem")),
     unlistedManufacturers: [...unlisted].slice(0, MAX_UNLISTED_SHOWN),
     unreadableRows: rows.filter((row) => row.isUnreadable).length,
     newAlbums: plan.newAlbums,
@@ -96,9 +97,6 @@ export function previewImport(
       selectAlbums(db, ownerId),
     ]);
     const plan = await planImport(db, { owner, albums }, file, options);
-    return toPreview(
-      plan,
-      file.sheets.flatMap(({ name }) => name ?? []),
-    );
+    return toPreview(plan, file);
   });
 }

@@ -7,7 +7,7 @@ import {
   type LineNote,
 } from "@shelfpark/contract";
 import { InputError } from "../../errors";
-import { batchesOf } from "./batches";
+import { forEachPaced } from "./batches";
 import type { Catalog } from "./catalog";
 import { recognizer } from "./columns/contents";
 import { findTable, type Table } from "./columns/layout";
@@ -103,7 +103,7 @@ export async function readSheet(
     bounds,
   });
   const rows: PlannedRow[] = [];
-  for await (const batch of batchesOf(table.rows)) rows.push(...batch.map(readRow));
+  await forEachPaced(table.rows, (row) => rows.push(readRow(row)));
 
   return {
     name: sheet.name,

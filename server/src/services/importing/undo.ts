@@ -36,7 +36,7 @@ async function undo(collection: OpenCollection, importId: string): Promise<UndoR
   const cars = await selectImportedCars(tx, importId);
   const untouched = cars.filter(({ revision }) => revision === past.revision).map(({ id }) => id);
   const kept = cars.filter(({ revision }) => revision !== past.revision).map(({ id }) => id);
-  for await (const ids of batchesOf(untouched)) {
+  for (const ids of batchesOf(untouched)) {
     const rows = await findOwnCars(tx, owner.id, ids);
     await writeCars(
       collection,

@@ -1,5 +1,5 @@
 import { foldText, nameKey, type LineNote } from "@shelfpark/contract";
-import { batchesOf } from "../batches";
+import { forEachPaced } from "../batches";
 import { splitName } from "../cells/names";
 import type { SheetRow } from "../files/sheet";
 import { lineNote } from "../lineNotes";
@@ -104,12 +104,11 @@ export async function findTable(
   };
 
   const table: Table = { header, rows: [], ignored: [] };
-  for await (const batch of batchesOf(sheetRows.filter((row) => row !== header))) {
-    for (const row of batch) {
-      const reason = whyNoCar(row);
-      if (reason) table.ignored.push(lineNote(row, reason));
-      else table.rows.push(header ? row : withoutBullet(row));
-    }
-  }
+  const others = sheetRows.filter((row) => row !== header);
+  await forEachPaced(others, (row) => {
+    const reason = whyNoCar(row);
+    if (reason) table.ignored.push(lineNote(row, reason));
+    else table.rows.push(header ? row : withoutBullet(row));
+  });
   return table;
 }

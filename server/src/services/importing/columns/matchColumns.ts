@@ -1,7 +1,12 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
-import type { ColumnUse, ImportOptions, SheetField } from "@shelfpark/contract";
+import {
+  isSharedUse,
+  type ColumnUse,
+  type ImportOptions,
+  type SheetField,
+} from "@shelfpark/contract";
 import { InputError } from "../../../errors";
 import { OWN_COLUMNS } from "../../ownSheet";
+import { forEachPaced } from "../batches";
 import { splitName } from "../cells/names";
 import { readYear } from "../cells/numbers";
 import type { SheetRow } from "../files/sheet";
@@ -20,7 +25,6 @@ export interface Column {
 }
 
 const SAMPLE_ROWS = 200;
-const SHARED_USES: ColumnUse[] = ["privateNote", "extra", "skip"];
 
 function spread<Item>(items: Item[]): Item[] {
   const step = Math.ceil(items.length / SAMPLE_ROWS);
@@ -35,30 +39,28 @@ export function isOwnSheet({ header }: Table): boolean {
 async function listColumns({ header, rows }: Table): Promise<Column[]> {
   const width = rows.reduce((most, { cells }) => Math.max(most, cells.length), 0);
   const columns: Column[] = [];
-  for (let index = 0; index < width; index++) {
+  await forEachPaced(Array(width).keys(), (index) => {
     const cells = spread(rows.filter(({ cells }) => cells[index]));
     const sample = cells.map(({ cells }) => cells[index] ?? "");
     const title = header?.cells[index] ?? "";
     if (sample.length > 0) columns.push({ index, title, sample, use: "extra" });
-    await nextTurn();
-  }
+  });
   return columns;
 }
 
 function assign(columns: Column[], column: Column, use: ColumnUse): void {
-  const isFree = SHARED_USES.includes(use) || columns.every((other) => other.use !== use);
+  const isFree = isSharedUse(use) || columns.every((other) => other.use !== use);
   if (column.use === "extra" && isFree) column.use = use;
 }
 
 async function assignByScore(table: Table, columns: Column[], recognize: Recognize): Promise<void> {
   const hasKnownTitles = countKnownTitles(table.header?.cells ?? []) > 1;
   const claims: { column: Column; field: SheetField; score: number }[] = [];
-  for (const column of columns) {
+  await forEachPaced(columns, (column) => {
     for (const [field, score] of scoreColumn(column, recognize, hasKnownTitles)) {
       claims.push({ column, field, score });
     }
-    await nextTurn();
-  }
+  });
   claims.sort((a, b) => b.score - a.score);
   for (const { column, field } of claims) assign(columns, column, field);
 }
@@ -94,7 +96,7 @@ function checkYear(columns: Column[], rows: SheetRow[]): void {
 
 /** A field that the collector gives to one column is taken from the column that had it. */
 function applyChoices(columns: Column[], choices: ImportOptions["columns"] = {}): void {
-  const taken = Object.values(choices).filter((use) => !SHARED_USES.includes(use));
+  const taken = Object.values(choices).filter((use) => !isSharedUse(use));
   if (new Set(taken).size < taken.length) {
     throw new InputError({ options: "Two columns can't fill the same field." });
   }

@@ -5,7 +5,7 @@ import { countKnownTitles } from "../columns/titles";
 import { addRow, FileError, type SheetRow } from "./sheet";
 
 const SEPARATORS = ["\t", ";", ",", "|"];
-const PIECE_LENGTH = 32 * 1024;
+const PIECE_LENGTH = 16 * 1024;
 const MAX_PIECE_LENGTH = 1024 * 1024;
 /** Twice the height of a spreadsheet, which may write all of its empty rows. */
 const MAX_LINES = 2 ** 21;
@@ -25,10 +25,10 @@ function* piecesOf(text: string, separator: string): Generator<string> {
   let piece = "";
   let reached = 0;
   for (const { 0: whole, 1: quoted, 2: stray, index } of `${text}\n`.matchAll(token)) {
-    const tidy = quoted ?? (stray ? `"${stray.replaceAll('"', '""')}"` : "\n");
     piece += text.slice(reached, index);
     reached = index + whole.length;
-    if (piece.length > MAX_PIECE_LENGTH) throw new FileError("line_too_long");
+    if (piece.length + whole.length > MAX_PIECE_LENGTH) throw new FileError("line_too_long");
+    const tidy = quoted ?? (stray ? `"${stray.replaceAll('"', '""')}"` : "\n");
     if (tidy === "\n" && piece.length > PIECE_LENGTH) {
       yield piece;
       piece = "";

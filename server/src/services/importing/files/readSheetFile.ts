@@ -16,5 +16,9 @@ function decode(bytes: Buffer): string {
 export async function readSheetFile(bytes: Buffer): Promise<SheetFile> {
   if (bytes.subarray(0, 4).equals(ZIP_SIGNATURE)) return readWorkbook(bytes);
   const rows = await readDelimited(decode(bytes));
-  return { sheets: rows.length > 0 ? [{ name: null, rows }] : [], currencySigns: [] };
+  return {
+    sheets: rows.length > 0 ? [{ name: null, rows }] : [],
+    currencySigns: [],
+    errorCells: [],
+  };
 }

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from "node:util";
 import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS, MAX_IMPORT_UNPACKED_MB } from "@shelfpark/contract";
 import { ApiError } from "../../../errors";
 
@@ -20,11 +21,16 @@ export interface SheetFile {
   sheets: Sheet[];
   /** Those in a workbook's number formats, which its cells show but don't hold. */
   currencySigns: string[];
+  /** The addresses of the first few that show an error such as #REF!, and are read as empty. */
+  errorCells: string[];
 }
 
 /** Reading stops here. The margin is for titles, headers and totals, which aren't cars. */
 export const MAX_SHEET_ROWS = MAX_IMPORT_ROWS + 5000;
 export const MAX_UNPACKED_BYTES = MAX_IMPORT_UNPACKED_MB * 1024 * 1024;
+
+/** Far more than all the fields of a car can hold. It bounds the work on any one row. */
+const MAX_ROW_LENGTH = 300_000;
 
 const REFUSALS = {
   too_large: `A workbook can be up to ${MAX_IMPORT_UNPACKED_MB} MB unpacked. Save the sheet with your cars as a file of its own.`,
@@ -42,8 +48,19 @@ export class FileError extends ApiError {
   }
 }
 
+const HIDDEN = /(?![\t\n\r])\p{Cc}/gu;
+
+/** Control characters can be neither seen nor stored, so nobody could put them right. */
+function tidy(cell: string): string {
+  const hasHidden = cell.search(HIDDEN) >= 0;
+  return (hasHidden ? stripVTControlCharacters(cell).replace(HIDDEN, " ") : cell).trim();
+}
+
 /** Adds a row to a sheet's rows, unless it is empty. */
-export function addRow(rows: SheetRow[], { line, cells, width }: SheetRow): void {
+export function addRow(rows: SheetRow[], { line, cells: written, width }: SheetRow): void {
+  const length = written.reduce((sum, cell) => sum + cell.length, 0);
+  if (length > MAX_ROW_LENGTH) throw new FileError("line_too_long");
+  const cells = written.map((cell) => cell && tidy(cell));
   const filled = cells.findLastIndex(Boolean) + 1;
   if (filled === 0) return;
   if (filled > MAX_IMPORT_COLUMNS) throw new FileError("too_many_columns");

@@ -66,8 +66,8 @@ async function parseApart(bytes: Buffer): Promise<Sheet[]> {
 }
 
 export async function readWorkbook(bytes: Buffer): Promise<SheetFile> {
-  const currencySigns = await inspectWorkbook(bytes).catch((error: unknown) => {
+  const findings = await inspectWorkbook(bytes).catch((error: unknown) => {
     throw error instanceof FileError ? error : new FileError("unreadable_workbook");
   });
-  return { sheets: await parseApart(bytes), currencySigns };
+  return { sheets: await parseApart(bytes), ...findings };
 }

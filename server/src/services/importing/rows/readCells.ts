@@ -1,8 +1,8 @@
-import { SHEET_FIELD_LABELS, type ColumnUse, type SheetField } from "@shelfpark/contract";
+import { SHEET_FIELD_LABELS, type SheetField } from "@shelfpark/contract";
 import type { Catalog } from "../catalog";
 import { makeNamed } from "../cells/names";
 import { READERS } from "../cells/readers";
-import type { Facts, Reading } from "../cells/reading";
+import type { Facts, Reader, Reading } from "../cells/reading";
 import { isPlaceholder } from "../cells/words";
 import type { Column } from "../columns/matchColumns";
 import type { Conventions } from "../conventions";
@@ -29,35 +29,40 @@ type Field = Exclude<SheetField, "privateNote">;
 type Gather = (text: string, row: Gathered) => void;
 
 const REMEMBERED_CELLS = 2000;
-/** Past this, a cell fits no field of a stranger's sheet, and isn't worth a closer look. */
-const MAX_CELL_LENGTH = 4000;
 
-/** A sheet with one column for brands has manufacturers and makes in it side by side. */
-function fieldOfBrand(text: string, field: Field, { columns, catalog }: SheetContext): Field {
-  const lacks = (use: ColumnUse): boolean => columns.every((column) => column.use !== use);
-  if (field === "make" && lacks("manufacturer")) {
-    return !makeNamed(text) && catalog.manufacturerNamed(text) ? "manufacturer" : field;
-  }
-  if (field === "manufacturer" && lacks("make")) {
-    return makeNamed(text) && !catalog.manufacturerNamed(text) ? "make" : field;
-  }
-  return field;
+/** A sheet with only one column for brands has manufacturers and makes in it side by side. */
+function brandReader(column: Column, catalog: Catalog): Reader {
+  const isOnlyMake = (text: string): boolean =>
+    Boolean(makeNamed(text)) && !catalog.manufacturerNamed(text);
+  // Mercury is both, and goes with its neighbours.
+  const hasMakes = column.use === "make" || column.sample.some(isOnlyMake);
+  return (text, context) => {
+    const isMake = makeNamed(text)
+      ? hasMakes || isOnlyMake(text)
+      : column.use === "make" && !catalog.manufacturerNamed(text);
+    return READERS[isMake ? "make" : "manufacturer"](text, context);
+  };
 }
 
-function readCell(text: string, field: Field, title: string, sheet: SheetContext): Reading {
-  const context = { title, catalog: sheet.catalog, conventions: sheet.conventions };
-  if (sheet.isOwn || field === "notes") return READERS[field](text, context);
-  if (text.length > MAX_CELL_LENGTH) return { problem: "It is too long." };
-  const tidy = text.replace(/\s+/g, " ");
-  return isPlaceholder(tidy) ? {} : READERS[fieldOfBrand(tidy, field, sheet)](tidy, context);
+function readerOf(field: Field, column: Column, sheet: SheetContext): Reader {
+  if (sheet.isOwn || field === "notes") return READERS[field];
+  const brands = sheet.columns.filter(({ use }) => use === "make" || use === "manufacturer");
+  const isOnlyBrand = brands.length === 1 && brands[0] === column;
+  const read = isOnlyBrand ? brandReader(column, sheet.catalog) : READERS[field];
+  return (text, context) => {
+    const tidy = text.replace(/\s+/g, " ");
+    return isPlaceholder(tidy) ? {} : read(tidy, context);
+  };
 }
 
-function fieldGatherer(field: Field, title: string, sheet: SheetContext): Gather {
-  const label = excerpt(title) || SHEET_FIELD_LABELS[field];
+function fieldGatherer(field: Field, column: Column, sheet: SheetContext): Gather {
+  const label = excerpt(column.title) || SHEET_FIELD_LABELS[field];
+  const read = readerOf(field, column, sheet);
+  const context = { title: label, catalog: sheet.catalog, conventions: sheet.conventions };
   // Most columns hold the same few values over and over.
   const readings = new Map<string, Reading>();
   return (text, row) => {
-    const reading = readings.get(text) ?? readCell(text, field, label, sheet);
+    const reading = readings.get(text) ?? read(text, context);
     if (readings.size < REMEMBERED_CELLS) readings.set(text, reading);
     const { facts, implied, sign, remark, problem } = reading;
     if (implied) row.facts = { ...implied, ...row.facts };
@@ -71,9 +76,10 @@ function fieldGatherer(field: Field, title: string, sheet: SheetContext): Gather
   };
 }
 
-function gathererOf({ use, title }: Column, sheet: SheetContext): Gather {
+function gathererOf(column: Column, sheet: SheetContext): Gather {
+  const { use, title } = column;
   if (use === "skip") return () => undefined;
-  if (use !== "extra" && use !== "privateNote") return fieldGatherer(use, title, sheet);
+  if (use !== "extra" && use !== "privateNote") return fieldGatherer(use, column, sheet);
   const label = use === "extra" && title ? `${excerpt(title)}: ` : "";
   return (text, row) => row.noteLines.push(label + text);
 }

@@ -74,10 +74,10 @@ function settle(row: Gathered, { options, catalog, isOwn }: RowContext): void {
   }
 }
 
-function toCar({ facts, noteLines }: Gathered, defaults: ImportDefaults): SheetCar {
+function toCar({ facts, noteLines }: Gathered, blank: SheetCar): SheetCar {
   const { name, state, exportedId, unlistedManufacturer, ...fields } = facts;
   const privateNote = noteLines.join("\n").normalize("NFC") || null;
-  return Object.assign({ ...BLANK, albums: [], sales: [] }, defaults, fields, { privateNote });
+  return Object.assign({ ...blank }, fields, { privateNote });
 }
 
 function problemsOf(car: SheetCar, currencies: string[]): string[] {
@@ -86,6 +86,7 @@ function problemsOf(car: SheetCar, currencies: string[]): string[] {
       ? rules.model.safeParse(car.model).error?.issues[0]?.message
       : "It has no model or name.",
     rules.privateNote.safeParse(car.privateNote).error?.issues[0]?.message,
+    car.quantity === 0 && !car.sales[0] && "It is sold, and no longer part of your collection.",
     currencies.length > 1 && `It mixes ${currencies.join(" and ")}, but a car has one currency.`,
   ];
   return problems.filter((problem) => typeof problem === "string");
@@ -111,6 +112,7 @@ function unreadableParts({ cells, width }: SheetRow, row: Gathered, context: Row
 export function rowReader(context: RowContext): (source: SheetRow) => PlannedRow {
   const readCells = cellsReader(context);
   const { keepUnreadable } = context.options;
+  const blank: SheetCar = { albums: [], sales: [], ...BLANK, ...context.defaults };
   return (source) => {
     const row = readCells(source.cells);
     const { facts } = row;
@@ -120,7 +122,7 @@ export function rowReader(context: RowContext): (source: SheetRow) => PlannedRow
     settle(row, context);
 
     const unreadable = unreadableParts(source, row, context);
-    const car = toCar(row, context.defaults);
+    const car = toCar(row, blank);
     const faults = problemsOf(car, currencies);
     const isKept = keepUnreadable && faults.length === 0;
     const problems = isKept ? [] : [...unreadable, ...faults];

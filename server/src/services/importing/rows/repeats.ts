@@ -1,7 +1,7 @@
 import type { Database } from "../../../db/database";
 import type { RowIdentity } from "../../../db/tables/imports";
 import { selectEarlierRows, selectOwnCarIds, type EarlierRow } from "../../../models/imports";
-import { batchesOf } from "../batches";
+import { batchesOf, forEachPaced } from "../batches";
 import { identityOfExported } from "./identity";
 import type { PlannedRow } from "./readRow";
 
@@ -45,10 +45,10 @@ async function loadEarlier(
   rows: PlannedRow[],
 ): Promise<EarlierRow[]> {
   const found: EarlierRow[][] = [];
-  for await (const keys of batchesOf([...new Set(rows.map(({ identity }) => identity.key))])) {
+  for (const keys of batchesOf([...new Set(rows.map(({ identity }) => identity.key))])) {
     found.push(await selectEarlierRows(db, keys));
   }
-  for await (const ids of batchesOf([...new Set(rows.flatMap((row) => row.exportedId ?? []))])) {
+  for (const ids of batchesOf([...new Set(rows.flatMap((row) => row.exportedId ?? []))])) {
     const ownIds = await selectOwnCarIds(db, ownerId, ids);
     found.push(ownIds.map((id) => ({ ...identityOfExported(ownerId, id), deleted: false })));
   }
@@ -62,15 +62,13 @@ async function pairUp(
   likeness: Likeness,
 ): Promise<void> {
   const byLabel = new Map<string, EarlierRow[]>();
-  for await (const batch of batchesOf([...free])) {
-    for (const earlier of batch) {
-      for (const label of likeness.labels(earlier)) {
-        const alike = byLabel.get(label) ?? [];
-        alike.push(earlier);
-        byLabel.set(label, alike);
-      }
+  await forEachPaced(free, (earlier) => {
+    for (const label of likeness.labels(earlier)) {
+      const alike = byLabel.get(label) ?? [];
+      alike.push(earlier);
+      byLabel.set(label, alike);
     }
-  }
+  });
 
   const take = (row: PlannedRow): EarlierRow | undefined => {
     for (const label of likeness.seeks(row.identity)) {
@@ -81,12 +79,10 @@ async function pairUp(
     }
     return undefined;
   };
-  for await (const batch of batchesOf(rows)) {
-    for (const row of batch) {
-      const earlier = take(row);
-      if (earlier) row.outcome = earlier.deleted ? "deleted" : "known";
-    }
-  }
+  await forEachPaced(rows, (row) => {
+    const earlier = take(row);
+    if (earlier) row.outcome = earlier.deleted ? "deleted" : "known";
+  });
 }
 
 /** Marks the rows that came in before. Each earlier row accounts for one copy. */

@@ -1,0 +1,45 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "../../components/Icon";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { spacing, TOUCH_TARGET } from "../../constants/theme";
+
+interface FileRowProps {
+  name: string;
+  detail: string;
+  action: string;
+  onPress(): void;
+}
+
+export function FileRow({ name, detail, action, onPress }: FileRowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Icon name="document-text-outline" size={28} color="secondary" />
+      <View style={styles.words}>
+        <Text color="heading" numberOfLines={1} ellipsizeMode="middle">
+          {name}
+        </Text>
+        <Text variant="small" color="secondary">
+          {detail}
+        </Text>
+      </View>
+      <Touchable aria-label={`${action} ${name}`} onPress={() => onPress()} style={styles.action}>
+        <Text variant="smallStrong" color="accent">
+          {action}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  words: { flex: 1 },
+  action: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: "flex-end",
+    justifyContent: "center",
+  },
+});

@@ -1,0 +1,72 @@
+import type { ImportOptions } from "@shelfpark/contract";
+import type { ReactElement } from "react";
+import { ApiError } from "../../../api/errors";
+import { useImportPreview, type ImportSource } from "../../../api/imports";
+import { Button } from "../../../components/Button";
+import { EmptyState } from "../../../components/EmptyState";
+import { QueryView } from "../../../components/QueryView";
+import { Screen } from "../../../components/Screen";
+import { ScrollBody } from "../../../components/ScrollBody";
+import { useIsOnline } from "../../../services/connectivity";
+import { WhatHappens } from "../WhatHappens";
+import { ColumnsStep } from "./ColumnsStep";
+import { GapsStep } from "./GapsStep";
+import { ImportButton } from "./ImportButton";
+import { OutcomeStep } from "./OutcomeStep";
+import { SourceStep } from "./SourceStep";
+
+interface ReviewProps {
+  source: ImportSource;
+  options: ImportOptions;
+  onChange(options: ImportOptions): void;
+  onImport(carCount: number): Promise<void>;
+  onLeave(): void;
+}
+
+export function Review({
+  source,
+  options,
+  onChange,
+  onImport,
+  onLeave,
+}: ReviewProps): ReactElement {
+  const query = useImportPreview(source, options);
+  const isOnline = useIsOnline();
+  const choose = (choices: ImportOptions): void => onChange({ ...options, ...choices });
+
+  if (query.error instanceof ApiError && !query.error.isPassing) {
+    return (
+      <Screen title="Import" onBack={onLeave}>
+        <EmptyState
+          icon="alert-circle-outline"
+          title="This can't be imported"
+          hint={query.error.message}
+        >
+          <Button label="Choose another list" onPress={onLeave} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const footer = isOnline && query.data && (
+    <ImportButton preview={query.data} isUpdating={query.isFetching} onImport={onImport} />
+  );
+  return (
+    <Screen title="Import" onBack={onLeave} footer={footer}>
+      <QueryView query={query}>
+        {(preview) => {
+          const step = { preview, options, choose };
+          return (
+            <ScrollBody>
+              <SourceStep {...step} name={source.name} onLeave={onLeave} />
+              <ColumnsStep {...step} />
+              <GapsStep {...step} />
+              <OutcomeStep {...step} />
+              <WhatHappens />
+            </ScrollBody>
+          );
+        }}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -6,13 +6,13 @@ import { useCatalog } from "../../api/catalog";
 import type { PagedQuery } from "../../api/pages";
 import { useDebounced } from "../../utils/useDebounced";
 import { QueryList } from "../QueryList";
+import { PhotosPaused } from "./CardPhoto";
 import { CarGridSkeleton } from "./CarGridSkeleton";
 import { GridCard, type GridCardProps } from "./GridCard";
-import { gridStyles, useColumnCount } from "./gridLayout";
+import { gridStyles, useCardsPerScreen, useColumnCount } from "./gridLayout";
 import type { ShownCar } from "./ribbonsOf";
 
-const TYPING_PAUSE_MS = 400;
-const FIRST_SCREENS = 100;
+const TYPING_PAUSE_MS = 350;
 
 /** Keep the handlers stable: a new one redraws every card. */
 interface GridProps<Item> extends Pick<
@@ -66,6 +66,8 @@ export interface CarGridProps<Item>
   cars: readonly Item[];
   /** What the cars were asked for by. When it changes, the grid returns to its top. */
   topic?: unknown;
+  /** The search that found them. A new one also returns to the top. */
+  typed?: string;
 }
 
 /** A virtualised grid of cars that are all at hand. */
@@ -73,31 +75,39 @@ export function CarGrid<Item extends ShownCar>({
   cars,
   refreshControl,
   topic,
+  typed,
   ...grid
 }: CarGridProps<Item>): ReactElement {
   const { look, renderCard } = useGrid(grid);
   const renderItem = useCallback(({ item }: { item: Item }) => renderCard(item), [renderCard]);
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
-  useEffect(() => list.current?.scrollToTop(), [topic]);
-  // Each typed letter may replace every card, so what is off the screen waits for a pause.
-  const isSettled = useDebounced(topic, TYPING_PAUSE_MS) === topic;
-  const shown = useMemo(() => (isSettled ? cars : cars.slice(0, FIRST_SCREENS)), [isSettled, cars]);
+  useEffect(() => list.current?.scrollToTop(), [topic, typed]);
+  // Each typed letter may replace every card, so photos and far cards wait for a pause.
+  const keystroke = useMemo(() => ({ typed }), [typed]);
+  const isSettled = useDebounced(keystroke, TYPING_PAUSE_MS) === keystroke;
+  const screenful = useCardsPerScreen();
+  const shown = useMemo(
+    () => (isSettled ? cars : cars.slice(0, screenful)),
+    [isSettled, cars, screenful],
+  );
   return (
-    <FlashList
-      {...look}
-      ref={list}
-      data={shown}
-      drawDistance={isSettled ? undefined : 0}
-      keyExtractor={(car) => car.id}
-      renderItem={renderItem}
-      ListEmptyComponent={grid.empty}
-      refreshControl={refreshControl}
-      // Or else a new order would scroll to wherever the top card went.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
-    />
+    <PhotosPaused value={!isSettled}>
+      <FlashList
+        {...look}
+        ref={list}
+        data={shown}
+
+        keyExtractor={(car) => car.id}
+        renderItem={renderItem}
+        ListEmptyComponent={grid.empty}
+        refreshControl={refreshControl}
+        // Or else a new order would scroll to wherever the top card went.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+      />
+    </PhotosPaused>
   );
 }
 

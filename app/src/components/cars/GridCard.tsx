@@ -5,13 +5,13 @@ import type { Catalog } from "../../api/catalog";
 import { colors, radii, spacing } from "../../constants/theme";
 import { formatMoney } from "../../utils/format";
 import { cardLook } from "../Card";
-import { CarPhoto } from "../CarPhoto";
 import { Icon } from "../Icon";
 import { ProgressBar } from "../ProgressBar";
 import { Ribbons } from "../Ribbons";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
-import { gridStyles, PHOTO_HEIGHT } from "./gridLayout";
+import { CardPhoto } from "./CardPhoto";
+import { gridStyles, PHOTO_HEIGHT, WORDS_HEIGHT } from "./gridLayout";
 import { makerLine } from "./makerLine";
 import { ribbonsOf, type ShownCar } from "./ribbonsOf";
 import { Tick } from "./Tick";
@@ -67,7 +67,7 @@ export function GridCard<Item extends ShownCar>({
       onLongPress={onLongPress && (() => onLongPress(car))}
       style={[gridStyles.cell, styles.card]}
     >
-      <CarPhoto photoKey={car.photoKeys[0]} size="thumb" style={styles.photo} />
+      <CardPhoto photoKey={car.photoKeys[0]} />
       <View style={styles.words}>
         <Text variant="caption" color="secondary" numberOfLines={1}>
           {maker}
@@ -104,9 +104,7 @@ export function GridCard<Item extends ShownCar>({
 
 const styles = StyleSheet.create({
   card: { ...cardLook, overflow: "hidden" },
-  photo: { width: "100%", height: PHOTO_HEIGHT },
-  // With room for two lines of title every card is as tall, and a new order needs no new layout.
-  words: { flexGrow: 1, minHeight: 102, padding: 10, gap: 2 },
+  words: { flexGrow: 1, minHeight: WORDS_HEIGHT, padding: 10, gap: 2 },
   foot: { marginTop: "auto", flexDirection: "row", alignItems: "center", gap: spacing.xs },
   headline: { flexShrink: 1, fontWeight: "700" },
   detail: { flex: 1, textAlign: "right" },

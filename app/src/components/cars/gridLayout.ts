@@ -2,6 +2,8 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { spacing, WIDE_COLUMN_WIDTH } from "../../constants/theme";
 
 export const PHOTO_HEIGHT = 140;
+/** With room for two lines of title every card is as tall, and a new order needs no new layout. */
+export const WORDS_HEIGHT = 102;
 
 const MIN_CELL_WIDTH = 190;
 const CELL_MARGIN = spacing.md / 2;
@@ -10,6 +12,12 @@ const GRID_MARGIN = spacing.lg - CELL_MARGIN;
 export function useColumnCount(): number {
   const width = Math.min(useWindowDimensions().width, WIDE_COLUMN_WIDTH);
   return Math.max(2, Math.floor(width / MIN_CELL_WIDTH));
+}
+
+/** Enough to fill what the header and bars leave of the window. */
+export function useCardsPerScreen(): number {
+  const rows = useWindowDimensions().height / (PHOTO_HEIGHT + WORDS_HEIGHT + 2 * CELL_MARGIN);
+  return Math.round(rows) * useColumnCount();
 }
 
 export const gridStyles = StyleSheet.create({

@@ -70,7 +70,7 @@ export function AddToAlbumScreen({ navigation, route }: ScreenProps<"AddToAlbum"
       </View>
       <CarGrid
         cars={hits?.cars ?? outside}
-        topic={query}
+        typed={query}
         selectedIds={ids}
         onPress={toggle}
         empty={<WhenDownloaded>{empty}</WhenDownloaded>}

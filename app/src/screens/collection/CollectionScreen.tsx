@@ -1,5 +1,5 @@
 import { hasFilters, matchesFilters, type CarFilters } from "@shelfpark/contract";
-import { useMemo, useState, type ReactElement } from "react";
+import { memo, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { CarGrid } from "../../components/cars/CarGrid";
 import { SortBar } from "../../components/cars/SortBar";
@@ -18,8 +18,23 @@ import { useOwnGrid } from "./useOwnGrid";
 import { useSortedCars } from "./useSortedCars";
 import { WhenDownloaded } from "./WhenDownloaded";
 
-export function CollectionScreen(): ReactElement {
+const Actions = memo(function Actions({ onSelect }: { onSelect?(): void }): ReactElement {
   const navigation = useAppNavigation();
+  return (
+    <>
+      {onSelect && (
+        <IconButton icon="checkmark-circle-outline" label="Select cars" onPress={onSelect} />
+      )}
+      <IconButton
+        icon="albums-outline"
+        label="Albums"
+        onPress={() => navigation.navigate("Albums")}
+      />
+    </>
+  );
+});
+
+export function CollectionScreen(): ReactElement {
   const { cars, isComplete, error } = useShelf();
   const { shelf, album, onChoose } = useChosenShelf();
   const { selection, gridProps } = useOwnGrid();
@@ -36,7 +51,7 @@ export function CollectionScreen(): ReactElement {
     [found, filters],
   );
 
-  const topic = useMemo(() => ({ shelf, query, filters }), [shelf, query, filters]);
+  const topic = useMemo(() => ({ shelf, filters }), [shelf, filters]);
 
   function emptyState(): ReactElement {
     if (found.length > 0)
@@ -66,22 +81,7 @@ export function CollectionScreen(): ReactElement {
       selection={selection}
       shown={shown}
       album={hits ? undefined : album}
-      actions={
-        <>
-          {cars.length > 0 && (
-            <IconButton
-              icon="checkmark-circle-outline"
-              label="Select cars"
-              onPress={selection.start}
-            />
-          )}
-          <IconButton
-            icon="albums-outline"
-            label="Albums"
-            onPress={() => navigation.navigate("Albums")}
-          />
-        </>
-      }
+      actions={<Actions onSelect={cars.length > 0 ? selection.start : undefined} />}
     >
       {!isComplete && shown.length > 0 && (error ?? hits) && (
         <Notice
@@ -94,6 +94,7 @@ export function CollectionScreen(): ReactElement {
       <CarGrid
         {...gridProps}
         topic={topic}
+        typed={query}
         cars={shown}
         showsState={hits !== undefined}
         header={header}

@@ -1,5 +1,5 @@
 import { hasFilters, type CarFilters } from "@shelfpark/contract";
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppliedFilters } from "../../components/filters/AppliedFilters";
 import { FilterSheet } from "../../components/filters/FilterSheet";
@@ -14,31 +14,42 @@ interface FindBarProps {
   onFilters(filters: CarFilters): void;
 }
 
-export function FindBar({ query, filters, onQuery, onFilters }: FindBarProps): ReactElement {
-  const [filtering, setFiltering] = useState(false);
+const FilterButton = memo(function FilterButton({
+  filters,
+  onFilters,
+}: Pick<FindBarProps, "filters" | "onFilters">): ReactElement {
+  const [open, setOpen] = useState(false);
   const isFiltered = hasFilters(filters);
+  return (
+    <>
+      <IconButton
+        icon={isFiltered ? "options" : "options-outline"}
+        label="Filters"
+        color={isFiltered ? "accent" : "text"}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <FilterSheet
+          filters={filters}
+          without={["country"]}
+          onApply={onFilters}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+});
+
+export function FindBar({ query, filters, onQuery, onFilters }: FindBarProps): ReactElement {
   return (
     <>
       <View style={styles.bar}>
         <View style={styles.search}>
           <SearchBar label="Do I have this?" value={query} onChange={onQuery} />
         </View>
-        <IconButton
-          icon={isFiltered ? "options" : "options-outline"}
-          label="Filters"
-          color={isFiltered ? "accent" : "text"}
-          onPress={() => setFiltering(true)}
-        />
+        <FilterButton filters={filters} onFilters={onFilters} />
       </View>
       <AppliedFilters filters={filters} onChange={onFilters} />
-      {filtering && (
-        <FilterSheet
-          filters={filters}
-          without={["country"]}
-          onApply={onFilters}
-          onClose={() => setFiltering(false)}
-        />
-      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
-import { searchableWords, searchTerms, type CarFields } from "@shelfpark/contract";
-import { beginsNearly, typosAllowed } from "./nearMatch";
+import { searchTerms, type CarFields } from "@shelfpark/contract";
+import { Vocabulary } from "./Vocabulary";
 
 export const SEARCHED_FIELDS = [
   "make",
@@ -18,78 +18,59 @@ export interface Hits<Car> {
   areNear: boolean;
 }
 
-interface Entry<Car> {
-  car: Car;
-  wordIds: number[];
-}
-
-function hasAny({ wordIds }: Entry<unknown>, isWanted: Uint8Array): boolean {
-  for (const id of wordIds) if (isWanted[id]) return true;
-  return false;
-}
+/** For each word, by its id, the places in a list of the cars that have it. */
+type Places = (number[] | undefined)[];
 
 /**
- * Numbers the distinct words of a collection, so that a search reads each word once, however many
- * cars share it. Cars are known by identity: after an edit, only the edited car is read again.
+ * Finds cars by their words, without reading the cars that don't match. Cars and lists are known by
+ * identity: after an edit, only the edited car's text is read again.
  */
 export class CarIndex<Car extends Searchable> {
-  private readonly words: string[] = [];
-  private readonly idOfWord = new Map<string, number>();
-  private readonly idsOfText = new Map<string | null, number[]>();
-  private readonly entryOfCar = new WeakMap<Car, Entry<Car>>();
+  private readonly vocabulary = new Vocabulary();
+  private readonly wordsOfCar = new WeakMap<Car, number[]>();
+  private cars: readonly Car[] = [];
+  private places: Places = [];
+  private learned = 0;
 
-  /** Reads cars ahead of a search, which would else do so at the first letter. */
-  learn(cars: readonly Car[]): Entry<Car>[] {
-    return cars.map((car) => this.entryOfCar.get(car) ?? this.addCar(car));
+  /** Reads up to `limit` more of the cars ahead of a search, and says whether that was all. */
+  learn(cars: readonly Car[], limit = Infinity): boolean {
+    if (cars !== this.cars) {
+      this.cars = cars;
+      this.places = [];
+      this.learned = 0;
+    }
+    for (const car of cars.slice(this.learned, this.learned + limit)) {
+      for (const id of this.wordsOf(car)) (this.places[id] ??= []).push(this.learned);
+      this.learned += 1;
+    }
+    return this.learned === cars.length;
   }
 
   /** The cars that match, in the order given. Undefined for a query without a word. */
   search(cars: readonly Car[], query: string): Hits<Car> | undefined {
     const terms = searchTerms(query);
     if (terms.length === 0) return undefined;
-    const entries = this.learn(cars);
-    let hits = entries;
+    this.learn(cars);
+
+    const termsMet = new Uint16Array(cars.length);
     let areNear = false;
-    for (const term of terms) {
-      let isWanted = this.wordsWhere((word) => word.startsWith(term));
-      const typos = typosAllowed(term);
-      if (typos > 0 && !entries.some((entry) => hasAny(entry, isWanted))) {
-        isWanted = this.wordsWhere((word) => beginsNearly(word, term, typos));
-        areNear = true;
+    terms.forEach((term, earlierTerms) => {
+      const exact = this.vocabulary.beginningWith(term).filter((id) => this.places[id]);
+      areNear ||= exact.length === 0;
+      for (const id of exact.length > 0 ? exact : this.vocabulary.near(term)) {
+        for (const place of this.places[id] ?? []) {
+          if (termsMet[place] === earlierTerms) termsMet[place] = earlierTerms + 1;
+        }
       }
-      hits = hits.filter((entry) => hasAny(entry, isWanted));
-    }
-    return { cars: hits.map(({ car }) => car), areNear };
-  }
-
-  private wordsWhere(isWanted: (word: string) => boolean): Uint8Array {
-    const marks = new Uint8Array(this.words.length);
-    this.words.forEach((word, id) => {
-      if (isWanted(word)) marks[id] = 1;
     });
-    return marks;
+    return { cars: cars.filter((_, place) => termsMet[place] === terms.length), areNear };
   }
 
-  private addCar(car: Car): Entry<Car> {
-    const wordIds = SEARCHED_FIELDS.flatMap(
-      (field) => this.idsOfText.get(car[field]) ?? this.addText(car[field]),
-    );
-    const entry = { car, wordIds };
-    this.entryOfCar.set(car, entry);
-    return entry;
-  }
-
-  private addText(text: string | null): number[] {
-    const ids = searchableWords([text]).map(
-      (word) => this.idOfWord.get(word) ?? this.addWord(word),
-    );
-    this.idsOfText.set(text, ids);
+  private wordsOf(car: Car): number[] {
+    const ids =
+      this.wordsOfCar.get(car) ??
+      SEARCHED_FIELDS.flatMap((field) => this.vocabulary.idsOf(car[field]));
+    this.wordsOfCar.set(car, ids);
     return ids;
-  }
-
-  private addWord(word: string): number {
-    const id = this.words.push(word) - 1;
-    this.idOfWord.set(word, id);
-    return id;
   }
 }

@@ -11,11 +11,9 @@ export function useCarSearch(cars: readonly ShelfCar[], query: string): Hits<She
   const [index] = useState(() => new CarIndex<ShelfCar>());
 
   useEffect(() => {
-    let timer = setTimeout(() => learnFrom(0), HEAD_START_MS);
-    function learnFrom(start: number): void {
-      const end = start + SLICE;
-      index.learn(cars.slice(start, end));
-      if (end < cars.length) timer = setTimeout(() => learnFrom(end), 0);
+    let timer = setTimeout(learnMore, HEAD_START_MS);
+    function learnMore(): void {
+      if (!index.learn(cars, SLICE)) timer = setTimeout(learnMore, 0);
     }
     return () => clearTimeout(timer);
   }, [index, cars]);

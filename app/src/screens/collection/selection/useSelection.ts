@@ -22,12 +22,13 @@ export function useSelection(): Selection {
       return next;
     });
   }, []);
+  const start = useCallback(() => setIds(new Set()), []);
   const stop = useCallback(() => setIds(undefined), []);
   return {
     ids,
     toggle,
     add: (cars) => setIds(new Set([...(ids ?? []), ...cars.map(({ id }) => id)])),
-    start: () => setIds(new Set()),
+    start,
     stop,
   };
 }

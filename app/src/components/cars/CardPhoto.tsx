@@ -1,0 +1,20 @@
+import { createContext, use, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { colors } from "../../constants/theme";
+import { CarPhoto } from "../CarPhoto";
+import { PHOTO_HEIGHT } from "./gridLayout";
+
+/** While true, a photo that is showing stays, but no other is loaded. */
+export const PhotosPaused = createContext(false);
+
+export function CardPhoto({ photoKey }: { photoKey: string | undefined }): ReactElement {
+  const paused = use(PhotosPaused);
+  const [shownKey, setShownKey] = useState(paused ? undefined : photoKey);
+  if (!paused && shownKey !== photoKey) setShownKey(photoKey);
+  if (photoKey && shownKey !== photoKey) return <View style={styles.photo} />;
+  return <CarPhoto photoKey={photoKey} size="thumb" style={styles.photo} />;
+}
+
+const styles = StyleSheet.create({
+  photo: { height: PHOTO_HEIGHT, backgroundColor: colors.hairline },
+});

@@ -1,4 +1,6 @@
 import { routes, type NewReply, type NewThread } from "@shelfpark/contract";
+import type { Database } from "@shelfpark/server/db/database";
+import { sql } from "kysely";
 import type { ApiClient } from "./client";
 
 export async function boardNamed(reader: ApiClient, name: string) {
@@ -20,4 +22,21 @@ export function replyTo(author: ApiClient, { id }: { id: string }, fields?: Part
     params: { id },
     body: { body: "Count me in", ...fields },
   });
+}
+
+/** "Reply 1", "Reply 2" and so on, written straight to the database by authors who take turns. */
+export async function addReplies(
+  db: Database,
+  { id }: { id: string },
+  authorIds: string[],
+  count: number,
+) {
+  await sql`
+    with added as (
+      insert into replies ("threadId", "authorId", body)
+      select ${id}, (${authorIds}::uuid[])[1 + n % ${authorIds.length}], 'Reply ' || n
+      from generate_series(1, ${count}) as n
+    )
+    update threads set "replyCount" = "replyCount" + ${count} where id = ${id}
+  `.execute(db);
 }

@@ -12,6 +12,8 @@ export const colors = {
   text: "#333333",
   secondary: "#666666",
   ribbon: "#FFDF00",
+  silver: "#D3D7DC",
+  bronze: "#E8B482",
   danger: "#D32F2F",
   // These three are too pale for text: use them for icons and stripes.
   success: "#4CAF50",

@@ -1,8 +1,8 @@
 import { mayDeleteComment, type Comment } from "@shelfpark/contract";
-import { useState, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View, type ScrollViewProps } from "react-native";
 import { useCar } from "../../api/cars";
-import { useComments } from "../../api/comments";
+import { useComments, useDeleteComment } from "../../api/comments";
 import { spacing } from "../../constants/theme";
 import { useAccount } from "../../services/account";
 import { plural } from "../../utils/format";
@@ -10,9 +10,9 @@ import { QueryList } from "../QueryList";
 import { RowsSkeleton } from "../Skeleton";
 import { Text } from "../Text";
 import { usePullToRefresh } from "../usePullToRefresh";
-import { CommentCard } from "./CommentCard";
 import { CommentComposer } from "./CommentComposer";
-import { CommentMenu, type CommentOptions } from "./CommentMenu";
+import { PostCard } from "./PostCard";
+import { usePostMenu } from "./PostMenu";
 import { useComposerInView } from "./useComposerInView";
 
 interface CommentListProps extends Pick<ScrollViewProps, "onScroll"> {
@@ -39,19 +39,25 @@ export function CommentList({
     async () => enabled && Promise.all([car.refetch(), comments.refetch()]),
   );
   const { listRef, onLayout, onFocusChange } = useComposerInView<Comment>();
-  const [chosen, setChosen] = useState<CommentOptions & { visible: boolean }>();
+  const menu = usePostMenu();
+  const deleteComment = useDeleteComment();
   // The car's own count includes comments that a block hides from this viewer.
   const count = comments.hasNextPage ? car.data?.commentCount : comments.data?.length;
 
   function renderComment(comment: Comment): ReactElement {
     const canDelete = mayDeleteComment(userId, comment, ownerId);
-    const canReport = comment.authorId !== userId && !comment.removed;
-    const choose = (): void => setChosen({ comment, canDelete, canReport, visible: true });
     return (
-      <CommentCard
-        comment={comment}
-        isByOwner={comment.authorId === ownerId}
-        onMore={canDelete || canReport ? choose : undefined}
+      <PostCard
+        type="comment"
+        post={comment}
+        text={comment.text}
+        tag={comment.authorId === ownerId ? "Owner" : undefined}
+        onMore={menu.openerFor({
+          type: "comment",
+          id: comment.id,
+          canReport: comment.authorId !== userId && !comment.removed,
+          onDelete: canDelete ? () => deleteComment(comment) : undefined,
+        })}
       />
     );
   }
@@ -92,9 +98,7 @@ export function CommentList({
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
       />
-      {chosen && (
-        <CommentMenu {...chosen} onClose={() => setChosen({ ...chosen, visible: false })} />
-      )}
+      {menu.sheets}
     </View>
   );
 }

@@ -4,9 +4,15 @@ import { useUnreadMessageCount } from "../../api/conversations";
 import { Screen } from "../../components/Screen";
 import { TextTabs } from "../../components/TextTabs";
 import type { TabParams } from "../../navigation/types";
+import { BoardList } from "../boards/BoardList";
 import { ConversationList } from "../chat/ConversationList";
+import { Rankings } from "../rankings/Rankings";
 
-const SECTIONS = [{ key: "messages", label: "Messages", Pane: ConversationList }] as const;
+const SECTIONS = [
+  { key: "boards", label: "Boards", Pane: BoardList },
+  { key: "messages", label: "Messages", Pane: ConversationList },
+  { key: "rankings", label: "Rankings", Pane: Rankings },
+] as const;
 
 export function CommunityScreen({
   route,

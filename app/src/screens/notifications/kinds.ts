@@ -53,6 +53,6 @@ export function openTarget(
     case "conversation":
       return navigation.push("Chat", { conversationId: id });
     case "thread":
-      return navigation.push("Thread", { id });
+      return navigation.push("Thread", { id, order: "desc" });
   }
 }

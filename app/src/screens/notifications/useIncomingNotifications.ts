@@ -1,6 +1,7 @@
 import type { Notification } from "@shelfpark/contract";
 import type { QueryKey } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
+import { boardsKey, threadKey } from "../../api/boards";
 import { carKey } from "../../api/cars";
 import { commentsKey } from "../../api/comments";
 import { meKey } from "../../api/me";
@@ -19,6 +20,7 @@ type News = Pick<Notification, "type" | "targetId">;
 function outdatedBy({ type, targetId }: News, userId: string): QueryKey[] {
   if (type === "like") return [carKey(targetId)];
   if (type === "comment") return [carKey(targetId), commentsKey(targetId)];
+  if (type === "reply") return [boardsKey, threadKey(targetId)];
   return type === "follow" ? [meKey, collectorKey(userId)] : [];
 }
 

@@ -1,5 +1,5 @@
-import type { Comment } from "@shelfpark/contract";
-import type { ReactElement } from "react";
+import type { UserSummary } from "@shelfpark/contract";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing, TOUCH_TARGET } from "../../constants/theme";
 import { useAppNavigation } from "../../navigation/types";
@@ -9,31 +9,48 @@ import { cardLook } from "../Card";
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
+import { DELETED_USER, MissingWords } from "./MissingWords";
+import type { PostType } from "./PostMenu";
 
-interface CommentCardProps {
-  comment: Comment;
-  isByOwner: boolean;
+interface PostCardProps {
+  type: PostType;
+  post: { author: UserSummary | null; createdAt: string; removed: boolean };
+  title?: string | null;
+  text: string | null;
+  /** The author's part in what is being discussed, such as "Owner". */
+  tag?: string;
   onMore?(): void;
+  children?: ReactNode;
 }
 
-export function CommentCard({ comment, isByOwner, onMore }: CommentCardProps): ReactElement {
+/** A comment, a reply or a thread's opening post, under its author. */
+export function PostCard({
+  type,
+  post: { author, createdAt, removed },
+  title,
+  text,
+  tag,
+  onMore,
+  children,
+}: PostCardProps): ReactElement {
   const navigation = useAppNavigation();
-  const { author } = comment;
+  const name = author?.handle ?? DELETED_USER;
   return (
     <View style={styles.card}>
       <View style={styles.top}>
         <Touchable
-          onPress={() => navigation.push("Collector", { id: author.id })}
+          disabled={!author}
+          onPress={() => author && navigation.push("Collector", { id: author.id })}
           style={styles.author}
         >
           <Avatar user={author} size={36} />
           <View style={styles.names}>
             <Text variant="smallStrong" color="heading" numberOfLines={1}>
-              {author.handle}
+              {name}
             </Text>
             <Text variant="caption" color="secondary">
-              {isByOwner && "Owner · "}
-              {formatAge(comment.createdAt)}
+              {tag && `${tag} · `}
+              {formatAge(createdAt)}
             </Text>
           </View>
         </Touchable>
@@ -41,20 +58,20 @@ export function CommentCard({ comment, isByOwner, onMore }: CommentCardProps): R
           <IconButton
             icon="ellipsis-horizontal"
             color="secondary"
-            label={`Options for ${author.handle}'s comment`}
+            label={`Options for ${name}'s ${type}`}
             onPress={onMore}
           />
         )}
       </View>
-      {comment.removed ? (
-        <Text color="secondary" style={[styles.text, styles.removed]}>
-          Removed by moderator
-        </Text>
-      ) : (
-        <Text selectable style={styles.text}>
-          {comment.text}
-        </Text>
-      )}
+      <View style={styles.content}>
+        {title ? (
+          <Text selectable role="heading" variant="title" color="heading">
+            {title}
+          </Text>
+        ) : null}
+        {text === null ? <MissingWords removed={removed} /> : <Text selectable>{text}</Text>}
+        {children}
+      </View>
     </View>
   );
 }
@@ -78,6 +95,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   names: { flexShrink: 1 },
-  text: { paddingRight: spacing.md },
-  removed: { fontStyle: "italic" },
+  content: { paddingRight: spacing.md, gap: spacing.sm },
 });

@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { EmptyState } from "../../components/EmptyState";
+import { ManufacturerField } from "../../components/fields/ManufacturerField";
+import { colors, spacing } from "../../constants/theme";
+import { RankingList } from "./RankingList";
+import { Segments } from "./Segments";
+import { useRankedManufacturer } from "./useRankedManufacturer";
+
+const SEGMENTS = {
+  accounts: "Top accounts",
+  liked: "Most liked",
+  manufacturer: "Largest collections",
+};
+const PERIODS = { liked_30_days: "Last 30 days", liked_all_time: "All time" };
+
+function MostLiked(): ReactElement {
+  const [type, setType] = useState<keyof typeof PERIODS>("liked_30_days");
+  return (
+    <>
+      <Segments label="Period" choices={PERIODS} value={type} onChange={setType} />
+      <RankingList key={type} query={{ type }} />
+    </>
+  );
+}
+
+function LargestCollections(): ReactElement {
+  const [manufacturer, choose] = useRankedManufacturer();
+  return (
+    <>
+      <View style={styles.picker}>
+        <ManufacturerField value={manufacturer} onChange={choose} />
+      </View>
+      {manufacturer ? (
+        <RankingList key={manufacturer} query={{ type: "manufacturer", manufacturer }} />
+      ) : (
+        <EmptyState
+          icon="trophy-outline"
+          title="Who has the most?"
+          hint="Choose a manufacturer to see its largest collections."
+        />
+      )}
+    </>
+  );
+}
+
+export function Rankings(): ReactElement {
+  const [segment, setSegment] = useState<keyof typeof SEGMENTS>("accounts");
+  return (
+    <>
+      <View style={styles.top}>
+        <Segments label="Ranking" choices={SEGMENTS} value={segment} onChange={setSegment} />
+      </View>
+      {segment === "accounts" && <RankingList query={{ type: "accounts" }} />}
+      {segment === "liked" && <MostLiked />}
+      {segment === "manufacturer" && <LargestCollections />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingTop: spacing.sm, backgroundColor: colors.card },
+  picker: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+    backgroundColor: colors.card,
+  },
+});

@@ -6,14 +6,16 @@ import { usePhotoChooser } from "../../components/usePhotoChooser";
 
 interface AvatarFieldProps {
   uri: string | null;
+  /** Its initial stands in for a photo. */
+  handle: string;
   onChange(uri: string | null): void;
 }
 
-export function AvatarField({ uri, onChange }: AvatarFieldProps): ReactElement {
+export function AvatarField({ uri, handle, onChange }: AvatarFieldProps): ReactElement {
   const chooser = usePhotoChooser({ limit: 1, onPicked: ([picked = null]) => onChange(picked) });
   return (
     <View style={styles.field}>
-      <Avatar user={{ handle: null, avatarUrl: uri }} size={96} />
+      <Avatar user={{ handle, avatarUrl: uri }} size={96} />
       <View style={styles.buttons}>
         <Button
           variant="text"

@@ -66,7 +66,13 @@ export function ProfileForm({
     >
       <ScrollBody>
         <form.AppField name="avatarUri">
-          {(field) => <AvatarField uri={field.state.value} onChange={field.handleChange} />}
+          {(field) => (
+            <AvatarField
+              uri={field.state.value}
+              handle={defaultValues.handle}
+              onChange={field.handleChange}
+            />
+          )}
         </form.AppField>
         <form.AppField name="handle">
           {(field) => (

@@ -8,5 +8,5 @@ export function useUnsentWarning(): string | undefined {
   const messages = useOutbox().unsent.length;
   if (changes + messages === 0) return undefined;
   const unsent = [changes && plural(changes, "change"), messages && plural(messages, "message")];
-  return `You have ${unsent.filter(Boolean).join(" and ")} still to send. Nothing unsent leaves this device until you sign in on it again.`;
+  return `You have ${unsent.filter(Boolean).join(" and ")} still to send. Whatever is unsent waits on this device until you sign in here again.`;
 }

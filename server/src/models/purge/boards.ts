@@ -3,12 +3,12 @@ import type { Transaction } from "../../db/database";
 import { isAmong } from "../../db/expressions";
 import { lockInOrder, selectBatch, type PurgeStep } from "./batches";
 
-/** A thread with no author stays only for its replies. */
+/** A deleted thread stays only for its replies. */
 async function deleteEmptyThreads(tx: Transaction, ids: string[]): Promise<void> {
   await tx
     .deleteFrom("threads")
     .where(isAmong("id", ids))
-    .where("authorId", "is", null)
+    .where("title", "is", null)
     .where(sql<boolean>`not exists (select from replies where "threadId" = threads.id)`)
     .execute();
 }
@@ -20,8 +20,12 @@ export const deleteReplies: PurgeStep = async (tx, userId) => {
   await lockInOrder(tx, "threads", threadIds);
   await sql`
     with gone as (delete from ${theirs} and "threadId" = any(${threadIds}) returning "threadId")
-    update threads
-    set "replyCount" = "replyCount" - (select count(*) from gone where "threadId" = id)
+    update threads set
+      "replyCount" = "replyCount" - (select count(*) from gone where "threadId" = id),
+      "lastActivityAt" = coalesce((
+        select "createdAt" from replies where "threadId" = threads.id and "authorId" <> ${userId}
+        order by seq desc limit 1
+      ), "createdAt")
     where id = any(${threadIds})
   `.execute(tx);
   await deleteEmptyThreads(tx, threadIds);

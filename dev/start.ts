@@ -5,6 +5,7 @@ import { fileURLToPath } from "node:url";
 import { parseArgs } from "node:util";
 import { runProgram } from "@shelfpark/server/runProgram";
 import { startServer } from "@shelfpark/server/server";
+import { describeSampleCollectors, fillWithSamples } from "./samples/fill";
 import { localBilling } from "./server/billing";
 import { ensureDatabase } from "./server/databases";
 import { startMailServer, type ReceivedMail } from "./server/mailServer";
@@ -23,10 +24,6 @@ runProgram(async () => {
   const { lan } = parseArgs({ options: { lan: { type: "boolean" } } }).values;
   const host = lan ? lanAddress() : "127.0.0.1";
   const appPort = Number(process.env.APP_PORT ?? 8081);
-  const stopAsked = new Promise((stop) => {
-    // Not `once`: Ctrl-C arrives from both the terminal and npm, and the second would cut it short.
-    for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, stop);
-  });
 
   const mail = await startMailServer(printMail);
   const settings = developmentSettings(host, mail.url);
@@ -34,6 +31,12 @@ runProgram(async () => {
   await requireFreePort(host, appPort, "APP_PORT");
   await ensureDatabase(decodeURIComponent(new URL(settings.DATABASE_URL).pathname.slice(1)));
   const server = await startServer({ settings, billing: localBilling });
+  await fillWithSamples(server.ctx);
+
+  const stopAsked = new Promise((stop) => {
+    // Not `once`: Ctrl-C arrives from both the terminal and npm, and the second would cut it short.
+    for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, stop);
+  });
 
   const expo = lan
     ? [resolve("expo/bin/cli"), "start", "--lan"]
@@ -48,6 +51,7 @@ runProgram(async () => {
     stdio: "inherit",
   });
   const bundlerEnded = once(bundler, "exit");
+  console.log(`\n${describeSampleCollectors()}`);
   console.log(
     `\nOpen Shelfpark at http://localhost:${appPort} (the API is at ${settings.PUBLIC_URL}).`,
   );

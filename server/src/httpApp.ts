@@ -7,6 +7,7 @@ import type { Context } from "./context";
 import { ApiError } from "./errors";
 import { browserApp } from "./middleware/browserApp";
 import { errorReplies } from "./middleware/errorReplies";
+import { identify } from "./middleware/identify";
 import { requestLimit } from "./middleware/requestLimit";
 import { requestLog } from "./middleware/requestLog";
 import { handlers } from "./routes";
@@ -21,14 +22,14 @@ export function createHttpApp(ctx: Context, browserBuild: string | undefined): E
   app.use(helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } }));
   // Any origin may call: access rests on a bearer token, never on a cookie.
   app.use(cors({ exposedHeaders: ["Retry-After", "Content-Disposition"], maxAge: 7200 }));
-  app.use(requestLimit(ctx));
+  app.use(identify(ctx), requestLimit(ctx));
   // These come whole, often over a weak signal. Compressing a page costs more than making it.
   app.use([routes.sync.path, routes.listManufacturers.path, routes.listScales.path], compression());
 
   for (const handler of handlers) mount(app, ctx, handler);
   if (browserBuild) {
     app.get("/", (_request, response) => response.redirect("/app/"));
-    app.use("/app", browserApp(browserBuild));
+    app.use("/app", browserApp(browserBuild, ctx.settings.SENTRY_DSN));
   }
   app.use(() => {
     throw new ApiError(404, "not_found", "There is nothing at this address.");

@@ -75,7 +75,7 @@ export async function startServer({
   const http = createServer({ keepAliveTimeout: 125_000 }, createHttpApp(ctx, browserBuild));
   const realtime = await startRealtime(ctx, http);
   const port = await listen(http, settings);
-  const jobs = await startJobs(ctx, jobPool);
+  const jobs = await startJobs({ ...ctx, db: createDatabase(jobPool) }, jobPool);
 
   return {
     ctx,

@@ -8,7 +8,7 @@ import { signUp } from "../support/collectors";
 import { driftedCounters } from "../support/drift";
 import { generatedInput } from "../support/generatedInput";
 import { smallPhoto } from "../support/photos";
-import { insertThread, report } from "../support/reportable";
+import { report, threadWithReply } from "../support/reportable";
 import { siteForTests } from "../support/siteForTests";
 
 const INPUTS = 10_000;
@@ -28,7 +28,7 @@ await site.db.updateTable("users").set({ subscriptionStatus: "active" }).execute
 
 const ids = (...things) => [...things.map(({ id }) => id), randomUUID()];
 const cars = [await caller.addCar({ quantity: 99 }), await other.addCar()];
-const { thread, reply } = await insertThread(site, other);
+const { thread, reply } = await threadWithReply(other);
 const comment = await other.call(routes.createComment, { params: cars[0], body: { text: "Nice" } });
 const conversation = await caller.call(routes.startConversation, { body: { userId: other.id } });
 const manufacturerIds = [caller.manufacturerId("Norev"), randomUUID()];

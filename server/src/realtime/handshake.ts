@@ -4,7 +4,7 @@ import { BEARER_PROTOCOL, SOCKET_PATH, type ErrorReply } from "@shelfpark/contra
 import type { Context, Viewer } from "../context";
 import { ApiError, TooManyRequestsError } from "../errors";
 import { authorize } from "../services/sessions";
-import { bearerToken } from "../services/tokens";
+import { bearerToken, verifyToken } from "../services/tokens";
 
 /** Never from the URL, which proxies write to their logs. */
 function accessTokenOf({ headers }: IncomingMessage): string | undefined {
@@ -16,7 +16,7 @@ export async function authorizeUpgrade(ctx: Context, request: IncomingMessage): 
   if (request.url?.split("?")[0] !== SOCKET_PATH) {
     throw new ApiError(404, "not_found", `Sockets open at ${SOCKET_PATH}.`);
   }
-  return authorize(ctx, accessTokenOf(request), "collector");
+  return authorize(ctx, verifyToken(ctx.secret, accessTokenOf(request), "access"), "collector");
 }
 
 /** Answers as a route would. Node has handed over the bare stream, so the reply is spelled out. */

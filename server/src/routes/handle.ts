@@ -5,7 +5,6 @@ import type { Context, Viewer } from "../context";
 import { bodyReaderFor } from "../middleware/bodies";
 import { parseInput } from "../middleware/validation";
 import { authorize } from "../services/sessions";
-import { bearerToken } from "../services/tokens";
 
 /** What a handler gets: the validated input, and only the extras that its route declares. */
 type Call<R extends Route> = ParsedRequest<R> &
@@ -41,9 +40,7 @@ export function mount(router: IRouter, ctx: Context, { route, run }: Handler): v
     const caller =
       route.access === "public"
         ? { client: ipKeyGenerator(request.ip ?? "") }
-        : {
-            viewer: await authorize(ctx, bearerToken(request.headers.authorization), route.access),
-          };
+        : { viewer: await authorize(ctx, response.locals.session, route.access) };
     const result = await withBody(request, response, () =>
       run(ctx, {
         ...caller,

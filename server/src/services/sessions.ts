@@ -38,10 +38,9 @@ async function viewerOf(db: Database, session: SessionRef): Promise<Viewer> {
 /** Reads the account on every call, so that a sign-out, suspension or new role holds at once. */
 export async function authorize(
   ctx: Context,
-  accessToken: string | undefined,
+  session: SessionRef | undefined,
   access: Exclude<Access, "public">,
 ): Promise<Viewer> {
-  const session = accessToken && verifyToken(ctx.secret, accessToken, "access");
   if (!session) throw signedOut();
   const viewer = await viewerOf(ctx.db, session);
 

@@ -35,7 +35,12 @@ export function signRefreshToken(
   });
 }
 
-export function verifyToken(secret: KeyObject, token: string, use: Use): SessionRef | undefined {
+export function verifyToken(
+  secret: KeyObject,
+  token: string | undefined,
+  use: Use,
+): SessionRef | undefined {
+  if (!token) return undefined;
   try {
     const claims = jwt.verify(token, secret, { algorithms: ["HS256"], audience: use });
     const { sub, sid } = claims as { sub: string; sid: string };

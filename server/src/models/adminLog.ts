@@ -18,11 +18,15 @@ export function selectAdminLog(
   limit: number,
 ): Promise<AdminLogRow[]> {
   const accounts = db.selectFrom("users").select(["id", "handle"]).where("deletedAt", "is", null);
+  const requests = db
+    .selectFrom("manufacturerRequests")
+    .select(["id", "name"])
+    .where("userId", "in", accounts.clearSelect().select("id"));
   return db
     .selectFrom("adminLog as log")
     .leftJoin(accounts.as("admin"), "admin.id", "log.adminId")
     .leftJoin(accounts.as("subject"), "subject.id", "log.userId")
-    .leftJoin("manufacturerRequests as request", "request.id", "log.requestId")
+    .leftJoin(requests.as("request"), "request.id", "log.requestId")
     .select(["log.id", "log.seq", "action", "targetType", "log.createdAt"])
     .select(["admin.handle as adminHandle", "subject.handle as userHandle"])
     .select((eb) => eb.fn.coalesce("catalogName", "request.name").as("name"))

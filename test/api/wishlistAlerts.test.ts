@@ -3,9 +3,11 @@ import { routes } from "@shelfpark/contract";
 import { newCarRecord } from "@shelfpark/server/services/cars";
 import { writeCars } from "@shelfpark/server/services/carWrites";
 import { changeCollection } from "@shelfpark/server/services/collection";
+import { alertWishersJob } from "@shelfpark/server/services/wishes";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { signUp, type Collector } from "../support/collectors";
+import { jobFinished } from "../support/jobs";
 import { siteForTests } from "../support/siteForTests";
 
 const site = await siteForTests();
@@ -20,12 +22,7 @@ async function wish(wisher: Collector, fields: Fields) {
   return wisher.call(routes.createUnpostedCar, { body });
 }
 
-async function alertsAreSent() {
-  const waiting = sql`select from graphile_worker.jobs where task_identifier = 'alertWishers'`;
-  await expect
-    .poll(async () => (await waiting.execute(site.db)).rows, { timeout: 20_000 })
-    .toEqual([]);
-}
+const alertsAreSent = () => jobFinished(site.db, alertWishersJob);
 
 async function alertedCars(wisher: Collector) {
   await alertsAreSent();

@@ -12,7 +12,7 @@ import { GridCard, type GridCardProps } from "./GridCard";
 import { gridStyles, useCardsPerScreen, useColumnCount } from "./gridLayout";
 import type { ShownCar } from "./ribbonsOf";
 
-const TYPING_PAUSE_MS = 350;
+const PAUSE_MS = 350;
 
 /** Keep the handlers stable: a new one redraws every card. */
 interface GridProps<Item> extends Pick<
@@ -83,16 +83,17 @@ export function CarGrid<Item extends ShownCar>({
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToTop(), [topic, typed]);
-  // Each typed letter may replace every card, so photos and far cards wait for a pause.
+  // A letter or a new order may replace every card, so those off the screen wait for a pause.
   const keystroke = useMemo(() => ({ typed }), [typed]);
-  const isSettled = useDebounced(keystroke, TYPING_PAUSE_MS) === keystroke;
+  const isTyping = useDebounced(keystroke, PAUSE_MS) !== keystroke;
+  const isSettled = useDebounced(topic, PAUSE_MS) === topic && !isTyping;
   const screenful = useCardsPerScreen();
   const shown = useMemo(
     () => (isSettled ? cars : cars.slice(0, screenful)),
     [isSettled, cars, screenful],
   );
   return (
-    <PhotosPaused value={!isSettled}>
+    <PhotosPaused value={isTyping}>
       <FlashList
         {...look}
         ref={list}

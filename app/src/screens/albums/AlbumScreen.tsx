@@ -43,6 +43,7 @@ export function AlbumScreen({ navigation, route }: ScreenProps<"Album">): ReactE
       <CarGrid
         {...gridProps}
         cars={sorted}
+        topic={ordering}
         header={
           hasCars ? (
             <SortBar count={sorted.length} ordering={ordering} onChange={setOrdering} />

@@ -51,7 +51,7 @@ export function CollectionScreen(): ReactElement {
     [found, filters],
   );
 
-  const topic = useMemo(() => ({ shelf, filters }), [shelf, filters]);
+  const topic = useMemo(() => ({ shelf, filters, ordering }), [shelf, filters, ordering]);
 
   function emptyState(): ReactElement {
     if (found.length > 0)

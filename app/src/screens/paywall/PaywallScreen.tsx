@@ -1,7 +1,7 @@
 import { postsLeft, type Me, type SubscriptionStatus } from "@shelfpark/contract";
 import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { useMe } from "../../api/me";
+import { useMe, useMeQuery } from "../../api/me";
 import { useBlockingError } from "../../api/useBlockingError";
 import { EmptyState } from "../../components/EmptyState";
 import { ErrorState } from "../../components/ErrorState";
@@ -47,6 +47,8 @@ function Usage({ me }: { me: Me }): ReactElement {
 function Offer({ plan }: { plan: UseQueryResult<Plan> }): ReactElement {
   const { subscriptions } = useServices();
   const error = useBlockingError(plan);
+  const account = useMeQuery();
+  const retry = (): Promise<unknown> => Promise.all([plan.refetch(), account.refetch()]);
   if (!subscriptions) {
     return (
       <EmptyState
@@ -56,7 +58,7 @@ function Offer({ plan }: { plan: UseQueryResult<Plan> }): ReactElement {
       />
     );
   }
-  if (error) return <ErrorState error={error} onRetry={plan.refetch} />;
+  if (error) return <ErrorState error={error} onRetry={retry} />;
   if (!plan.data)
     return (
       <Skeleton>

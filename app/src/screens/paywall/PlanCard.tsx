@@ -7,11 +7,11 @@ import { colors, spacing } from "../../constants/theme";
 import { useServices, type Plan } from "../../services/appServices";
 import { formatMoney } from "../../utils/format";
 
-function Benefit({ children }: { children: string }): ReactElement {
+function Benefit({ text }: { text: string }): ReactElement {
   return (
     <View style={styles.benefit}>
       <Icon name="checkmark-circle" color="success" />
-      <Text style={styles.fill}>{children}</Text>
+      <Text style={styles.fill}>{text}</Text>
     </View>
   );
 }
@@ -35,9 +35,9 @@ export function PlanCard({ plan }: { plan: Plan }): ReactElement {
         </View>
       </View>
       <View style={styles.benefits}>
-        <Benefit>Post as many cars as you own</Benefit>
-        {AdSlot && <Benefit>No ads in Explore or For Sale</Benefit>}
-        <Benefit>Keep every car if you cancel</Benefit>
+        <Benefit text="Post as many cars as you own" />
+        {AdSlot && <Benefit text="No ads in Explore or For Sale" />}
+        <Benefit text="Keep every car if you cancel" />
       </View>
     </Card>
   );

@@ -1,27 +1,30 @@
 import { useEffect } from "react";
 import { useAppNavigation } from "../../navigation/types";
 import { useAccount } from "../../services/account";
+import { useStoredState } from "../../services/storage/useStoredState";
 
 // Someone who closed the Paywall for a car isn't sent back when the server refuses that same car.
-const offeredFor = new Set<string>();
+const OFFERED_FOR = "paywallShownFor";
 
 export function useNoteOffer(): void {
   const { collection } = useAccount();
+  const [, setOfferedFor] = useStoredState<string[]>(OFFERED_FOR, []);
   useEffect(() => {
-    for (const id of collection.queue.lines().keys()) offeredFor.add(id);
-  }, [collection]);
+    void setOfferedFor([...collection.queue.lines().keys()]);
+  }, [collection, setOfferedFor]);
 }
 
 /** Opens the Paywall when a queued car turns out to be over the quota. */
 export function useQuotaPrompt(): void {
   const { collection } = useAccount();
   const navigation = useAppNavigation();
+  const [offeredFor] = useStoredState<string[]>(OFFERED_FOR, []);
   useEffect(
     () =>
       collection.onEvent((event) => {
-        if (event.type === "quotaReached" && !offeredFor.has(event.carId))
-          navigation.navigate("Paywall");
+        const isNews = event.type === "quotaReached" && !offeredFor.includes(event.carId);
+        if (isNews) navigation.navigate("Paywall");
       }),
-    [collection, navigation],
+    [collection, navigation, offeredFor],
   );
 }

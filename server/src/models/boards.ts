@@ -1,6 +1,7 @@
 import { sql, type Selectable } from "kysely";
 import type { Database } from "../db/database";
 import type { Tables } from "../db/tables";
+import { userOf } from "./users";
 import { userVisibleTo } from "./visibility";
 
 interface BoardRow extends Selectable<Tables["boards"]> {
@@ -12,7 +13,7 @@ export async function selectBoards(db: Database, viewerId: string): Promise<Boar
   const { rows } = await sql<BoardRow>`
     select * from boards left join lateral (
       select title as "latestTitle", "lastActivityAt"
-      from threads join users starter on starter.id = "authorId"
+      from threads, lateral ${userOf("authorId")} as starter
       where "boardId" = boards.id and title is not null and not removed
         and ${userVisibleTo(viewerId, "starter")}
       order by "lastActivityAt" desc, threads.id desc limit 1

@@ -2,6 +2,7 @@ import { RANKING_SIZE, type RankingType } from "@shelfpark/contract";
 import { sql, type RawBuilder } from "kysely";
 import type { Database } from "../db/database";
 import { ago } from "../db/expressions";
+import { userOf } from "./users";
 import { inGoodStanding } from "./visibility";
 
 // Enough to fill a ranking after blocks, deletions and removals have thinned it.
@@ -45,7 +46,7 @@ export async function fillRun(db: Database, run: number): Promise<void> {
           partition by list order by score desc, users."createdAt", users.id, seq
         ) as place
         from (${scores}) as scores (list, "userId", score, "carId", seq)
-        join users on users.id = "userId" where ${inGoodStanding("users")}
+        cross join lateral ${userOf("userId")} as users where ${inGoodStanding("users")}
       ), kept as materialized (
         select * from (
           select *, min(place) over (partition by list, "userId") as best from placed

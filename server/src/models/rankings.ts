@@ -1,57 +1,58 @@
 import { RANKING_SIZE } from "@shelfpark/contract";
-import { sql, type AliasedRawBuilder } from "kysely";
+import { sql, type Expression } from "kysely";
 import type { Database } from "../db/database";
-import type { Tables } from "../db/tables";
+import { preparedQuery } from "../db/prepared";
 import { selectVisibleCars, type ViewedCarRow } from "./carReads";
 import { currentRun } from "./rankingRuns";
 import type { UserRow } from "./users";
 import { userVisibleTo } from "./visibility";
 
-type Entry = Tables["rankings"];
-type Placed<Row> = Row & Pick<Entry, "place" | "score">;
-
-/** The head of a list, or the viewer's own best entry in it. */
-export interface RankingPart {
+export interface WantedRanking {
   viewerId: string;
   list: string;
+}
+
+export interface Placing {
+  /** The head of the list, in order, or the viewer's own best entry. */
   part: "top" | "own";
+  place: number;
+  score: number;
 }
 
-const LIMITS = { top: RANKING_SIZE, own: 1 };
+type RankingRead<Row> = (db: Database, wanted: WantedRanking) => Promise<(Row & Placing)[]>;
 
-function entriesOf({ viewerId, list, part }: RankingPart): AliasedRawBuilder<Entry, "entries"> {
-  const isWanted = part === "top" ? sql`top` : sql`"userId" = ${viewerId}`;
-  return sql<Entry>`(
-    select * from rankings where run = ${currentRun} and list = ${list} and ${isWanted}
-  )`.as("entries");
+/** `shown` selects what the viewer may see of a row of `rankings`, which may be nothing. */
+function rankingRead<Row>(
+  shown: (db: Database, viewerId: string) => Expression<Row>,
+): RankingRead<Row> {
+  return preparedQuery((db, { viewerId, list }: WantedRanking) => {
+    const entries = sql`place, score, shown.* from rankings, lateral ${shown(db, viewerId)} as shown
+      where run = ${currentRun} and list = ${list}`;
+    return sql<Row & Placing>`
+      (select 'top' as part, ${entries} and top order by place limit ${sql.lit(RANKING_SIZE)})
+      union all
+      (select 'own', ${entries} and "userId" = ${viewerId} order by place limit 1)
+      order by place`;
+  });
 }
 
-export function selectRankedUsers(
-  db: Database,
-  wanted: RankingPart,
-): Promise<Placed<Pick<UserRow, "id" | "handle" | "avatarKey" | "country">>[]> {
-  return db
+// The limits keep each a look-up by key, which costs the same on a site of any size.
+export const selectRankedUsers = rankingRead<
+  Pick<UserRow, "id" | "handle" | "avatarKey" | "country">
+>((db, viewerId) =>
+  db
     .selectFrom("users")
-    .innerJoin(entriesOf(wanted), "entries.userId", "users.id")
-    .select(["id", "handle", "avatarKey", "country", "place", "score"])
-    .where(userVisibleTo(wanted.viewerId, "users"))
-    .orderBy("place")
-    .limit(LIMITS[wanted.part])
-    .execute();
-}
+    .select(["id", "handle", "avatarKey", "country"])
+    .where("id", "=", sql.ref<string>("rankings.userId"))
+    .where(userVisibleTo(viewerId, "users"))
+    .limit(sql.lit(1)),
+);
 
-export function selectRankedCars(
-  db: Database,
-  wanted: RankingPart,
-): Promise<Placed<ViewedCarRow>[]> {
-  return selectVisibleCars(db, wanted.viewerId)
-    .innerJoin(entriesOf(wanted), "entries.carId", "cars.id")
-    .select(["place", "score"])
-    .where("cars.listed", "=", true)
-    .orderBy("place")
-    .limit(LIMITS[wanted.part])
-    .execute();
-}
+export const selectRankedCars = rankingRead<ViewedCarRow>((db, viewerId) =>
+  selectVisibleCars(db, viewerId)
+    .where(sql<boolean>`cars.id = rankings."carId" and cars.listed`)
+    .limit(sql.lit(1)),
+);
 
 export async function findComputedAt(db: Database): Promise<Date | undefined> {
   const run = db.selectFrom("rankingRuns").select("computedAt").where("id", "=", currentRun);

@@ -2,7 +2,7 @@ import type { ReplyOrder } from "@shelfpark/contract";
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder } from "kysely";
 import type { Database, Transaction } from "../db/database";
 import type { Tables } from "../db/tables";
-import type { UserRow } from "./users";
+import { userOf, type UserRow } from "./users";
 import { userVisibleTo } from "./visibility";
 
 export type ReplyRow = Selectable<Tables["replies"]> &
@@ -19,14 +19,14 @@ function visibleReplies(
   db: Database,
   viewerId: string,
   threadId: string,
-): SelectQueryBuilder<Tables, "replies" | "users", ReplyRow> {
+): SelectQueryBuilder<Tables & { author: UserRow }, "replies" | "author", ReplyRow> {
   return db
     .selectFrom("replies")
-    .innerJoin("users", "users.id", "replies.authorId")
+    .crossJoinLateral(userOf("replies.authorId").as("author"))
     .selectAll("replies")
     .select(["handle", "avatarKey", "country"])
     .where("threadId", "=", threadId)
-    .where(userVisibleTo(viewerId, "users"));
+    .where(userVisibleTo(viewerId, "author"));
 }
 
 export function selectReplies(

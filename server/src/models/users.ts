@@ -1,9 +1,17 @@
-import type { Selectable, Updateable } from "kysely";
+import { sql, type RawBuilder, type Selectable, type Updateable } from "kysely";
 import type { Database, Transaction } from "../db/database";
 import type { Tables } from "../db/tables";
 import { userVisibleTo } from "./visibility";
 
 export type UserRow = Selectable<Tables["users"]>;
+
+/**
+ * For a lateral join that looks up one user for each row. Given a plain join and no statistics, as
+ * after a restore, the planner starts from `users` and reads the other side once for each of them.
+ */
+export function userOf(idColumn: string): RawBuilder<UserRow> {
+  return sql`(select * from users where id = ${sql.ref(idColumn)} limit 1)`;
+}
 
 export function findUser(db: Database, id: string): Promise<UserRow | undefined> {
   return db.selectFrom("users").selectAll().where("id", "=", id).executeTakeFirst();

@@ -1,7 +1,7 @@
 import { MAX_ALBUMS, type Album, type AlbumInfo, type Page } from "@shelfpark/contract";
 import type { Context } from "../context";
 import type { Transaction } from "../db/database";
-import { ApiError, NotFoundError, RuleError } from "../errors";
+import { IdTakenError, NotFoundError, RuleError } from "../errors";
 import {
   deleteAlbumRow,
   insertAlbum,
@@ -63,7 +63,7 @@ export function createAlbum(
     }
 
     const album = await insertAlbum(tx, { ...input, ownerId, kind: "custom" });
-    if (!album) throw new ApiError(409, "id_taken", "That id belongs to another album.");
+    if (!album) throw new IdTakenError("album");
     await markAlbumsChanged(collection);
     return toAlbum(album);
   });

@@ -13,7 +13,7 @@ import type { Context } from "../context";
 import { violates, type Database } from "../db/database";
 import { toPage } from "../db/paging";
 import type { CarRecord } from "../db/tables/collections";
-import { ApiError, InputError, NotFoundError, RuleError } from "../errors";
+import { IdTakenError, InputError, NotFoundError, RuleError } from "../errors";
 import { findVisibleCar, type ViewedCarRow } from "../models/carReads";
 import { findOwnCars, wasDeleted, type CarRow } from "../models/cars";
 import { selectSortedCars } from "../models/carSorts";
@@ -69,8 +69,7 @@ export function newCarRecord(collection: OpenCollection, { id, ...fields }: NewC
 
 function refuseTakenId(error: unknown): never {
   if (!violates(error, "cars_pkey")) throw error;
-  const message = "That id belongs to another car.";
-  throw new ApiError(409, "id_taken", message, { id: message });
+  throw new IdTakenError("car");
 }
 
 export function createCar(ctx: Context, ownerId: string, car: NewCar): Promise<Car> {

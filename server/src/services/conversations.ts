@@ -1,5 +1,4 @@
 import {
-  idSchema,
   messageSeqSchema,
   PAGE_SIZE,
   type Conversation,
@@ -11,7 +10,7 @@ import {
 } from "@shelfpark/contract";
 import { z } from "zod";
 import type { Context } from "../context";
-import { decodeCursor, toPage } from "../db/paging";
+import { decodeCursor, momentPosition, toPage } from "../db/paging";
 import { NotFoundError, RuleError } from "../errors";
 import {
   ensureConversation,
@@ -22,15 +21,6 @@ import {
 import { findMessages, type MessageRange } from "../models/messages";
 import { findVisibleUser } from "../models/users";
 import { toConversation, toMessage } from "./chatViews";
-
-const conversationPosition = z.tuple([
-  z
-    .int()
-    .min(0)
-    .max(Date.UTC(9999, 0))
-    .transform((milliseconds) => new Date(milliseconds)),
-  idSchema,
-]);
 
 const TOP_OF_LIST = ["infinity", "00000000-0000-0000-0000-000000000000"] as const;
 
@@ -54,7 +44,7 @@ export async function listConversations(
   memberId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Conversation>> {
-  const [activeAt, id] = decodeCursor(cursor, conversationPosition) ?? TOP_OF_LIST;
+  const [activeAt, id] = decodeCursor(cursor, momentPosition) ?? TOP_OF_LIST;
   return toPage(
     await findConversations(ctx.db, { memberId, activeAt, id, limit: limit + 1 }),
     limit,

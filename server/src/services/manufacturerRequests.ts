@@ -9,7 +9,7 @@ import {
 import type { Context } from "../context";
 import type { Transaction } from "../db/database";
 import { decodeCursor, seqPosition, toPage } from "../db/paging";
-import { ApiError, RuleError } from "../errors";
+import { IdTakenError, RuleError } from "../errors";
 import { holdCatalog } from "../models/catalogWrites";
 import {
   countPendingRequests,
@@ -56,7 +56,7 @@ async function fileRequest(
     throw new RuleError("too_many_pending", message);
   }
   const request = await insertRequest(tx, { ...input, ...fields });
-  if (!request) throw new ApiError(409, "id_taken", "That id belongs to another request.");
+  if (!request) throw new IdTakenError("request");
   return request;
 }
 

@@ -5,7 +5,8 @@ import {
   findComputedAt,
   selectRankedCars,
   selectRankedUsers,
-  type RankingPart,
+  type Placing,
+  type WantedRanking,
 } from "../models/rankings";
 import { toCar } from "./carViews";
 import { toUserSummary } from "./userViews";
@@ -18,19 +19,20 @@ export async function recomputeRankings({ db }: Pick<Context, "db">): Promise<vo
   await deleteOlderRuns(db);
 }
 
-async function userEntries(ctx: Context, wanted: RankingPart): Promise<RankingEntry[]> {
-  return (await selectRankedUsers(ctx.db, wanted)).map((row) => ({
-    place: row.place,
-    score: row.score,
-    user: toUserSummary(ctx, row),
-    car: null,
-  }));
+type PlacedEntry = RankingEntry & Placing;
+
+async function userEntries(ctx: Context, wanted: WantedRanking): Promise<PlacedEntry[]> {
+  return (await selectRankedUsers(ctx.db, wanted)).map((row) => {
+    const { part, place, score } = row;
+    return { part, place, score, user: toUserSummary(ctx, row), car: null };
+  });
 }
 
-async function carEntries(ctx: Context, wanted: RankingPart): Promise<RankingEntry[]> {
+async function carEntries(ctx: Context, wanted: WantedRanking): Promise<PlacedEntry[]> {
   return (await selectRankedCars(ctx.db, wanted)).map((row) => {
+    const { part, place, score } = row;
     const car = toCar(ctx, wanted.viewerId, row);
-    return { place: row.place, score: row.score, user: car.owner, car };
+    return { part, place, score, user: car.owner, car };
   });
 }
 
@@ -39,19 +41,19 @@ export async function getRanking(
   viewerId: string,
   { type, manufacturer }: RankingQuery,
 ): Promise<Ranking> {
-  const list = manufacturer ?? type;
-  const entries = ranksCars(type) ? carEntries : userEntries;
-  const [top, [best], computedAt] = await Promise.all([
-    entries(ctx, { viewerId, list, part: "top" }),
-    entries(ctx, { viewerId, list, part: "own" }),
+  const readEntries = ranksCars(type) ? carEntries : userEntries;
+  const [entries, computedAt] = await Promise.all([
+    readEntries(ctx, { viewerId, list: manufacturer ?? type }),
     findComputedAt(ctx.db),
   ]);
+  const entriesIn = (wanted: Placing["part"]): RankingEntry[] =>
+    entries.flatMap(({ part, ...entry }) => (part === wanted ? entry : []));
   // Numbered afresh, as a gap would tell of a block or of a car made private.
-  const items = top.map((entry, index) => ({ ...entry, place: index + 1 }));
+  const items = entriesIn("top").map((entry, index) => ({ ...entry, place: index + 1 }));
   return {
     items,
     nextCursor: null,
     computedAt: computedAt?.toISOString() ?? null,
-    own: items.find(({ user }) => user.id === viewerId) ?? best ?? null,
+    own: items.find(({ user }) => user.id === viewerId) ?? entriesIn("own")[0] ?? null,
   };
 }

@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     marginVertical: spacing.sm,
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     justifyContent: "space-between",
   },

@@ -1,13 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
 import Fuse from "fuse.js";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { spacing } from "../constants/theme";
 import { EmptyState } from "./EmptyState";
-import { Header } from "./Header";
 import { Icon } from "./Icon";
 import { Row } from "./Row";
-import { Page } from "./Page";
+import { PageModal } from "./PageModal";
 import { SearchBar } from "./SearchBar";
 import { Text } from "./Text";
 
@@ -76,38 +75,26 @@ export function SearchPicker({
   }
 
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <Page
-        background="card"
-        header={<Header title={title} onBack={onClose} />}
-        footer={renderFooter?.({ typed, close: onClose })}
-      >
-        <View style={styles.search}>
-          <SearchBar label="Search" value={search} onChange={setSearch} />
-        </View>
-        <FlashList
-          // A new search starts at its best match, not where the last list was scrolled to.
-          key={typed}
-          data={rows}
-          renderItem={renderRow}
-          getItemType={(item) => typeof item}
-          keyboardShouldPersistTaps="handled"
-          ListEmptyComponent={
-            <EmptyState
-              icon="search-outline"
-              title="Nothing found"
-              hint="Check the spelling, or try fewer letters."
-            />
-          }
-        />
-      </Page>
-    </Modal>
+    <PageModal title={title} onClose={onClose} footer={renderFooter?.({ typed, close: onClose })}>
+      <View style={styles.search}>
+        <SearchBar label="Search" value={search} onChange={setSearch} />
+      </View>
+      <FlashList
+        // A new search starts at its best match, not where the last list was scrolled to.
+        key={typed}
+        data={rows}
+        renderItem={renderRow}
+        getItemType={(item) => typeof item}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-outline"
+            title="Nothing found"
+            hint="Check the spelling, or try fewer letters."
+          />
+        }
+      />
+    </PageModal>
   );
 }
 

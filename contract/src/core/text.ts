@@ -44,6 +44,7 @@ const PLAIN_LETTERS: Record<string, string> = {
 
 /** Text without its case and accents, for sorting and matching. */
 export function foldText(text: string): string {
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
   return text
     .normalize("NFKD")
     .toLowerCase()

@@ -1,8 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
-import { Modal, StyleSheet, View } from "react-native";
-import { Header } from "../../components/Header";
-import { Page } from "../../components/Page";
+import { StyleSheet, View } from "react-native";
+import { PageModal } from "../../components/PageModal";
 import { colors, spacing } from "../../constants/theme";
 
 interface ListModalProps<Item> {
@@ -19,21 +18,13 @@ export function ListModal<Item>({
   onClose,
 }: ListModalProps<Item>): ReactElement {
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <Page background="card" header={<Header title={title} onBack={onClose} />}>
-        <FlashList
-          tabIndex={0}
-          data={items}
-          renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
-        />
-      </Page>
-    </Modal>
+    <PageModal title={title} onClose={onClose}>
+      <FlashList
+        tabIndex={0}
+        data={items}
+        renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
+      />
+    </PageModal>
   );
 }
 

@@ -7,12 +7,12 @@ import { spacing } from "../../constants/theme";
 import { usePostsLeft } from "../../services/collection/hooks";
 import { plural } from "../../utils/format";
 
-function Point({ icon, children }: { icon: IconName; children: string }): ReactElement {
+function Point({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
     <View style={styles.point}>
       <Icon name={icon} size={20} color="accent" />
       <Text variant="small" style={styles.words}>
-        {children}
+        {text}
       </Text>
     </View>
   );
@@ -26,19 +26,22 @@ export function WhatHappens(): ReactElement {
       : ` You have ${plural(postsLeft, "free post")} left; more need a subscription.`;
   return (
     <Card title="What happens to imported cars">
-      <Point icon="lock-closed-outline">
-        They wait under “To photograph”, where only you see them. They use no posts, and aren't in
-        your totals or graphs yet.
-      </Point>
-      <Point icon="camera-outline">
-        {`Adding a photo posts a car for others to see, and uses a post.${allowance}`}
-      </Point>
-      <Point icon="document-text-outline">
-        What you paid, your notes and any unmatched columns always stay private.
-      </Point>
-      <Point icon="arrow-undo-outline">
-        You can undo an import. Importing the same file again adds only its new rows.
-      </Point>
+      <Point
+        icon="lock-closed-outline"
+        text="They wait under “To photograph”, where only you see them. They use no posts, and aren't in your totals or graphs yet."
+      />
+      <Point
+        icon="camera-outline"
+        text={`Adding a photo posts a car for others to see, and uses a post.${allowance}`}
+      />
+      <Point
+        icon="document-text-outline"
+        text="What you paid, your notes and any unmatched columns always stay private."
+      />
+      <Point
+        icon="arrow-undo-outline"
+        text="You can undo an import. Importing the same file again adds only its new rows."
+      />
     </Card>
   );
 }

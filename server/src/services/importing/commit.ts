@@ -38,13 +38,13 @@ function recordMaker(collection: OpenCollection, plan: Plan): (car: SheetCar) =>
     const albumIds = car.albums.map((name) => idsByName.get(albumKey(name, plan)));
     if (!car.owned) albumIds.push(wishlistId);
     return {
-      ...car,
       id: randomUUID(),
       photoKeys: [],
       albumIds: [...new Set(albumIds.filter((id) => id !== undefined))],
-      sales: car.sales.map((sale) => ({ ...sale, id: randomUUID() })),
       removed: false,
       createdAt: new Date(++addedAt),
+      ...car,
+      sales: car.sales.map((sale) => ({ ...sale, id: randomUUID() })),
     };
   };
 }

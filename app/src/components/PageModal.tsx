@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+import { Modal } from "react-native";
+import { Header } from "./Header";
+import { Page, type PageProps } from "./Page";
+
+interface PageModalProps extends Pick<PageProps, "footer" | "children"> {
+  title: string;
+  onClose(): void;
+}
+
+/** A white page that slides over a screen, for a list too long for a Sheet. */
+export function PageModal({ title, onClose, ...page }: PageModalProps): ReactElement {
+  return (
+    <Modal
+      animationType="slide"
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Page {...page} background="card" header={<Header title={title} onBack={onClose} />} />
+    </Modal>
+  );
+}

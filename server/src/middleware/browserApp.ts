@@ -15,7 +15,7 @@ async function readPage(folder: string, sentryDsn: string | undefined): Promise<
 }
 
 /** Serves the app's browser build. Any address that is no file is a screen, and gets the page. */
-export function browserApp(folder: string, sentryDsn?: string): Router {
+export function browserApp(folder: string, sentryDsn: string | undefined): Router {
   const crashReports = sentryDsn ? [new URL(sentryDsn).origin] : [];
   const policy = helmet.contentSecurityPolicy({
     directives: {

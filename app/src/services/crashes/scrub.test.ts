@@ -39,7 +39,10 @@ test("an event keeps the fault and the kind of device, and loses the person", ()
   const event = scrubEvent({
     release: "1.0.0",
     user: { id: "7", ip_address: "192.0.2.1" },
-    request: { url: "https://cars.test/app/chat?userId=7" },
+    request: {
+      url: "https://cars.test/app/chat?userId=7",
+      headers: { Referer: "https://cars.test/app/collectors/7", "User-Agent": "Safari" },
+    },
     breadcrumbs: [{ category: "touch", message: "See you at six" }],
     extra: { __serialized__: { text: "See you at six" } },
     contexts: { device: { name: "Ann's iPhone", model: "iPhone15,2" }, os: { name: "iOS" } },
@@ -51,6 +54,7 @@ test("an event keeps the fault and the kind of device, and loses the person", ()
   });
   expect(event).toEqual({
     release: "1.0.0",
+    request: { headers: { "User-Agent": "Safari" } },
     contexts: { device: { model: "iPhone15,2" }, os: { name: "iOS" } },
     exception: { values: [{ type: "TypeError", stacktrace: { frames: [frame] } }] },
   });

@@ -41,8 +41,10 @@ export function scrubEvent({
 }: ErrorEvent): ErrorEvent {
   // People name their phones after themselves.
   const { name, ...device } = event.contexts?.device ?? {};
+  const browser = request?.headers?.["User-Agent"];
   return {
     ...event,
+    request: browser ? { headers: { "User-Agent": browser } } : undefined,
     message: scrubText(event.message),
     exception: event.exception && { values: event.exception.values?.map(scrubException) },
     contexts: { ...event.contexts, device },

@@ -30,5 +30,3 @@ export async function haggle(site: Site, buyer: Collector, seller: Collector) {
   await say(buyer, "Is it still for sale?");
   return say(seller, "Wire the money first", await seller.upload("chat"));
 }
-
-export const insertThread = (_site: Site, author: Collector) => threadWithReply(author);

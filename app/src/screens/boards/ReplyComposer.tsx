@@ -36,7 +36,9 @@ export function ReplyComposer({ thread, onSend }: ReplyComposerProps): ReactElem
   const hasPhotos = draft.post.photoKeys.length > 0;
 
   async function send(): Promise<void> {
-    if (chooser.busy || isPreparingPhoto) throw new ExplainedError("A photo is still being added.");
+    if (chooser.busy || (hasPhotos && isPreparingPhoto)) {
+      throw new ExplainedError("A photo is still being added.");
+    }
     if (!draft.post.body.trim())
       throw new ExplainedError("Add a few words to go with your photos.");
     await draft.send(({ title, ...reply }) => onSend(reply));

@@ -1,0 +1,22 @@
+import { inBatches } from "../db/batches";
+import type { Database } from "../db/database";
+import type { CarRow } from "./cars";
+
+export async function selectLastCarSeq(db: Database, ownerId: string): Promise<number> {
+  const { seq } = await db
+    .selectFrom("cars")
+    .select(({ fn }) => fn.max<number | null>("seq").as("seq"))
+    .where("ownerId", "=", ownerId)
+    .executeTakeFirstOrThrow();
+  return seq ?? 0;
+}
+
+/** An owner's cars of every state, oldest first. */
+export function streamCars(
+  db: Database,
+  ownerId: string,
+  lastSeq: number,
+): AsyncIterable<CarRow[]> {
+  const cars = db.selectFrom("cars").selectAll().where("ownerId", "=", ownerId);
+  return inBatches(cars.where("seq", "<=", lastSeq), "seq");
+}

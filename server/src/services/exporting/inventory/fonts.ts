@@ -1,0 +1,69 @@
+import { readFile } from "node:fs/promises";
+import { createRequire } from "node:module";
+import { create, type Font, type GlyphRun } from "fontkit";
+
+const { resolve } = createRequire(import.meta.url);
+
+/** Scripts whose letters simply stand side by side. */
+const UNSHAPED =
+  /^[\p{sc=Latn}\p{sc=Grek}\p{sc=Cyrl}\p{sc=Hani}\p{sc=Hira}\p{sc=Kana}\p{sc=Hang}\p{sc=Zyyy}]*$/u;
+
+function sideBySide(font: Font, text: string): GlyphRun {
+  const glyphs = Array.from(text, (character) => {
+    const codePoint = character.codePointAt(0) as number;
+    const { id, advanceWidth } = font.glyphForCodePoint(codePoint);
+    return { id, advanceWidth, codePoints: [codePoint] };
+  });
+  const positions = glyphs.map(({ advanceWidth }) => ({
+    xAdvance: advanceWidth,
+    yAdvance: 0,
+    xOffset: 0,
+    yOffset: 0,
+  }));
+  return {
+    glyphs,
+    positions,
+    get advanceWidth() {
+      return positions.reduce((sum, { xAdvance }) => sum + xAdvance, 0);
+    },
+  } as GlyphRun;
+}
+
+/**
+ * Shaping a word is slow, and pdfkit's cache of shaped words grows with every item number. So the
+ * cache is off, and only the scripts that need it are shaped.
+ */
+async function openFont(file: string): Promise<Font> {
+  const font = create(await readFile(resolve(file))) as Font;
+  const layout = (text: string): GlyphRun =>
+    UNSHAPED.test(text) ? sideBySide(font, text) : font.layout(text);
+  return Object.create(font, { layout: { value: layout } }) as Font;
+}
+
+const [regular, bold, everyScript] = await Promise.all([
+  openFont("@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf"),
+  openFont("@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf"),
+  // Whatever its name says, this file holds all of Unicode's basic plane.
+  openFont("@fontsource/unifont/files/unifont-latin-400-normal.woff"),
+]);
+
+export interface Letter {
+  text: string;
+  font: Font;
+  /** At a size of one point. */
+  width: number;
+}
+
+/** In the first font that has it, or else as the replacement mark. */
+export function toLetter(character: string, isBold: boolean): Letter {
+  const codePoint = character.codePointAt(0) as number;
+  const font = [isBold ? bold : regular, everyScript].find((font) =>
+    font.hasGlyphForCodePoint(codePoint),
+  );
+  if (!font) return toLetter("\ufffd", isBold);
+  return {
+    text: character,
+    font,
+    width: font.glyphForCodePoint(codePoint).advanceWidth / font.unitsPerEm,
+  };
+}

@@ -31,7 +31,7 @@ test("the inventory lists the cars in hand, with exact totals for each currency"
   expect(page).toMatch(
     /Nissan Skyline GT-R Hot Wheels · 1:64 Mint · Carded ?3 0.10 USD 1,000.20 USD 3,000.60 USD/,
   );
-  expect(page).toContain("which count as 0: 1.");
+  expect(page).toContain("1 car has neither a price nor a value.");
   expect(page).toMatch(new RegExp(`${ann.handle} · \\w{3} \\d+, \\d{4} Page 1 of 1`));
   expect(page).not.toMatch(/Wanted|Gone/);
   expect(pdf.toString("latin1").match(/\/Subtype \/Image/g)).toHaveLength(1);

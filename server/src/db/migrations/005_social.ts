@@ -42,7 +42,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "createdAt" timestamptz(3) not null default now()
     );
     create index on comments ("carId", seq);
-    create index on comments ("authorId");
+    create index on comments ("authorId", seq);
 
     create table notifications (
       id uuid primary key default gen_random_uuid(),

@@ -36,7 +36,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "createdAt" timestamptz(3) not null default now(),
       unique ("conversationId", seq)
     );
-    create index on messages ("senderId");
+    create index on messages ("senderId", "conversationId", seq);
     create index on messages ("imageKey") where "imageKey" is not null;
     create index on messages ("carId") where "carId" is not null;
   `.execute(db);

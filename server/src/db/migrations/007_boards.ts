@@ -29,7 +29,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       check (num_nulls("authorId", title, body) = 0 or num_nulls(title, body) = 2)
     );
     create index on threads ("boardId", "lastActivityAt", id);
-    create index on threads ("authorId");
+    create index on threads ("authorId", "createdAt", id);
 
     create table replies (
       id uuid primary key default gen_random_uuid(),
@@ -42,7 +42,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       "createdAt" timestamptz(3) not null default clock_timestamp()
     );
     create index on replies ("threadId", seq);
-    create index on replies ("authorId");
+    create index on replies ("authorId", seq);
 
     create table "rankingRuns" (
       id integer generated always as identity primary key,

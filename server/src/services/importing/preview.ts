@@ -2,12 +2,12 @@ import {
   carState,
   fromCents,
   PREVIEW_ROWS,
-  worthInCents,
   type ImportOptions,
   type ImportPreview,
 } from "@shelfpark/contract";
 import type { Context } from "../../context";
 import { selectAlbums } from "../../models/albums";
+import { addToTotal, type TotalsByCurrency } from "../currencyTotals";
 import { requireAccount } from "../profile";
 import type { Column } from "./columns/matchColumns";
 import { readSheetFile } from "./files/readSheetFile";
@@ -20,16 +20,10 @@ const EXAMPLES = 3;
 const MAX_UNLISTED_SHOWN = 30;
 
 function totalsOf(rows: PlannedRow[]): ImportPreview["totals"] {
-  const totals = new Map<string, { paid: bigint; worth: bigint }>();
-  for (const { car } of rows.filter((row) => carState(row.car) === "owned")) {
-    const { purchasePrice, quantity, currency } = car;
-    if ((purchasePrice ?? car.currentValue) === null) continue;
-    const total = totals.get(currency) ?? { paid: 0n, worth: 0n };
-    total.paid += worthInCents({ currentValue: null, purchasePrice, quantity });
-    total.worth += worthInCents(car);
-    totals.set(currency, total);
-  }
-  return [...totals].map(([currency, { paid, worth }]) => ({
+  const totals: TotalsByCurrency = new Map();
+  for (const { car } of rows) if (carState(car) === "owned") addToTotal(totals, car);
+  const priced = [...totals].filter(([, { cars, unvalued }]) => cars > unvalued);
+  return priced.map(([currency, { paid, worth }]) => ({
     currency,
     paid: fromCents(paid),
     worth: fromCents(worth),

@@ -43,7 +43,8 @@ function printPhoto({ pdf }: Pages, thumbnail: Buffer | undefined, top: number):
 }
 
 function printDescription({ pdf }: Pages, car: CarRow, names: NamesById, top: number): void {
-  const manufacturer = car.requestedManufacturer ?? names.get(car.manufacturerId);
+  const manufacturer =
+    car.requestedManufacturer ?? names.get(car.manufacturerId) ?? "Manufacturer not recorded";
   const release = joinFacts(manufacturer, names.get(car.scaleId), car.itemNumber, car.color);
   const details = joinFacts(
     CONDITION_LABELS[car.condition],

@@ -4,12 +4,12 @@ import { carState } from "@shelfpark/contract";
 import PDFDocument from "pdfkit";
 import { ApiError } from "../../../errors";
 import type { CarRow } from "../../../models/cars";
+import { addToTotal, countOf, type TotalsByCurrency } from "../../currencyTotals";
 import type { Content, ExportSource } from "../source";
 import { CAR_COLUMNS, printCar } from "./carRows";
 import { countPages, startPages, type Pages } from "./pages";
 import { printNoCars, printTitle, printTotals, TITLE } from "./summary";
 import { loadThumbnail } from "./thumbnails";
-import { addToTotal, countOf, type TotalsByCurrency } from "./totals";
 import { formatDay, joinFacts } from "./wording";
 
 const CARS_AT_A_TIME = 10;

@@ -1,9 +1,9 @@
 import { fromCents } from "@shelfpark/contract";
+import { countOf, type Total, type TotalsByCurrency } from "../../currencyTotals";
 import type { ExportSource } from "../source";
 import { COLORS, figures, HEIGHTS, PAGE, PAGE_RIGHT, TEXT } from "./layout";
 import type { Pages } from "./pages";
 import { printLine } from "./printLine";
-import { countOf, type Total, type TotalsByCurrency } from "./totals";
 import { formatAmount, formatCount, formatDay, joinFacts } from "./wording";
 
 export const TITLE = "Diecast collection inventory";
@@ -34,10 +34,15 @@ function printTotal({ pdf, addRow }: Pages, currency: string, total: Total): voi
   printLine(pdf, amount(total.worth), COLUMNS["Total value"], baseline, TEXT.strong);
 }
 
+function describeUnvalued(count: number): string {
+  if (count === 0) return "";
+  return `${formatCount(count)} ${count === 1 ? "car has" : "cars have"} neither a price nor a value.`;
+}
+
 function printNotes({ pdf, addNotes }: Pages, unvalued: number): void {
   const lines = [
     "Values are the owner’s own estimates. Where a car has none, its price paid counts. Currencies are not converted.",
-    `Wishlist and sold cars are left out.${unvalued > 0 ? ` Cars with no price or value, which count as 0: ${formatCount(unvalued)}.` : ""}`,
+    `Wishlist and sold cars are left out. ${describeUnvalued(unvalued)}`,
   ];
   const top = addNotes();
   lines.forEach((line, index) => printLine(pdf, line, PAGE, top + 16 + index * 11, TEXT.note));

@@ -1,5 +1,4 @@
-import { pieceWorth, worthInCents } from "@shelfpark/contract";
-import type { CarRow } from "../../../models/cars";
+import { pieceWorth, worthInCents, type CarFields } from "@shelfpark/contract";
 
 /** Amounts are in cents. */
 export interface Total {
@@ -13,7 +12,10 @@ export interface Total {
 
 export type TotalsByCurrency = Map<string, Total>;
 
-export function addToTotal(totals: TotalsByCurrency, car: CarRow): void {
+export function addToTotal(
+  totals: TotalsByCurrency,
+  car: Pick<CarFields, "currency" | "purchasePrice" | "currentValue" | "quantity">,
+): void {
   const { currency, purchasePrice, quantity } = car;
   const total = totals.get(currency) ?? { cars: 0, pieces: 0, unvalued: 0, paid: 0n, worth: 0n };
   total.cars++;

@@ -1,4 +1,6 @@
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import http from "node:http";
 import { routes } from "@shelfpark/contract";
 import { handlers } from "@shelfpark/server/routes/index";
 import { expect, test } from "vitest";
@@ -79,4 +81,24 @@ test.each([
     body,
   });
   expect([response.status, (await response.json()).error.code]).toEqual([status, code]);
+});
+
+test.each([
+  ["/albums", "application/json"],
+  ["/media", "multipart/form-data; boundary=edge"],
+])("a gigabyte for %s is refused before it is sent", async (path, type) => {
+  const authorization = `Bearer ${(await signUp(site)).accessToken}`;
+  const headers = { authorization, "content-type": type, "content-length": 1e9 };
+  const upload = http.request(site.url + path, { method: "POST", headers });
+  upload.flushHeaders();
+  const [response] = await once(upload, "response");
+  upload.destroy();
+  expect(response).toMatchObject({ statusCode: 413, headers: { "cache-control": "no-store" } });
+});
+
+test("a part's name can't build a huge list", async () => {
+  const upload = { body: { "purpose[4000000000]": "car" }, file: "x" };
+  expect(await (await signUp(site)).refusal(routes.uploadMedia, upload)).toMatchObject({
+    code: "malformed_upload",
+  });
 });

@@ -1,4 +1,5 @@
 import { routes } from "@shelfpark/contract";
+import { createLog } from "@shelfpark/server/log";
 import { requestCode } from "@shelfpark/server/services/signIn";
 import jwt from "jsonwebtoken";
 import { sql } from "kysely";
@@ -54,6 +55,19 @@ describe("a code", () => {
     );
     expect(refusals.filter(({ message }) => message.includes("isn't right"))).toHaveLength(5);
     expect(await guest.refusal(routes.signIn, { body })).toMatchObject({ status: 401 });
+  });
+
+  test("that could not be mailed is forgotten, unless it has been guessed at", async () => {
+    const email = newAddress();
+    const askWhileMailFails = (meanwhile) => {
+      const send = () => meanwhile().then(() => Promise.reject(new Error("Mailbox full")));
+      return requestCode({ ...site.ctx, mailer: { send }, log: createLog("silent") }, email, "a");
+    };
+    const guess = () => guest.refusal(routes.signIn, { body: { email, code: "00000000" } });
+    for (const meanwhile of [async () => {}, guess]) {
+      await expect(askWhileMailFails(meanwhile)).rejects.toMatchObject({ status: 503 });
+    }
+    await expect(askWhileMailFails(guess)).rejects.toMatchObject({ status: 429 });
   });
 
   test("comes once a minute while the last is unused", async () => {

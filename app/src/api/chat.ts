@@ -92,6 +92,9 @@ export function useChat(target: ChatTarget): { query: UseQueryResult<Chat>; olde
   }
 
   useSocketEvent("connected", () => onceLoaded(() => query.refetch()));
+  useSocketEvent("conversation.changed", ({ conversationId }) =>
+    onceLoaded(() => held()?.id === conversationId && query.refetch()),
+  );
   useSocketEvent("error", ({ error }) => error.code === "read_only" && query.refetch());
   useSocketEvent("message.new", ({ message }) =>
     update(message.conversationId, (chat) => ({

@@ -46,5 +46,6 @@ export function useLiveConversations(): void {
 
   useSocketEvent("connected", refresh);
   useSocketEvent("message.new", refresh);
+  useSocketEvent("conversation.changed", refresh);
   useSocketEvent("read", (receipt) => receipt.userId === userId && refresh());
 }

@@ -53,6 +53,8 @@ export const serverFrameSchema = z.discriminatedUnion("type", [
     userId: idSchema,
     seq: messageSeqSchema,
   }),
+  /** Its other member, a message or a car in it is no longer as it was sent: fetch it again. */
+  z.object({ type: z.literal("conversation.changed"), conversationId: idSchema }),
   z.object({ type: z.literal("notification.new"), notification: notificationSchema }),
   z.object({ type: z.literal("pong") }),
   errorReplySchema.extend({

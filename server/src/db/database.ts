@@ -21,6 +21,20 @@ export interface PoolLimits {
 
 const CONNECT_TIMEOUT_MS = 20_000;
 
+/**
+ * pg stops waiting for a silent server but keeps the connection, which would go back to the pool
+ * mute, or inside a transaction that swallows the next caller's writes.
+ */
+class PooledClient extends PreparingClient {
+  override query(text: unknown, ...rest: unknown[]): never {
+    const result: unknown = super.query(text, ...rest);
+    Promise.resolve(result).catch(({ message }: Error) => {
+      if (message === "Query read timeout") void this.end();
+    });
+    return result as never;
+  }
+}
+
 export function createPool(
   url: string,
   log: Logger,
@@ -28,7 +42,7 @@ export function createPool(
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
-    Client: PreparingClient,
+    Client: PooledClient,
     types,
     max: connections,
     application_name: "shelfpark",
@@ -60,12 +74,14 @@ export function violates(error: unknown, constraint: string): boolean {
 
 /** The database is away or overloaded, so the same request may well succeed later. */
 export function isOutage(error: unknown): boolean {
-  // SQLSTATE classes: connection, rollback, resources, operator intervention.
-  if (error instanceof pg.DatabaseError) return /^(08|40|53|57)/.test(error.code ?? "");
-  const { code = "", message } = error as NodeJS.ErrnoException;
-  // pg gives its own connection errors no code.
+  // SQLSTATEs: connection, rollback, resources, operator intervention, and a demoted primary.
+  if (error instanceof pg.DatabaseError) return /^(08|40|53|57|25006)/.test(error.code ?? "");
+  const { code = "", syscall, message } = error as NodeJS.ErrnoException;
   return (
-    /^(ECONN|EPIPE|ETIMEDOUT)/.test(code) ||
+    syscall === "getaddrinfo" ||
+    syscall === "connect" ||
+    /^(ECONN|EPIPE|ETIMEDOUT)|UNREACH$/.test(code) ||
+    // pg gives its own connection errors no code.
     /^Connection terminated|not queryable|timeout/.test(message)
   );
 }

@@ -21,8 +21,10 @@ export interface Mailer {
 
 const TIMEOUT_MS = 10_000;
 
-export function createMailer(settings: Settings): Mailer {
-  const isLocal = isLoopback(settings.SMTP_URL);
+export function createMailer(
+  settings: Pick<Settings, "SMTP_URL" | "MAIL_FROM">,
+  isLocal = isLoopback(settings.SMTP_URL),
+): Mailer {
   const transport = nodemailer.createTransport({
     url: settings.SMTP_URL,
     // Left alone, smtp:// falls back to plain text when STARTTLS is stripped on the way.

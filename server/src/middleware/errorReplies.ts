@@ -37,6 +37,8 @@ export function errorReplies(log: Logger): ErrorRequestHandler {
     response.removeHeader("Content-Disposition");
     response
       .status(status)
+      // A CDN would else go on hiding a photo that has come back.
+      .set("Cache-Control", "no-store")
       .type("json")
       .json({ error: { code, message, fields } } satisfies ErrorReply);
   };

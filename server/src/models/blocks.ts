@@ -3,27 +3,31 @@ import type { SeqWindow } from "../db/newestFirst";
 import type { ListedUserRow } from "./follows";
 import { inGoodStanding } from "./visibility";
 
+/** Says whether the block is new. */
 export async function insertBlock(
   tx: Transaction,
   blockerId: string,
   blockedId: string,
-): Promise<void> {
-  await tx
+): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await tx
     .insertInto("blocks")
     .values({ blockerId, blockedId })
     .onConflict((conflict) => conflict.doNothing())
-    .execute();
+    .executeTakeFirst();
+  return Boolean(numInsertedOrUpdatedRows);
 }
 
+/** Says whether there was a block. */
 export async function deleteBlock(
-  db: Database,
+  tx: Transaction,
   blockerId: string,
   blockedId: string,
-): Promise<void> {
-  await db
+): Promise<boolean> {
+  const { numDeletedRows } = await tx
     .deleteFrom("blocks")
     .where((where) => where.and({ blockerId, blockedId }))
-    .execute();
+    .executeTakeFirst();
+  return numDeletedRows > 0;
 }
 
 export function selectBlocked(

@@ -17,12 +17,14 @@ export async function insertMedia(db: Database, media: Insertable<Tables["media"
   await db.insertInto("media").values(media).execute();
 }
 
+/** Without the copies that reports hold, or reporting a collector could stop their uploads. */
 export async function countUnattached(db: Database, ownerId: string): Promise<number> {
   const { count } = await db
     .selectFrom("media")
     .select(db.fn.countAll<number>().as("count"))
     .where("ownerId", "=", ownerId)
     .where("attachedTo", "is", null)
+    .where("hidden", "=", false)
     .executeTakeFirstOrThrow();
   return count;
 }

@@ -43,8 +43,8 @@ export async function recordGuess(tx: Transaction, code: CodeRow, used: boolean)
     .execute();
 }
 
-export async function deleteCode(db: Database, id: number): Promise<void> {
-  await db.deleteFrom("signInCodes").where("id", "=", id).execute();
+export async function deleteUntriedCode(tx: Transaction, id: number): Promise<void> {
+  await tx.deleteFrom("signInCodes").where("id", "=", id).where("guesses", "=", 0).execute();
 }
 
 export async function deleteCodesSentTo(tx: Transaction, emailHash: string): Promise<void> {

@@ -6,7 +6,7 @@ export type SuspendedUserRow = UserRow & { suspendedAt: Date };
 
 export function selectSuspendedUsers(
   db: Database,
-  before: [suspendedAt: string, id: string] | undefined,
+  before: [suspendedAt: Date, id: string] | undefined,
   limit: number,
 ): Promise<SuspendedUserRow[]> {
   return db
@@ -17,7 +17,7 @@ export function selectSuspendedUsers(
     .where(before ? sql<boolean>`("suspendedAt", id) < (${sql.join(before)})` : sql.lit(true))
     .orderBy("suspendedAt", "desc")
     .orderBy("id", "desc")
-    .limit(limit + 1)
+    .limit(limit)
     .$narrowType<{ suspendedAt: Date }>()
     .execute();
 }

@@ -3,6 +3,7 @@ import type { Context } from "../context";
 import { pageNewestFirst } from "../db/newestFirst";
 import { NotFoundError, RuleError } from "../errors";
 import { deleteBlock, insertBlock, selectBlocked } from "../models/blocks";
+import { refreshChatBetween } from "../models/chatChanges";
 import { deleteFollow, lockUserPair } from "../models/follows";
 import { findUser } from "../models/users";
 import { toUserSummary } from "./userViews";
@@ -14,14 +15,17 @@ export async function blockUser({ db }: Context, viewerId: string, userId: strin
     // One who has blocked the viewer can be blocked back, or could unblock, write and block again.
     const user = await findUser(tx, userId);
     if (!user?.handle || user.deletedAt) throw new NotFoundError("collector");
-    await insertBlock(tx, viewerId, userId);
+    if (!(await insertBlock(tx, viewerId, userId))) return;
     await deleteFollow(tx, viewerId, userId);
     await deleteFollow(tx, userId, viewerId);
+    await refreshChatBetween(tx, viewerId, userId);
   });
 }
 
 export function unblockUser({ db }: Context, viewerId: string, userId: string): Promise<void> {
-  return deleteBlock(db, viewerId, userId);
+  return db.transaction().execute(async (tx) => {
+    if (await deleteBlock(tx, viewerId, userId)) await refreshChatBetween(tx, viewerId, userId);
+  });
 }
 
 export function listBlocks(

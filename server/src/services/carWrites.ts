@@ -12,6 +12,7 @@ import type { Tables } from "../db/tables";
 import type { CarRecord } from "../db/tables/collections";
 import { ApiError, RuleError } from "../errors";
 import { deleteCars, insertCars, updateCars, type CarColumns } from "../models/cars";
+import { refreshChatsAbout } from "../models/chatChanges";
 import { addToTotals, writeSnapshots } from "../models/totals";
 import { updateUser } from "../models/users";
 import { placeWaitingCars } from "./awaitedManufacturers";
@@ -68,6 +69,13 @@ async function updatePhotos({ tx, owner }: OpenCollection, changes: CarChange[])
   );
 }
 
+/** A chat's card for this car would now show what is out of sight, or an old price. */
+function outdatesCard({ before, after }: CarChange): boolean {
+  if (!before?.listed) return false;
+  if (!after || !isListed(after)) return true;
+  return after.forSale !== before.forSale || after.askingPrice !== before.askingPrice;
+}
+
 async function updateRows(collection: OpenCollection, changes: CarChange[]): Promise<void> {
   const toColumns = await prepareColumns(
     collection,
@@ -116,6 +124,11 @@ export async function writeCars(collection: OpenCollection, asked: CarChange[]):
   const changes = await placeWaitingCars(tx, asked);
   await updateCounters(collection, changes);
   await updatePhotos(collection, changes);
+  // While a deleted car's messages still point to it.
+  await refreshChatsAbout(
+    tx,
+    changes.filter(outdatesCard).flatMap(({ before }) => before?.id ?? []),
+  );
   await updateRows(collection, changes);
   await addToTotals(tx, changeInTotals(owner.id, changes));
   await writeSnapshots(tx, [owner.id]);

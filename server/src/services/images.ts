@@ -6,10 +6,13 @@ import { ApiError, InputError } from "../errors";
 const THUMB_EDGE = 480;
 const FORMATS = new Set(["jpeg", "png", "webp"]);
 
-// A camera's JPEG is decoded in strips, but a progressive or WebP one is held whole, at up to two
-// bytes a sample.
+// A camera's JPEG is shrunk as it is decoded, in strips. Anything else takes far more memory, and
+// a progressive or WebP one is held whole, at up to two bytes a sample.
 const MAX_DECODED_BYTES = 160_000_000;
 const oneAtATime = pLimit(1);
+
+// Resizing holds hundreds of whole rows, so a long thin image would be held whole too.
+const MAX_EDGE = 16_384;
 
 // No upload is read twice, so a cache would only hold memory.
 sharp.cache(false);
@@ -49,9 +52,14 @@ export async function renderPhoto(upload: Buffer): Promise<Record<PhotoFile, Buf
     refuseAsTooLarge(`A photo can be up to ${MAX_PHOTO_PIXELS / 1e6} megapixels.`);
   }
 
-  const isHeavy = header.isProgressive || header.format === "webp";
-  if (!isHeavy) return resize(upload);
-  if (header.width * header.height * header.channels * 2 > MAX_DECODED_BYTES) {
+  if (Math.max(header.width, header.height) > MAX_EDGE) {
+    refuseAsTooLarge(`A photo can be up to ${MAX_EDGE.toLocaleString("en")} pixels wide or high.`);
+  }
+
+  if (header.format === "jpeg" && !header.isProgressive) return resize(upload);
+
+  const isHeavy = header.isProgressive || header.format === "webp" || header.depth !== "uchar";
+  if (isHeavy && header.width * header.height * header.channels * 2 > MAX_DECODED_BYTES) {
     refuseAsTooLarge(
       "That photo is too large in this format. Save it smaller, or as a plain JPEG.",
     );

@@ -1,7 +1,7 @@
 import type { Message, ReadFrame, SendFrame } from "@shelfpark/contract";
 import type { Context } from "../context";
 import { violates, type Database } from "../db/database";
-import { ApiError, NotFoundError } from "../errors";
+import { ApiError, IdTakenError, NotFoundError } from "../errors";
 import { advanceReadSeq, lockConversation } from "../models/conversations";
 import { findMessage } from "../models/messages";
 import { insertMessage } from "../models/newMessages";
@@ -51,7 +51,7 @@ export async function sendMessage(
   const { readOnly } = await requireConversation(ctx, senderId, frame.conversationId);
   throw readOnly
     ? new ApiError(403, "read_only", "You can no longer send messages in this conversation.")
-    : new ApiError(409, "id_taken", "Another message has this id.");
+    : new IdTakenError("message");
 }
 
 export async function markRead(

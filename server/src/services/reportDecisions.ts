@@ -3,6 +3,7 @@ import type { Transaction } from "../db/database";
 import { NotFoundError, RuleError } from "../errors";
 import { logAdminAction } from "../models/adminLog";
 import { findOwnCars } from "../models/cars";
+import { refreshChatHolding } from "../models/chatChanges";
 import { setMediaHidden } from "../models/hiddenMedia";
 import { closeReports, findReport, type ReportRow } from "../models/reports";
 import { markPostRemoved, type PostType } from "../models/reportTargets";
@@ -42,6 +43,7 @@ async function removeCar(tx: Transaction, ownerId: string, carId: string): Promi
 
 async function removePost(tx: Transaction, type: PostType, id: string): Promise<void> {
   await setMediaHidden(tx, await markPostRemoved(tx, type, id), true);
+  if (type === "message") await refreshChatHolding(tx, id);
 }
 
 export function removeReported({ db }: Context, adminId: string, reportId: string): Promise<void> {

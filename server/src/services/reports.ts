@@ -8,12 +8,14 @@ import {
 } from "@shelfpark/contract";
 import { secondsInHour } from "date-fns/constants";
 import type { Context } from "../context";
+import type { Database } from "../db/database";
 import { decodeCursor, seqPosition, toPage } from "../db/paging";
 import { NotFoundError, RuleError, TooManyRequestsError } from "../errors";
 import { selectReportGroups, type ReportGroupRow } from "../models/reportQueue";
 import { countReportsOfLastDay, upsertReport, type ReportRow } from "../models/reports";
 import { findReportable } from "../models/reportTargets";
 import { signedPhoto } from "./photoAccess";
+import { lockAccount } from "./profile";
 import { copyReportedPhotos } from "./reportPhotos";
 import { toUserSummary } from "./userViews";
 
@@ -39,22 +41,30 @@ function toReportGroup(ctx: Context, group: ReportGroupRow): ReportGroup {
   };
 }
 
+async function checkDailyLimit(db: Database, reporterId: string): Promise<void> {
+  if ((await countReportsOfLastDay(db, reporterId)) < MAX_REPORTS_PER_DAY) return;
+  const message = `You can send up to ${MAX_REPORTS_PER_DAY} reports a day. Try again tomorrow.`;
+  throw new TooManyRequestsError(message, secondsInHour);
+}
+
 export async function createReport(
   ctx: Context,
   reporterId: string,
   report: NewReport,
 ): Promise<Report> {
-  if ((await countReportsOfLastDay(ctx.db, reporterId)) >= MAX_REPORTS_PER_DAY) {
-    const message = `You can send up to ${MAX_REPORTS_PER_DAY} reports a day. Try again tomorrow.`;
-    throw new TooManyRequestsError(message, secondsInHour);
-  }
+  // Once before any photo is copied, and again under the lock, for reports sent in parallel.
+  await checkDailyLimit(ctx.db, reporterId);
   const content = await findReportable(ctx.db, reporterId, report);
   if (!content) throw new NotFoundError(report.targetType);
   if (content.authorId === reporterId) {
     throw new RuleError("own_content", "You can't report yourself, or what you posted.");
   }
   const photoKeys = await copyReportedPhotos(ctx, report.targetId, content.photoKeys);
-  return toReport(await upsertReport(ctx.db, { ...report, ...content, reporterId, photoKeys }));
+  return ctx.db.transaction().execute(async (tx) => {
+    await lockAccount(tx, reporterId);
+    await checkDailyLimit(tx, reporterId);
+    return toReport(await upsertReport(tx, { ...report, ...content, reporterId, photoKeys }));
+  });
 }
 
 export async function listReports(

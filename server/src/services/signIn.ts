@@ -13,7 +13,7 @@ import type { MailFailure } from "../mail/mailer";
 import { signInMail } from "../mail/signInMail";
 import {
   countLastHoursCodes,
-  deleteCode,
+  deleteUntriedCode,
   insertCode,
   lockRecentCodes,
   recordGuess,
@@ -63,6 +63,14 @@ function explainMailFailure(
   return new ApiError(503, "mail_unavailable", message);
 }
 
+/** A code that never left costs its address nothing, unless that would make guessing free. */
+function withdrawCode({ db }: Context, emailHash: string, id: number): Promise<void> {
+  return db.transaction().execute(async (tx) => {
+    await lockRecentCodes(tx, emailHash);
+    await deleteUntriedCode(tx, id);
+  });
+}
+
 /** Never looks at accounts, so that its answer can't tell who has one. */
 export async function requestCode(ctx: Context, email: string, client: string): Promise<void> {
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
@@ -81,8 +89,7 @@ export async function requestCode(ctx: Context, email: string, client: string): 
   try {
     await ctx.mailer.send(signInMail(email, code));
   } catch (error) {
-    // A code that never left must not count against the address.
-    await deleteCode(ctx.db, id);
+    await withdrawCode(ctx, emailHash, id);
     throw explainMailFailure(ctx, error as MailFailure);
   }
 }

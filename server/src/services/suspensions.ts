@@ -1,16 +1,10 @@
-import {
-  idSchema,
-  timestampSchema,
-  type Page,
-  type PageQuery,
-  type Suspension,
-} from "@shelfpark/contract";
-import { z } from "zod";
+import type { Page, PageQuery, Suspension } from "@shelfpark/contract";
 import type { Context } from "../context";
 import type { Transaction } from "../db/database";
-import { decodeCursor, toPage } from "../db/paging";
+import { decodeCursor, momentPosition, toPage } from "../db/paging";
 import { NotFoundError } from "../errors";
 import { logAdminAction } from "../models/adminLog";
+import { refreshChatsOf } from "../models/chatChanges";
 import { setMediaHidden } from "../models/hiddenMedia";
 import { selectSuspendedUsers } from "../models/suspensions";
 import { lockUser, updateUser, type UserRow } from "../models/users";
@@ -18,15 +12,13 @@ import { publish } from "../realtime/events";
 import { signedPhoto } from "./photoAccess";
 import { toUserSummary } from "./userViews";
 
-// PostgreSQL has no year 0, which a made-up cursor could name.
-const position = z.tuple([timestampSchema.startsWith("2"), idSchema]);
-
 /** Sign-ins are kept, as a suspended user can still export and delete the account. */
 export async function suspendUser(tx: Transaction, user: UserRow): Promise<void> {
   if (user.suspendedAt) return;
   await updateUser(tx, user.id, { suspendedAt: new Date() });
   if (user.avatarKey) await setMediaHidden(tx, [user.avatarKey], true);
   await publish(tx, { kind: "accessEnded", userId: user.id });
+  await refreshChatsOf(tx, user.id);
 }
 
 export function liftSuspension({ db }: Context, adminId: string, userId: string): Promise<void> {
@@ -37,6 +29,7 @@ export function liftSuspension({ db }: Context, adminId: string, userId: string)
     await updateUser(tx, userId, { suspendedAt: null });
     if (user.avatarKey) await setMediaHidden(tx, [user.avatarKey], false);
     await logAdminAction(tx, { action: "lift_suspension", adminId, userId });
+    await refreshChatsOf(tx, userId);
   });
 }
 
@@ -44,11 +37,11 @@ export async function listSuspensions(
   ctx: Context,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Suspension>> {
-  const rows = await selectSuspendedUsers(ctx.db, decodeCursor(cursor, position), limit);
+  const rows = await selectSuspendedUsers(ctx.db, decodeCursor(cursor, momentPosition), limit + 1);
   return toPage(
     rows,
     limit,
-    (user) => [user.suspendedAt, user.id],
+    (user) => [user.suspendedAt.getTime(), user.id],
     (user) => ({
       ...toUserSummary(ctx, user),
       avatarUrl: user.avatarKey && signedPhoto(ctx, user.avatarKey).thumbUrl,

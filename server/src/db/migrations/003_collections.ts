@@ -78,6 +78,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
 
     -- An index for each sort and direction, with the expressions of models/carSorts.ts.
     create index on cars ("ownerId", seq);
+    create index on cars ("ownerId", seq) where listed;
     create index on cars ("ownerId", coalesce("manufacturerKey", chr(1114111)), (-seq));
     create index on cars ("ownerId", coalesce("manufacturerKey", ''), seq);
     create index on cars ("ownerId", coalesce("makeKey", chr(1114111)), (-seq));

@@ -1,0 +1,28 @@
+import { createDatabase, createPool, isOutage } from "@shelfpark/server/db/database";
+import { createLog } from "@shelfpark/server/log";
+import { sql } from "kysely";
+import { expect, onTestFinished, test } from "vitest";
+import { clusterForTest } from "../support/cluster";
+
+function connect(url, limits?) {
+  const pool = createPool(url, createLog("silent"), limits);
+  onTestFinished(() => pool.end());
+  return { pool, db: createDatabase(pool) };
+}
+
+test("a connection that has gone silent is dropped, and never handed to the next request", async () => {
+  const { env } = await clusterForTest();
+  const { pool, db } = connect(env.DATABASE_URL, { connections: 1, timeoutMs: 500 });
+  const silence = sql`set statement_timeout = 0; select pg_sleep(60)`;
+  await expect(db.transaction().execute((tx) => silence.execute(tx))).rejects.toSatisfy(isOutage);
+  expect(pool.totalCount).toBe(0);
+});
+
+test("a missing socket and a read-only database are outages, and a bad query is not", async () => {
+  const { db, env } = await clusterForTest();
+  const stopped = connect(`postgres:///shelfpark?host=${env.MEDIA_DIR}`);
+  await expect(sql`select`.execute(stopped.db)).rejects.toSatisfy(isOutage);
+  const write = sql`set transaction read only; create table cars ()`;
+  await expect(write.execute(db)).rejects.toSatisfy(isOutage);
+  await expect(sql`select nothing`.execute(db)).rejects.not.toSatisfy(isOutage);
+});

@@ -160,12 +160,15 @@ test("a draft with every field outlives a restart, and an edit sends only its ch
     storagePlace: "Case B",
     privateNote: "From Sam",
   });
-  const { photoKeys } = await ann.call(routes.getCar, { params: { id } });
-  const looks = photoKeys.map(async (key) => {
-    const photo = (await site.ctx.photos.get(key, "full.jpg"))!;
-    return [(await topAndBottom(photo))[0], (await sharp(photo).metadata()).width];
-  });
-  expect(await Promise.all(looks)).toEqual([
+  async function storedLooks() {
+    const { photoKeys } = await ann.call(routes.getCar, { params: { id } });
+    const looks = photoKeys.map(async (key) => {
+      const photo = (await site.ctx.photos.get(key, "full.jpg"))!;
+      return [(await topAndBottom(photo))[0], (await sharp(photo).metadata()).width];
+    });
+    return Promise.all(looks);
+  }
+  expect(await storedLooks()).toEqual([
     ["blue", 48],
     ["red", 64],
   ]);
@@ -177,6 +180,16 @@ test("a draft with every field outlives a restart, and an edit sends only its ch
   await button(page, "Save").click();
   expect((await edit).postDataJSON()).toEqual({ color: "Midnight Purple" });
   await expect(page.getByText("Midnight Purple")).toBeVisible();
+
+  await button(page, "Edit").click();
+  const uploaded = button(page, "Photo 2 of 2").locator("img");
+  await expect(uploaded).toHaveAttribute("src", /^http/);
+  await changePhoto(page, "Photo 2 of 2", "Rotate");
+  await expect(uploaded).toHaveJSProperty("naturalWidth", 48);
+  const rotation = page.waitForResponse((reply) => /photoKeys/.test(reply.request().postData()!));
+  await button(page, "Save").click();
+  await rotation;
+  expect((await storedLooks())[1]).toEqual(["red", 48]);
 });
 
 test("fast entry: another of the series, a duplicate's quantity, and a wish like this one", async ({
@@ -225,12 +238,15 @@ test("fast entry: another of the series, a duplicate's quantity, and a wish like
   await field(page, "Model").fill("787B");
   await page.getByRole("switch", { name: "I own this" }).click();
   await button(page, "Save").click();
+  await expect(page.getByRole("alert")).toHaveText(/photo/);
+  await addPhotos(page, [await smallPhoto()]);
+  await button(page, "Save").click();
   await expectCar(ann, await shownCarId(page, "Mazda 787B")).toMatchObject({
     owned: false,
-    photoKeys: [],
+    photoKeys: [expect.any(String)],
     albumIds: [expect.any(String)],
   });
-  expect(await ann.call(routes.getMe)).toMatchObject({ postCount: 40, carCount: 2 });
+  expect(await ann.call(routes.getMe)).toMatchObject({ postCount: 41, carCount: 2 });
 });
 
 test("Photograph next posts unposted cars one by one, up to the Paywall", async ({

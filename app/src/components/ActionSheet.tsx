@@ -1,11 +1,11 @@
-import { useRef, type ReactElement } from "react";
-import { Platform, StyleSheet } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { spacing } from "../constants/theme";
 import type { IconName } from "./Icon";
 import { Row } from "./Row";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
-import { useToast } from "./Toast";
+import { useAfterClosing } from "./useAfterClosing";
 
 export interface SheetAction {
   label: string;
@@ -32,28 +32,21 @@ export function ActionSheet({
   actions,
   onClose,
 }: ActionSheetProps): ReactElement {
-  const toast = useToast();
-  const chosen = useRef<SheetAction>(undefined);
-
-  async function runChosen(): Promise<void> {
-    const action = chosen.current;
-    chosen.current = undefined;
-    try {
-      await action?.onPress();
-    } catch (error) {
-      toast.showError(error);
-    }
-  }
+  const afterClosing = useAfterClosing();
 
   function choose(action: SheetAction): void {
-    chosen.current = action;
     onClose();
-    // iOS presents no dialog, picker or share sheet while another is still closing.
-    if (Platform.OS !== "ios") void runChosen();
+    afterClosing.run(action.onPress);
   }
 
   return (
-    <Sheet flush title={title} visible={visible} onClose={onClose} onDismiss={runChosen}>
+    <Sheet
+      flush
+      title={title}
+      visible={visible}
+      onClose={onClose}
+      onDismiss={afterClosing.onDismiss}
+    >
       {message ? (
         <Text color="secondary" style={styles.message}>
           {message}

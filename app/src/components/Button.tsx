@@ -1,6 +1,7 @@
-import { useRef, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { colors, radii, spacing } from "../constants/theme";
+import { useSingleRun } from "../utils/useSingleRun";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { useToast } from "./Toast";
@@ -27,25 +28,9 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const toast = useToast();
-  const [pending, setPending] = useState(false);
-  // State alone would let in a second tap that lands before the next render.
-  const running = useRef(false);
+  const [press, pending] = useSingleRun(() => busy || onPress(), toast.showError);
   const isBusy = busy || pending;
   const color = variant === "filled" || variant === "danger" ? "onAccent" : "accent";
-
-  async function press(): Promise<void> {
-    if (running.current || busy) return;
-    running.current = true;
-    try {
-      const work = onPress();
-      if (work instanceof Promise) setPending(true);
-      await work;
-    } catch (error) {
-      toast.showError(error);
-    }
-    running.current = false;
-    setPending(false);
-  }
 
   return (
     <Touchable

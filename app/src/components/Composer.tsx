@@ -1,8 +1,9 @@
-import { useRef, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import type { z } from "zod";
 import { messageOf } from "../api/errors";
 import { colors, spacing, TOUCH_TARGET, typography } from "../constants/theme";
+import { useSingleRun } from "../utils/useSingleRun";
 import { Input } from "./fields/Input";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -37,10 +38,14 @@ export function Composer({
   onFocusChange,
 }: ComposerProps): ReactElement {
   const [isFocused, setFocused] = useState(false);
-  const [isSending, setSending] = useState(false);
   const [failure, setFailure] = useState<string>();
-  // State alone would let in a second tap that lands before the next render.
-  const running = useRef(false);
+  const [send, isSending] = useSingleRun(
+    () => {
+      setFailure(undefined);
+      return onSend();
+    },
+    (reason) => setFailure(`Not sent. ${messageOf(reason)}`),
+  );
   const isBlank = value.trim() === "";
   const problem = isBlank ? undefined : schema.safeParse(value).error?.issues[0]?.message;
   const error = problem ?? failure;
@@ -48,20 +53,6 @@ export function Composer({
   function changeFocus(focused: boolean): void {
     setFocused(focused);
     onFocusChange?.(focused);
-  }
-
-  async function send(): Promise<void> {
-    if (running.current) return;
-    running.current = true;
-    setFailure(undefined);
-    setSending(true);
-    try {
-      await onSend();
-    } catch (reason) {
-      setFailure(`Not sent. ${messageOf(reason)}`);
-    }
-    running.current = false;
-    setSending(false);
   }
 
   return (

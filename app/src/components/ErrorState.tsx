@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ApiError, messageOf, OfflineError } from "../api/errors";
+import { isNotFound, messageOf, OfflineError } from "../api/errors";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 
@@ -11,7 +11,7 @@ export function ErrorState({
   error: unknown;
   onRetry(): unknown;
 }): ReactElement {
-  if (error instanceof ApiError && error.status === 404) {
+  if (isNotFound(error)) {
     return (
       <EmptyState icon="eye-off-outline" title={error.message} hint="Go back to keep browsing." />
     );

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, Pressable, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "../constants/theme";
-import { ToastHost } from "./Toast";
+import { AppModal } from "./AppModal";
 
 interface OverlayProps {
   label: string;
@@ -21,23 +22,26 @@ export function Overlay({
   onDismiss,
   children,
 }: OverlayProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
+    <AppModal
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+
       animationType="fade"
       aria-label={label}
       visible={visible}
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.layer, { justifyContent: place }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={place === "flex-end" ? -bottom : 0}
+        style={[styles.layer, { justifyContent: place, paddingTop: top }]}
+      >
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
         {children}
       </KeyboardAvoidingView>
-      {visible && <ToastHost />}
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Modal } from "react-native";
+import { AppModal } from "./AppModal";
 import { Header } from "./Header";
 import { Page, type PageProps } from "./Page";
 
@@ -11,14 +11,13 @@ interface PageModalProps extends Pick<PageProps, "footer" | "children"> {
 /** A white page that slides over a screen, for a list too long for a Sheet. */
 export function PageModal({ title, onClose, ...page }: PageModalProps): ReactElement {
   return (
-    <Modal
+    <AppModal
       animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
+
       aria-label={title}
       onRequestClose={onClose}
     >
       <Page {...page} background="card" header={<Header title={title} onBack={onClose} />} />
-    </Modal>
+    </AppModal>
   );
 }

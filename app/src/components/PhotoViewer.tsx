@@ -1,9 +1,10 @@
 import { Image } from "expo-image";
 import { StatusBar } from "expo-status-bar";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
-import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, spacing } from "../constants/theme";
+import { AppModal } from "./AppModal";
 import { IconButton } from "./IconButton";
 import { PhotoPager } from "./PhotoPager";
 
@@ -53,10 +54,9 @@ export function PhotoViewer({
   const [isZoomed, setZoomed] = useState(false);
   const shown = photos[index];
   return (
-    <Modal
+    <AppModal
       animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
+
       aria-label="Photos"
       onRequestClose={onClose}
     >
@@ -109,7 +109,7 @@ export function PhotoViewer({
           </View>
         )}
       </View>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -3,6 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { Header, type HeaderProps } from "./Header";
 import { Page, type PageProps } from "./Page";
+import { useBackButton } from "./useBackButton";
 
 function LightStatusBar(): ReactElement | null {
   return useIsFocused() ? <StatusBar style="light" /> : null;
@@ -20,6 +21,7 @@ export function Screen({
   const navigation = useNavigation();
   const isTab = navigation.getState()?.type === "tab";
   const back = onBack ?? (isTab ? undefined : navigation.goBack);
+  useBackButton(onBack);
   return (
     <Page {...page} header={<Header title={title} actions={actions} red={red} onBack={back} />}>
       {red && <LightStatusBar />}

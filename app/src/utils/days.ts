@@ -1,6 +1,10 @@
 import { formatISO, subDays } from "date-fns";
 
 /** A day of the device's own calendar, such as "2026-03-31". */
+export function dayOf(moment: Date): string {
+  return formatISO(moment, { representation: "date" });
+}
+
 export function dayAgo(days: number): string {
-  return formatISO(subDays(new Date(), days), { representation: "date" });
+  return dayOf(subDays(new Date(), days));
 }

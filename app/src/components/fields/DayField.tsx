@@ -1,29 +1,19 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
+import { DayInput, type DayInputProps } from "../../services/platform/DayInput";
 import { dayAgo } from "../../utils/days";
 import { Chip, ChipWrap } from "../Chip";
-import type { FieldProps } from "./FieldFrame";
-import { TextField } from "./TextField";
 
-interface DayFieldProps extends FieldProps {
-  value: string;
-  onChange(day: string): void;
-}
-
-export function DayField({ onChange, ...field }: DayFieldProps): ReactElement {
+export function DayField(props: DayInputProps): ReactElement {
+  const { value, error, onChange } = props;
   return (
     <View style={styles.field}>
-      <TextField
-        {...field}
-        placeholder="YYYY-MM-DD"
-        keyboardType="numbers-and-punctuation"
-        autoCorrect={false}
-        onChangeText={onChange}
-      />
+      <DayInput {...props} error={error && !value ? "Choose a date." : error} />
       <ChipWrap>
         <Chip label="Today" onPress={() => onChange(dayAgo(0))} />
         <Chip label="Yesterday" onPress={() => onChange(dayAgo(1))} />
+        {value !== "" && <Chip label="Clear" onPress={() => onChange("")} />}
       </ChipWrap>
     </View>
   );

@@ -12,13 +12,13 @@ interface ScaleFieldProps extends Omit<FieldProps, "label"> {
   onChange(scaleId: string): void;
 }
 
-function toOption({ id, label }: Scale): PickerOption {
+export function scaleOption({ id, label }: Scale): PickerOption {
   return { value: id, label };
 }
 
 export function ScaleField(props: ScaleFieldProps): ReactElement {
   const { scales } = useCatalog();
-  const options = useMemo(() => scales.map(toOption), [scales]);
+  const options = useMemo(() => scales.map(scaleOption), [scales]);
   const common = scales.filter((scale) => scale.common || scale.id === props.value);
   return (
     <PickerField
@@ -26,8 +26,8 @@ export function ScaleField(props: ScaleFieldProps): ReactElement {
       label="Scale"
       placeholder="Choose a scale"
       options={options}
-      sections={[{ title: "Common scales", options: common.map(toOption) }]}
-      find={(typed) => findScales(scales, typed).map(toOption)}
+      sections={[{ title: "Common scales", options: common.map(scaleOption) }]}
+      find={(typed) => findScales(scales, typed).map(scaleOption)}
       renderFooter={({ typed }) =>
         typed === "" && (
           <Text variant="small" color="secondary" centered>

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from "react";
+import { use, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { spacing } from "../../constants/theme";
+import { FieldFocusContext } from "../useFieldInView";
 import { fieldBox, FieldFrame, type FieldProps } from "./FieldFrame";
 import { Input, type InputProps } from "./Input";
 
@@ -16,16 +17,19 @@ export function TextField({
   ...input
 }: TextFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  const noteFocus = use(FieldFocusContext);
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <Input
         aria-label={label}
         onFocus={(event) => {
           setFocused(true);
+          noteFocus?.(event.currentTarget);
           onFocus?.(event);
         }}
         onBlur={(event) => {
           setFocused(false);
+          noteFocus?.(undefined);
           onBlur?.(event);
         }}
         style={[

@@ -42,7 +42,7 @@ function BoundSwitch(props: FieldProps): ReactElement {
   );
 }
 
-export const { useAppForm, withForm } = createFormHook({
+export const { useAppForm } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: { Text: BoundText, Switch: BoundSwitch },

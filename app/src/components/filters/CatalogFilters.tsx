@@ -2,7 +2,9 @@ import { useMemo, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useCatalog } from "../../api/catalog";
 import { Chip, ChipWrap } from "../Chip";
+import { findScales } from "../fields/findScales";
 import { PickerField } from "../fields/PickerField";
+import { scaleOption } from "../fields/ScaleField";
 import { SearchPicker } from "../SearchPicker";
 import { OneOfFilter } from "./ChipFilters";
 import { toggled, type FilterProps } from "./filterValues";
@@ -62,7 +64,8 @@ export function ScaleFilter({ value, onChange }: FilterProps<string>): ReactElem
       {picking && (
         <SearchPicker
           title="Scale"
-          options={scales.map(({ id, label }) => ({ value: id, label }))}
+          options={scales.map(scaleOption)}
+          find={(typed) => findScales(scales, typed).map(scaleOption)}
           selected={value ?? null}
           onPick={onChange}
           onClose={() => setPicking(false)}

@@ -1,5 +1,4 @@
 import { CAR_DEFAULTS, carTitle, isPosted, type CarPatch } from "@shelfpark/contract";
-import { useStore } from "@tanstack/react-form";
 import { useState, type ReactElement } from "react";
 import { useCatalog } from "../../api/catalog";
 import { useMe } from "../../api/me";
@@ -23,8 +22,6 @@ import { anotherLike, nextInSeries } from "./templates";
 import { useCarForm } from "./useCarForm";
 import { useShowSavedCar } from "./useShowSavedCar";
 
-const WISH_HINT = "A Wishlist car needs no photo, and uses no post without one.";
-
 interface NewCarFormProps {
   draftName: string;
   template: CarPatch;
@@ -37,8 +34,7 @@ function NewCarForm({ draftName, template, onRestart }: NewCarFormProps): ReactE
   const showSavedCar = useShowSavedCar();
   const toast = useToast();
   const blank = { ...CAR_DEFAULTS, currency: useMe().defaultCurrency };
-  const form = useCarForm({ draftName, car: blank, template, needsPhoto: ({ owned }) => owned });
-  const isOwned = useStore(form.api.store, ({ values }) => values.owned);
+  const form = useCarForm({ draftName, car: blank, template, needsPhoto: true });
 
   async function save({ addAnother }: { addAnother: boolean }): Promise<void> {
     const saved = await form.submit(({ car }) => addCar({ ...car, id: form.newCarId }));
@@ -77,10 +73,7 @@ function NewCarForm({ draftName, template, onRestart }: NewCarFormProps): ReactE
       }
     >
       <PostsLeftNotice />
-      <PhotosSection
-        emptyHint={isOwned ? undefined : WISH_HINT}
-        onBusyChange={form.setPreparingPhoto}
-      />
+      <PhotosSection onBusyChange={form.setPreparingPhoto} />
       <BasicsSection>
         <DuplicateNotice newCarId={form.newCarId} onUsedInstead={leaveFor} />
       </BasicsSection>

@@ -20,7 +20,7 @@ function EditCarForm({ car, onRestart }: { car: OwnCar; onRestart(): void }): Re
   const { editCars } = useCollection();
   const showSavedCar = useShowSavedCar();
   const wasPosted = isPosted(car);
-  const form = useCarForm({ draftName: car.id, car, needsPhoto: () => wasPosted });
+  const form = useCarForm({ draftName: car.id, car, needsPhoto: wasPosted });
 
   async function save(): Promise<void> {
     const saved = await form.submit(({ patch }) => editCars([car.id], patch));

@@ -52,7 +52,7 @@ export function PhotographStep({
   const navigation = useAppNavigation();
   const { editCars, keepPhoto } = useCollection();
   const postsLeft = usePostsLeft();
-  const form = useCarForm({ draftName: `photograph/${car.id}`, car, needsPhoto: () => true });
+  const form = useCarForm({ draftName: `photograph/${car.id}`, car, needsPhoto: true });
   const hasPhoto = useStore(form.api.store, ({ values }) => values.photoKeys.length > 0);
   const camera = usePhotoChooser({
     limit: 1,

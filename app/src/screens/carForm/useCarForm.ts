@@ -15,7 +15,7 @@ interface CarFormOptions {
   car: CarFields;
   /** Filled in beforehand. A draft goes over it. */
   template?: CarPatch;
-  needsPhoto(values: CarFormValues): boolean;
+  needsPhoto: boolean;
 }
 
 interface Submission {
@@ -54,7 +54,7 @@ export function useCarForm({ draftName, car, template, needsPhoto }: CarFormOpti
   function read(values: CarFormValues): ReturnType<typeof readCarForm> {
     // A draft can outlive an album.
     const albumIds = values.albumIds.filter((id) => albums.some((album) => album.id === id));
-    return readCarForm({ ...values, albumIds }, saved, needsPhoto(values));
+    return readCarForm({ ...values, albumIds }, saved, needsPhoto);
   }
 
   const api: CarFormApi = useAppForm({

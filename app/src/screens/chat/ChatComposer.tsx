@@ -1,7 +1,7 @@
 import { messageTextSchema } from "@shelfpark/contract";
 import type { ReactElement } from "react";
 import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
-import type { Chat } from "../../api/chat";
+import type { ChatTarget } from "../../api/chat";
 import { CarPhoto } from "../../components/CarPhoto";
 import { Composer } from "../../components/Composer";
 import { Icon } from "../../components/Icon";
@@ -14,11 +14,17 @@ import { useMessageDraft } from "./useMessageDraft";
 const PHOTOS_AT_ONCE = 6;
 const READ_ONLY = "You can read this conversation, but no longer reply to it.";
 
-export function ChatComposer({ chat, carId }: { chat: Chat; carId?: string }): ReactElement {
-  const draft = useMessageDraft(chat.id, carId);
+interface ChatComposerProps {
+  target: ChatTarget;
+  carId?: string;
+  readOnly?: boolean;
+}
+
+export function ChatComposer({ target, carId, readOnly }: ChatComposerProps): ReactElement {
+  const draft = useMessageDraft(target, carId);
   const chooser = usePhotoChooser({ limit: PHOTOS_AT_ONCE, onPicked: draft.addPhotos });
   const hasPhotos = draft.photoKeys.length > 0;
-  if (chat.readOnly) return <Notice icon="lock-closed-outline" message={READ_ONLY} />;
+  if (readOnly) return <Notice icon="lock-closed-outline" message={READ_ONLY} />;
 
   return (
     <>

@@ -1,10 +1,12 @@
 import { useEffect, useMemo, type ReactElement } from "react";
 import { useChat } from "../../api/chat";
+import { ApiError } from "../../api/errors";
 import { ErrorState } from "../../components/ErrorState";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/types";
 import { useAccount } from "../../services/account";
+import { isAddressedTo } from "../../services/chat/outbox";
 import { lastCarIn, timelineOf } from "../../services/chat/timeline";
 import { useOutbox } from "../../services/chat/useOutbox";
 import { useIsOnline } from "../../services/connectivity";
@@ -34,17 +36,20 @@ export function ChatScreen({ route, navigation }: ScreenProps<"Chat">): ReactEle
   const conversationId = chat?.id ?? target.conversationId;
   useEffect(() => navigation.setParams({ conversationId }), [navigation, conversationId]);
 
+  const otherId = chat?.other?.id ?? target.userId;
+  const known = useMemo(() => ({ conversationId, userId: otherId }), [conversationId, otherId]);
   const lines = useMemo(
     () =>
       timelineOf({
         userId,
         messages: chat?.messages ?? [],
-        unsent: unsent.filter((message) => message.conversationId === conversationId),
+        unsent: unsent.filter((message) => isAddressedTo(known, message)),
         otherReadSeq: chat?.otherReadSeq ?? 0,
       }),
-    [userId, chat, unsent, conversationId],
+    [userId, chat, unsent, known],
   );
   const lastCar = chat && lastCarIn(chat.messages);
+  const isRefused = !chat && error instanceof ApiError && !error.isPassing;
 
   function body(): ReactElement {
     if (!chat && !error) return <ChatSkeleton />;
@@ -61,12 +66,16 @@ export function ChatScreen({ route, navigation }: ScreenProps<"Chat">): ReactEle
       actions={chat && <ChatMenu chat={chat} onReportMessage={report.start} />}
       footer={
         report.prompt ??
-        (chat && <ChatComposer chat={chat} carId={carId === lastCar?.id ? undefined : carId} />)
+        (!isRefused && (
+          <ChatComposer
+            target={known}
+            readOnly={chat?.readOnly}
+            carId={carId === lastCar?.id ? undefined : carId}
+          />
+        ))
       }
     >
-      {!isOnline && (chat || lines.length > 0) && (
-        <Notice slim icon="cloud-offline-outline" message={OFFLINE} />
-      )}
+      {!isOnline && <Notice slim icon="cloud-offline-outline" message={OFFLINE} />}
       {carId ? <OpenedCar id={carId} /> : lastCar && <PinnedCar car={lastCar} />}
       {body()}
     </Screen>

@@ -8,7 +8,7 @@ import { cardLook } from "../../components/Card";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { spacing, type ColorName } from "../../constants/theme";
-import type { UnsentMessage } from "../../services/chat/outbox";
+import { isAddressedTo, type UnsentMessage } from "../../services/chat/outbox";
 import { absenceOf } from "../../services/chat/timeline";
 import { useOutbox } from "../../services/chat/useOutbox";
 import { formatTime } from "../../utils/format";
@@ -34,7 +34,8 @@ function previewOf(
 
 export function ConversationRow({ conversation, onPress }: ConversationRowProps): ReactElement {
   const { id, title, other, unreadCount, lastMessageAt } = conversation;
-  const unsent = useOutbox().unsent.filter(({ conversationId }) => conversationId === id);
+  const target = { conversationId: id, userId: other?.id };
+  const unsent = useOutbox().unsent.filter((message) => isAddressedTo(target, message));
   const preview = previewOf(conversation, unsent);
   const when = lastMessageAt && (isToday(lastMessageAt) ? formatTime : dayLabel)(lastMessageAt);
   const label = [withUnread(title, unreadCount), preview.text, when].filter(Boolean).join(", ");

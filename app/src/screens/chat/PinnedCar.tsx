@@ -2,7 +2,7 @@ import { carTitle, type CarCard } from "@shelfpark/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useCar, useOpenCar } from "../../api/cars";
-import { ApiError } from "../../api/errors";
+import { isNotFound } from "../../api/errors";
 import { cardLook } from "../../components/Card";
 import { CarPhoto } from "../../components/CarPhoto";
 import { Icon } from "../../components/Icon";
@@ -44,7 +44,7 @@ export function PinnedCar({ car }: { car: CarCard }): ReactElement {
 /** The car that the chat was opened from, which no message may have named yet. */
 export function OpenedCar({ id }: { id: string }): ReactElement | null {
   const { data: car, error } = useCar(id);
-  if (!car || (error instanceof ApiError && error.status === 404)) return null;
+  if (!car || isNotFound(error)) return null;
   const card = {
     id,
     title: carTitle(car),

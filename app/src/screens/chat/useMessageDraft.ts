@@ -1,3 +1,4 @@
+import type { ChatTarget } from "../../api/chat";
 import { useAccount } from "../../services/account";
 import { useOutbox } from "../../services/chat/useOutbox";
 import { useStoredState } from "../../services/storage/useStoredState";
@@ -16,11 +17,18 @@ interface MessageDraft extends Draft {
 
 const BLANK: Draft = { text: "", photoKeys: [] };
 
+/** A draft begun before its conversation was known stays under the other member until it is sent. */
+function useDraftName({ conversationId, userId }: ChatTarget): string {
+  const byMember = `chatDraft/${userId}`;
+  const [begun] = useStoredState<Draft | undefined>(byMember, undefined);
+  return begun || !conversationId ? byMember : `chatDraft/${conversationId}`;
+}
+
 /** What is being written, kept on the device. `carId` goes out with the first message only. */
-export function useMessageDraft(conversationId: string, carId: string | undefined): MessageDraft {
+export function useMessageDraft(target: ChatTarget, carId: string | undefined): MessageDraft {
   const { photos, newId } = useAccount().collection;
   const outbox = useOutbox();
-  const name = `chatDraft/${conversationId}`;
+  const name = useDraftName(target);
   const [draft = BLANK, store] = useStoredState<Draft | undefined>(name, undefined);
   const change = (by: (draft: Draft) => Partial<Draft>): Promise<void> =>
     store((current = BLANK) => ({ ...current, ...by(current) }));
@@ -32,8 +40,8 @@ export function useMessageDraft(conversationId: string, carId: string | undefine
     const parts = photoKeys.length > 0 ? photoKeys : [undefined];
     void outbox.add(
       parts.map((photoKey, index) => ({
+        ...target,
         id: newId(),
-        conversationId,
         createdAt: new Date().toISOString(),
         photoKey,
         text: (index === parts.length - 1 && text.trim()) || undefined,

@@ -1,19 +1,17 @@
-import { manufacturerNameSchema, OTHER_MANUFACTURER_ID } from "@shelfpark/contract";
-import type { ReactElement } from "react";
+import { manufacturerNameSchema, OTHER_MANUFACTURER_ID, type CarFields } from "@shelfpark/contract";
+import { useState, type ReactElement } from "react";
 import { useCatalog } from "../../api/catalog";
 import { Button } from "../../components/Button";
 import { problemsIn, useAppForm } from "../../components/fields/form";
 import { NearMatches } from "../../components/fields/NearMatches";
 import { Sheet } from "../../components/Sheet";
 import { useToast } from "../../components/Toast";
+import { useAfterClosing } from "../../components/useAfterClosing";
 import { useCollection } from "../../services/collection/hooks";
 import { useIsOnline } from "../../services/connectivity";
 import { findByName } from "../../utils/nearMatches";
 
-interface Choice {
-  manufacturerId: string;
-  requestedManufacturer: string | null;
-}
+export type Choice = Pick<CarFields, "manufacturerId" | "requestedManufacturer">;
 
 interface RequestManufacturerSheetProps {
   typed: string;
@@ -28,14 +26,20 @@ export function RequestManufacturerSheet({
   onChosen,
 }: RequestManufacturerSheetProps): ReactElement {
   const toast = useToast();
+  const [isOpen, setOpen] = useState(true);
+  const afterClosing = useAfterClosing();
   const isOnline = useIsOnline();
   const { requestManufacturer } = useCollection();
   const listed = useCatalog().manufacturers.filter(({ active }) => active);
 
   function finish(choice: Choice, message: string): void {
-    onChosen?.(choice);
-    onClose();
-    toast.show(message);
+    setOpen(false);
+    // The choice closes the picker that this sheet lies over.
+    afterClosing.run(() => {
+      onChosen?.(choice);
+      onClose();
+      toast.show(message);
+    });
   }
 
   function chooseListed({ id, name }: { id: string; name: string }): void {
@@ -62,6 +66,8 @@ export function RequestManufacturerSheet({
   return (
     <Sheet
       title="New manufacturer"
+      visible={isOpen}
+      onDismiss={afterClosing.onDismiss}
       onClose={onClose}
       footer={<Button label="Send request" onPress={form.handleSubmit} />}
     >

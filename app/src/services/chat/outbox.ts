@@ -1,5 +1,6 @@
-import type { SendFrame } from "@shelfpark/contract";
+import { routes, type SendFrame } from "@shelfpark/contract";
 import { noop } from "@tanstack/react-query";
+import type { ChatTarget } from "../../api/chat";
 import { ApiError, messageOf, OfflineError } from "../../api/errors";
 import type { Socket } from "../../api/socket";
 import { withRetries, type RetryParts } from "../collection/retries";
@@ -8,9 +9,9 @@ import type { StoredValues } from "../storage/storedValues";
 export const OUTBOX = "unsentMessages";
 const OFFLINE_PAUSE_MS = 3000;
 
-export interface UnsentMessage {
+/** One that was written before its chat had loaded knows only the other member. */
+export interface UnsentMessage extends ChatTarget {
   id: string;
-  conversationId: string;
   createdAt: string;
   text?: string;
   carId?: string;
@@ -19,6 +20,13 @@ export interface UnsentMessage {
   imageKey?: string;
   /** Why it was given up on. It then waits for a tap, and holds up no other. */
   failure?: string;
+}
+
+export function isAddressedTo(
+  chat: ChatTarget,
+  { conversationId, userId }: UnsentMessage,
+): boolean {
+  return conversationId ? conversationId === chat.conversationId : userId === chat.userId;
 }
 
 export interface OutboxParts extends RetryParts {
@@ -48,7 +56,7 @@ function transmit(socket: OutboxParts["socket"], frame: SendFrame): Promise<void
  * takes a message out of the store. Gives the function that stops.
  */
 export function keepSendingMessages(parts: OutboxParts): () => void {
-  const { socket, values, uploadPhoto, wait } = parts;
+  const { api, socket, values, uploadPhoto, wait } = parts;
   const unsent = (): UnsentMessage[] => (values.get(OUTBOX) as UnsentMessage[] | undefined) ?? [];
   let isSending = false;
   let isStopped = false;
@@ -60,7 +68,15 @@ export function keepSendingMessages(parts: OutboxParts): () => void {
     values.set(OUTBOX, changed).catch(noop);
   }
 
-  async function deliver({ createdAt, photoKey, ...frame }: UnsentMessage): Promise<void> {
+  async function conversationOf({ conversationId, userId = "" }: ChatTarget): Promise<string> {
+    if (conversationId) return conversationId;
+    const body = { userId };
+    return (await withRetries(parts, () => api.call(routes.startConversation, { body }))).id;
+  }
+
+  async function deliver(next: UnsentMessage): Promise<void> {
+    const { id, text, carId, photoKey, imageKey } = next;
+    const frame = { id, text, carId, imageKey, conversationId: await conversationOf(next) };
     if (photoKey && !frame.imageKey) {
       frame.imageKey = await withRetries(parts, () => uploadPhoto(photoKey));
       replace(frame.id, (message) => ({ ...message, imageKey: frame.imageKey }));

@@ -1,15 +1,12 @@
-import type { CarFields } from "@shelfpark/contract";
 import { useMemo, useState, type ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import { ManufacturerField } from "../../../components/fields/ManufacturerField";
 import { useShelf } from "../../../services/collection/hooks";
-import { RequestManufacturerSheet } from "../../requests/RequestManufacturerSheet";
+import { RequestManufacturerSheet, type Choice } from "../../requests/RequestManufacturerSheet";
 import { CarField } from "../CarField";
 import { useFormApi, useFormValue } from "../formContext";
 
 const RECENT_COUNT = 5;
-
-type Choice = Pick<CarFields, "manufacturerId" | "requestedManufacturer">;
 
 function useRecentManufacturerIds(): string[] {
   const { cars } = useShelf();

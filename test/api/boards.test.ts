@@ -217,3 +217,13 @@ test("counters stay exact under parallel replies and deletes", async () => {
   });
   expect(await driftedCounters(site.db)).toEqual([]);
 });
+
+test("no resend brings a deleted reply or thread back", async () => {
+  const dan = await signUp(site);
+  const thread = await startThread(dan);
+  const reply = await replyTo(dan, thread);
+  await dan.call(routes.deleteReply, { params: { id: thread.id, replyId: reply.id } });
+  await expect(replyTo(dan, thread, { id: reply.id })).rejects.toThrow("404");
+  await dan.call(routes.deleteThread, { params: thread });
+  await expect(startThread(dan, { id: thread.id })).rejects.toThrow("404");
+});

@@ -55,6 +55,7 @@ test("it is told of a removed message, and whenever writing ends or resumes", as
     [() => ann.call(routes.unblockUser, { params: bob }), false],
     [() => remove(bob, "user", ann), true],
     [() => admin.call(routes.liftSuspension, { params: ann }), false],
+    [() => ann.call(routes.deleteMe), true],
   ]) {
     await change();
     expect(await refetched(chat)).toMatchObject({ readOnly });

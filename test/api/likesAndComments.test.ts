@@ -118,6 +118,18 @@ describe("comments", () => {
     }
   });
 
+  test("can be deleted across a block, and no resend brings them back", async () => {
+    const dan = await signUp(site);
+    const car = await ann.addCar();
+    const comment = { params: car, body: { id: randomUUID(), text: "Junk" } };
+    await dan.call(routes.createComment, comment);
+    await ann.call(routes.blockUser, { params: dan });
+    await ann.call(routes.deleteComment, { params: { id: car.id, commentId: comment.body.id } });
+    await ann.call(routes.unblockUser, { params: dan });
+    expect(await dan.refusal(routes.createComment, comment)).toMatchObject({ status: 404 });
+    expect(await bob.call(routes.getCar, { params: car })).toMatchObject({ commentCount: 0 });
+  });
+
   test("keep their place but lose their text once removed", async () => {
     const params = await ann.addCar();
     const { id } = await bob.call(routes.createComment, { params, body: { text: "Rude words" } });

@@ -97,6 +97,7 @@ test.each([
     for (const query of [RECENT, ALL_TIME]) await expectRanked(viewer, query, [second, 1]);
   }
   expect((await ranking(ann, RECENT)).own).toMatchObject({ place: 1, car: { id: second.id } });
+  await expectRanked(bob, HOT_WHEELS, [ann, 1]);
   await recomputeRankings(site);
   await expectRanked(bob, HOT_WHEELS, [ann, 1]);
 });
@@ -116,6 +117,15 @@ test.each([
   await hide();
   for (const query of [{}, HOT_WHEELS]) await expectRanked(cat, query, [bob, 1]);
   for (const query of [RECENT, ALL_TIME]) await expectRanked(cat, query, [bobs, 1]);
+});
+
+test("a collection that turns private sinks, and then leaves, before the next run", async () => {
+  const cars = await Promise.all([ann.addCar(), ann.addCar(), bob.addCar(), bob.addCar()]);
+  await recomputeRankings(site);
+  await ann.call(routes.updateCar, { params: cars[0], body: { private: true } });
+  await expectRanked(cat, HOT_WHEELS, [bob, 2], [ann, 1]);
+  await ann.call(routes.updateCar, { params: cars[1], body: { private: true } });
+  await expectRanked(cat, HOT_WHEELS, [bob, 2]);
 });
 
 test("one's own place is known far below the top, and a purged user's rows go with them", async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { MAX_REPORTS_PER_DAY, routes } from "@shelfpark/contract";
 import { sweepUploads } from "@shelfpark/server/services/media";
+import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { signUpAdmin } from "../support/admins";
 import { signUp, type Collector } from "../support/collectors";
@@ -123,7 +124,7 @@ test("a private car, one's own car and bad input can't be reported", async () =>
   expect(await refusalOf(bob, "user", ann, " ")).toBe(400);
 });
 
-test("a day's reports have a limit", async () => {
+test("a day's reports have a limit, also when they are sent in parallel", async () => {
   const dan = await signUp(site);
   const sent = {
     reporterId: dan.id,
@@ -132,13 +133,27 @@ test("a day's reports have a limit", async () => {
     reason: "Spam",
     status: "dismissed",
   } as const;
-  const rows = Array.from({ length: MAX_REPORTS_PER_DAY }, () => ({
+  const rows = Array.from({ length: MAX_REPORTS_PER_DAY - 1 }, () => ({
     ...sent,
     targetId: randomUUID(),
     photoKeys: [],
   }));
   await site.db.insertInto("reports").values(rows).execute();
+  const cars = await Promise.all([1, 2, 3, 4, 5].map(() => bob.addCar()));
+  const outcomes = await Promise.allSettled(cars.map((car) => report(dan, "car", car)));
+  expect(outcomes.filter(({ status }) => status === "fulfilled")).toHaveLength(1);
   expect(await refusalOf(dan, "user", bob)).toBe(429);
+});
+
+test("the copies that reports hold use up none of their author's uploads", async () => {
+  const dan = await signUp(site);
+  await report(ann, "car", await dan.addCar());
+  await sql`
+    insert into media (key, "ownerId", purpose, hidden)
+    select md5(n::text), "ownerId", purpose, hidden from media, generate_series(1, 3000) as n
+    where "ownerId" = ${dan.id} and "attachedTo" is null
+  `.execute(site.db);
+  await expect(dan.upload()).resolves.toHaveLength(32);
 });
 
 test("a deleted account leaves the queue at once, and its row takes every trace with it", async () => {
@@ -165,4 +180,12 @@ test("a deleted account leaves the queue at once, and its row takes every trace 
     { action: "reject_request", adminHandle: admin.handle, userHandle: null, name: null },
     { action: "dismiss", adminHandle: null, userHandle: null },
   ]);
+});
+
+test("the count of a long queue stops where its badge does", async () => {
+  await sql`
+    insert into reports ("reporterId", "authorId", "targetType", "targetId", reason, "photoKeys")
+    select ${ann.id}, ${bob.id}, 'car', gen_random_uuid(), 'Spam', '{}' from generate_series(1, 150)
+  `.execute(site.db);
+  expect(await admin.call(routes.getQueueCounts)).toMatchObject({ reports: 100 });
 });

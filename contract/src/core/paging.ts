@@ -2,6 +2,9 @@ import { z } from "zod";
 
 export const PAGE_SIZE = 24;
 
+/** A badge shows "99+" from here on, so counting stops. */
+export const MAX_BADGE_COUNT = 100;
+
 /** Spread into the query of every paged route. */
 export const pageFields = {
   cursor: z.string().max(1000).optional(),

@@ -1,11 +1,11 @@
 import { z } from "zod";
 import type { RouteTable } from "../core/route";
 
-export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 50_000_000;
 export const PHOTO_EDGE = 1600;
 
-export const mediaPurposeSchema = z.enum(["car", "avatar", "chat", "board"]);
+const mediaPurposeSchema = z.enum(["car", "avatar", "chat", "board"]);
 export type MediaPurpose = z.output<typeof mediaPurposeSchema>;
 
 export const PHOTO_FILES = ["full.jpg", "thumb.webp"] as const;

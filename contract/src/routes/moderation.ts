@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { pageOf, pageQuery } from "../core/paging";
+import { MAX_BADGE_COUNT, pageOf, pageQuery } from "../core/paging";
 import { idParams, idSchema, timestampSchema, type RouteTable } from "../core/route";
 import { textSchema } from "../core/text";
 import { photoSchema } from "./media";
@@ -90,7 +90,7 @@ export const moderationRoutes = {
     method: "GET",
     path: "/admin/counts",
     access: "admin",
-    summary: "Count the names and targets that wait for a decision",
+    summary: `Count the names and targets that wait for a decision, up to ${MAX_BADGE_COUNT} of each`,
     response: queueCountsSchema,
   },
   listReports: {

@@ -1,10 +1,7 @@
 import { z } from "zod";
-import { pageOf, pageQuery } from "../core/paging";
+import { MAX_BADGE_COUNT, pageOf, pageQuery } from "../core/paging";
 import { idParams, idSchema, timestampSchema, type RouteTable } from "../core/route";
 import { NOTIFICATION_TYPES, userSummarySchema } from "./profile";
-
-/** A badge shows "99+" from here on, so counting stops. */
-export const MAX_UNREAD_NOTIFICATIONS = 100;
 
 export const notificationSchema = z.object({
   id: idSchema,
@@ -35,7 +32,7 @@ export const notificationRoutes = {
     method: "GET",
     path: "/notifications/unread",
     access: "collector",
-    summary: `Count one's unread notifications, up to ${MAX_UNREAD_NOTIFICATIONS}`,
+    summary: `Count one's unread notifications, up to ${MAX_BADGE_COUNT}`,
     response: z.object({ count: z.int() }),
   },
   readNotification: {

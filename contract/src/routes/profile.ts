@@ -13,7 +13,7 @@ export const NOTIFICATION_TYPES = [
 ] as const;
 export type NotificationType = (typeof NOTIFICATION_TYPES)[number];
 
-export const subscriptionStatusSchema = z.enum(["none", "active", "past_due", "canceled"]);
+const subscriptionStatusSchema = z.enum(["none", "active", "past_due", "canceled"]);
 export type SubscriptionStatus = z.output<typeof subscriptionStatusSchema>;
 
 const handleRule = "Use 3 to 20 letters, digits or underscores.";
@@ -61,7 +61,7 @@ export const newProfileSchema = z.strictObject({
 });
 export type NewProfile = z.output<typeof newProfileSchema>;
 
-export const profilePatchSchema = newProfileSchema
+const profilePatchSchema = newProfileSchema
   .extend({
     hideValues: z.boolean(),
     mutedNotifications: meSchema.shape.mutedNotifications.max(NOTIFICATION_TYPES.length),

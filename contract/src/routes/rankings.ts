@@ -26,7 +26,7 @@ export function ranksCars(type: RankingType): boolean {
 
 const rankingEntrySchema = z.object({
   place: z.int(),
-  score: z.int().describe("Followers, likes or cars, when the ranking was computed."),
+  score: z.int().describe("Followers or likes when the ranking was computed, or cars now."),
   user: userSummarySchema,
   car: carSchema.nullable().describe("Null in a ranking of collectors."),
 });

@@ -1,16 +1,30 @@
+import type { Context } from "../context";
+import { forgetDeletedPosts } from "../models/deletedPosts";
+import { deleteIdleSessions } from "../models/sessions";
+import { deleteOldCodes } from "../models/signInCodes";
+import { purgeAccountsJob } from "../services/accountPurge";
+import { deletePhotoFilesJob, sweepUploads } from "../services/media";
+import { recomputeRankings } from "../services/rankings";
+import { snapshotEveryCollection } from "../services/stats";
+import { renewSubscriptions } from "../services/subscriptions";
 import { moveWaitingCarsJob } from "../services/waitingCars";
-import { accountJobs } from "./accountJobs";
-import { exploreJobs } from "./exploreJobs";
+import { alertWishersJob } from "../services/wishes";
 import type { Job } from "./job";
-import { rankingJobs } from "./rankingJobs";
-import { subscriptionJobs } from "./subscriptionJobs";
-import { upkeepJobs } from "./upkeepJobs";
+
+async function sweepExpiredRows({ db }: Context): Promise<void> {
+  await deleteOldCodes(db);
+  await deleteIdleSessions(db);
+  await forgetDeletedPosts(db);
+}
 
 export const jobs: Job[] = [
-  ...accountJobs,
-  ...exploreJobs,
-  ...rankingJobs,
-  ...subscriptionJobs,
-  ...upkeepJobs,
+  alertWishersJob,
+  deletePhotoFilesJob,
   moveWaitingCarsJob,
+  purgeAccountsJob,
+  { name: "recomputeRankings", schedule: "0 * * * *", atStart: true, run: recomputeRankings },
+  { name: "renewSubscriptions", schedule: "*/10 * * * *", run: renewSubscriptions },
+  { name: "sweepExpiredRows", schedule: "40 * * * *", run: sweepExpiredRows },
+  { name: "sweepUploads", schedule: "20 * * * *", run: sweepUploads },
+  { name: "writeSnapshots", schedule: "5 0 * * *", run: snapshotEveryCollection },
 ];

@@ -1,6 +1,7 @@
 import type { AdminLogEntry } from "@shelfpark/contract";
 import type { Insertable } from "kysely";
 import type { Database, Transaction } from "../db/database";
+import type { SeqWindow } from "../db/newestFirst";
 import type { Tables } from "../db/tables";
 
 export type AdminLogRow = Omit<AdminLogEntry, "createdAt"> & { seq: number; createdAt: Date };
@@ -12,11 +13,7 @@ export async function logAdminAction(
   await tx.insertInto("adminLog").values(entry).execute();
 }
 
-export function selectAdminLog(
-  db: Database,
-  beforeSeq: number | undefined,
-  limit: number,
-): Promise<AdminLogRow[]> {
+export function selectAdminLog(db: Database, { before, limit }: SeqWindow): Promise<AdminLogRow[]> {
   const accounts = db.selectFrom("users").select(["id", "handle"]).where("deletedAt", "is", null);
   const requests = db
     .selectFrom("manufacturerRequests")
@@ -30,8 +27,8 @@ export function selectAdminLog(
     .select(["log.id", "log.seq", "action", "targetType", "log.createdAt"])
     .select(["admin.handle as adminHandle", "subject.handle as userHandle"])
     .select((eb) => eb.fn.coalesce("catalogName", "request.name").as("name"))
-    .where("log.seq", "<", beforeSeq ?? Number.MAX_SAFE_INTEGER)
+    .where("log.seq", "<", before)
     .orderBy("log.seq", "desc")
-    .limit(limit + 1)
+    .limit(limit)
     .execute();
 }

@@ -3,11 +3,10 @@ import type { Database, Transaction } from "../db/database";
 import type { SeqWindow } from "../db/newestFirst";
 import type { Tables } from "../db/tables";
 import { addToCarCounter } from "./reactions";
-import type { UserRow } from "./users";
+import type { AuthorColumns } from "./users";
 import { userVisibleTo } from "./visibility";
 
-export type CommentRow = Selectable<Tables["comments"]> &
-  Pick<UserRow, "handle" | "avatarKey" | "country">;
+export type CommentRow = Selectable<Tables["comments"]> & AuthorColumns;
 
 function visibleComments(
   db: Database,
@@ -43,6 +42,18 @@ export function findComment(
   id: string,
 ): Promise<CommentRow | undefined> {
   return visibleComments(db, viewerId, carId).where("comments.id", "=", id).executeTakeFirst();
+}
+
+export function findCommentAuthor(
+  db: Database,
+  carId: string,
+  id: string,
+): Promise<{ authorId: string } | undefined> {
+  return db
+    .selectFrom("comments")
+    .select("authorId")
+    .where((where) => where.and({ id, carId }))
+    .executeTakeFirst();
 }
 
 /** Says whether the comment is new, which it isn't when its id is in use. */

@@ -4,10 +4,10 @@ import type { Database, Transaction } from "../db/database";
 import { preparedQuery } from "../db/prepared";
 import type { Tables } from "../db/tables";
 import { selectMessages, type MessageRow } from "./messages";
-import type { UserRow } from "./users";
+import type { UserSummaryRow } from "./users";
 import { userVisibleTo } from "./visibility";
 
-interface OtherMemberRow extends Pick<UserRow, "id" | "handle" | "avatarKey" | "country"> {
+interface OtherMemberRow extends UserSummaryRow {
   readSeq: number;
   visible: boolean;
 }

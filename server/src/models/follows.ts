@@ -1,10 +1,10 @@
 import { sql } from "kysely";
 import type { Database, Transaction } from "../db/database";
 import type { SeqWindow } from "../db/newestFirst";
-import type { UserRow } from "./users";
+import type { UserSummaryRow } from "./users";
 import { userVisibleTo } from "./visibility";
 
-export type ListedUserRow = Pick<UserRow, "id" | "handle" | "avatarKey" | "country"> & {
+export type ListedUserRow = UserSummaryRow & {
   seq: number;
 };
 

@@ -1,6 +1,8 @@
 import { sql, type Insertable, type Selectable } from "kysely";
+import { countForBadge } from "../db/badgeCount";
 import type { Database, Transaction } from "../db/database";
 import { isAmong } from "../db/expressions";
+import type { SeqWindow } from "../db/newestFirst";
 import type { Tables } from "../db/tables";
 
 export type RequestRow = Selectable<Tables["manufacturerRequests"]>;
@@ -47,40 +49,37 @@ export function insertRequest(
 export function selectOwnRequests(
   db: Database,
   userId: string,
-  beforeSeq: number | undefined,
-  limit: number,
+  { before, limit }: SeqWindow,
 ): Promise<RequestRow[]> {
   return db
     .selectFrom("manufacturerRequests")
     .selectAll()
     .where("userId", "=", userId)
-    .where("seq", "<", beforeSeq ?? Number.MAX_SAFE_INTEGER)
+    .where("seq", "<", before)
     .orderBy("seq", "desc")
-    .limit(limit + 1)
+    .limit(limit)
     .execute();
 }
+
+const equals = sql`"pendingRequests" equal where equal."nameKey" = oldest."nameKey"`;
+const fromQueue = sql`from "pendingRequests" oldest
+  where not exists (select from ${equals} and equal.seq < oldest.seq)`;
 
 export async function selectRequestGroups(
   db: Database,
   afterSeq: number | undefined,
   limit: number,
 ): Promise<RequestGroupRow[]> {
-  const equals = sql`"pendingRequests" equal where equal."nameKey" = oldest."nameKey"`;
   const { rows } = await sql<RequestGroupRow>`
     select oldest.*, (select count(*) from ${equals}) as "requestCount"
-    from "pendingRequests" oldest
-    where seq > ${afterSeq ?? 0} and not exists (select from ${equals} and equal.seq < oldest.seq)
+    ${fromQueue} and seq > ${afterSeq ?? 0}
     order by seq limit ${limit + 1}
   `.execute(db);
   return rows;
 }
 
-export async function countRequestedNames(db: Database): Promise<number> {
-  const { count } = await db
-    .selectFrom("pendingRequests")
-    .select(db.fn.count<number>("nameKey").distinct().as("count"))
-    .executeTakeFirstOrThrow();
-  return count;
+export function countRequestedNames(db: Database): Promise<number> {
+  return countForBadge(db, sql`${fromQueue} order by seq`);
 }
 
 export async function settleRequests(

@@ -1,14 +1,13 @@
-import { MAX_UNREAD_NOTIFICATIONS } from "@shelfpark/contract";
 import { sql, type RawBuilder, type Selectable } from "kysely";
+import { countForBadge } from "../db/badgeCount";
 import type { Database } from "../db/database";
 import type { SeqWindow } from "../db/newestFirst";
 import { preparedQuery } from "../db/prepared";
 import type { Tables } from "../db/tables";
-import type { UserRow } from "./users";
+import type { AuthorColumns } from "./users";
 import { carVisibleTo, userVisibleTo } from "./visibility";
 
-export interface NotificationRow
-  extends Selectable<Tables["notifications"]>, Pick<UserRow, "handle" | "avatarKey" | "country"> {
+export interface NotificationRow extends Selectable<Tables["notifications"]>, AuthorColumns {
   make: string | null;
   model: string | null;
   threadTitle: string | null;
@@ -74,13 +73,11 @@ export function findNotifications(
   return byIdsQuery(db, { userId, ids });
 }
 
-export async function countUnread(db: Database, userId: string): Promise<number> {
-  const { rows } = await sql<{ count: number }>`
-    select count(*) from (
-      select ${fromVisibleNotifications(userId)}
-        and not notifications.read and notifications.seq > ${readSeqOf(userId)}
-      order by notifications.seq desc limit ${MAX_UNREAD_NOTIFICATIONS}
-    ) as unread
-  `.execute(db);
-  return rows[0]?.count ?? 0;
+export function countUnread(db: Database, userId: string): Promise<number> {
+  return countForBadge(
+    db,
+    sql`${fromVisibleNotifications(userId)}
+      and not notifications.read and notifications.seq > ${readSeqOf(userId)}
+      order by notifications.seq desc`,
+  );
 }

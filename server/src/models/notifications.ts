@@ -50,7 +50,3 @@ export async function markAllNotificationsRead(db: Database, userId: string): Pr
   // Until its own row is read, a message's notification holds back that of the next message.
   await markNotificationsRead(db, userId, { type: "message" });
 }
-
-export async function deleteCommentNotification(db: Database, commentId: string): Promise<void> {
-  await db.deleteFrom("notifications").where("commentId", "=", commentId).execute();
-}

@@ -1,10 +1,10 @@
 import { RANKING_SIZE } from "@shelfpark/contract";
 import { sql, type Expression } from "kysely";
-import type { Database } from "../db/database";
+import type { Database, Transaction } from "../db/database";
 import { preparedQuery } from "../db/prepared";
 import { selectVisibleCars, type ViewedCarRow } from "./carReads";
 import { currentRun } from "./rankingRuns";
-import type { UserRow } from "./users";
+import type { UserSummaryRow } from "./users";
 import { userVisibleTo } from "./visibility";
 
 export interface WantedRanking {
@@ -27,7 +27,7 @@ function rankingRead<Row>(
 ): RankingRead<Row> {
   return preparedQuery((db, { viewerId, list }: WantedRanking) => {
     const entries = sql`place, score, shown.* from rankings, lateral ${shown(db, viewerId)} as shown
-      where run = ${currentRun} and list = ${list}`;
+      where run = ${currentRun} and list = ${list} and score > 0`;
     return sql<Row & Placing>`
       (select 'top' as part, ${entries} and top order by place limit ${sql.lit(RANKING_SIZE)})
       union all
@@ -37,9 +37,7 @@ function rankingRead<Row>(
 }
 
 // The limits keep each a look-up by key, which costs the same on a site of any size.
-export const selectRankedUsers = rankingRead<
-  Pick<UserRow, "id" | "handle" | "avatarKey" | "country">
->((db, viewerId) =>
+export const selectRankedUsers = rankingRead<UserSummaryRow>((db, viewerId) =>
   db
     .selectFrom("users")
     .select(["id", "handle", "avatarKey", "country"])
@@ -57,4 +55,18 @@ export const selectRankedCars = rankingRead<ViewedCarRow>((db, viewerId) =>
 export async function findComputedAt(db: Database): Promise<Date | undefined> {
   const run = db.selectFrom("rankingRuns").select("computedAt").where("id", "=", currentRun);
   return (await run.executeTakeFirst())?.computedAt;
+}
+
+export async function addToScore(
+  tx: Transaction,
+  userId: string,
+  list: string,
+  change: number,
+): Promise<void> {
+  await tx
+    .updateTable("rankings")
+    .set("score", (score) => score("score", "+", change))
+    .where((where) => where.and({ userId, list }))
+    .where("run", ">=", currentRun)
+    .execute();
 }

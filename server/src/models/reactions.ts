@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import type { Transaction } from "../db/database";
 import { selectVisibleCars } from "./carReads";
 import type { CarRow } from "./cars";
+import { holdUsers } from "./users";
 
 export type LockedCar = Pick<CarRow, "ownerId">;
 
@@ -11,11 +12,7 @@ export async function lockVisibleCar(
   viewerId: string,
   carId: string,
 ): Promise<LockedCar | undefined> {
-  // The foreign keys of a like or notification would take these locks later, out of order.
-  await sql`
-    select from users where id in (${viewerId}, (select "ownerId" from cars where id = ${carId}))
-    order by id for key share
-  `.execute(tx);
+  await holdUsers(tx, viewerId, sql`(select "ownerId" from cars where id = ${carId})`);
   return selectVisibleCars(tx, viewerId)
     .clearSelect()
     .select("cars.ownerId")

@@ -2,11 +2,10 @@ import type { ReplyOrder } from "@shelfpark/contract";
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder } from "kysely";
 import type { Database, Transaction } from "../db/database";
 import type { Tables } from "../db/tables";
-import { userOf, type UserRow } from "./users";
+import { userOf, type AuthorColumns, type UserRow } from "./users";
 import { userVisibleTo } from "./visibility";
 
-export type ReplyRow = Selectable<Tables["replies"]> &
-  Pick<UserRow, "handle" | "avatarKey" | "country">;
+export type ReplyRow = Selectable<Tables["replies"]> & AuthorColumns;
 
 interface ReplyWindow {
   order: ReplyOrder;

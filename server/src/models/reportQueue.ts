@@ -1,9 +1,10 @@
 import type { ReportGroup } from "@shelfpark/contract";
 import { sql } from "kysely";
+import { countForBadge } from "../db/badgeCount";
 import type { Database } from "../db/database";
 import type { ReportedContent } from "../db/tables/moderation";
 import type { ReportRow } from "./reports";
-import type { UserRow } from "./users";
+import type { UserSummaryRow } from "./users";
 
 const SHOWN_REPORTS = 20;
 const SHOWN_COPIES = 5;
@@ -16,7 +17,7 @@ export interface ReportGroupRow
       ReportGroup,
       "targetDeleted" | "parentTitle" | "earlierMessages" | "reportCount" | "reports"
     > {
-  author: Pick<UserRow, "id" | "handle" | "avatarKey" | "country">;
+  author: UserSummaryRow;
   copies: Omit<ReportedContent, "authorId">[];
 }
 
@@ -61,6 +62,9 @@ const earlierMessages = sql`array(
   where oldest."targetType" = 'message' and reported.id = oldest."targetId" and not earlier.removed
   order by earlier.seq)`;
 
+const fromQueue = sql`from "openReports" oldest
+  where not exists (select from ${onSameTarget} and other.seq < oldest.seq)`;
+
 /** Blocks play no part here: a moderator sees every report. */
 export async function selectReportGroups(
   db: Database,
@@ -71,18 +75,12 @@ export async function selectReportGroups(
     select oldest.*, ${author} as author, ${copies} as copies, ${reports} as reports,
       (select count(*) from ${onSameTarget}) as "reportCount", ${targetDeleted} as "targetDeleted",
       ${parentTitle} as "parentTitle", ${earlierMessages} as "earlierMessages"
-    from "openReports" oldest
-    where seq > ${afterSeq ?? 0}
-      and not exists (select from ${onSameTarget} and other.seq < oldest.seq)
+    ${fromQueue} and seq > ${afterSeq ?? 0}
     order by seq limit ${limit + 1}
   `.execute(db);
   return rows;
 }
 
-export async function countReportedTargets(db: Database): Promise<number> {
-  const { count } = await db
-    .selectFrom("openReports")
-    .select(sql<number>`count(distinct ("targetType", "targetId"))`.as("count"))
-    .executeTakeFirstOrThrow();
-  return count;
+export function countReportedTargets(db: Database): Promise<number> {
+  return countForBadge(db, sql`${fromQueue} order by seq`);
 }

@@ -7,11 +7,10 @@ import {
 } from "kysely";
 import type { Database, Transaction } from "../db/database";
 import type { Tables } from "../db/tables";
-import type { UserRow } from "./users";
+import { holdUsers, type AuthorColumns } from "./users";
 import { userVisibleTo } from "./visibility";
 
-export interface ThreadRow
-  extends Selectable<Tables["threads"]>, Pick<UserRow, "handle" | "avatarKey" | "country"> {
+export interface ThreadRow extends Selectable<Tables["threads"]>, AuthorColumns {
   authorDeleted: boolean;
 }
 
@@ -64,11 +63,7 @@ export function findThread(
 
 /** Holds off every other change to a thread and its replies. */
 export async function lockThread(tx: Transaction, viewerId: string, id: string): Promise<void> {
-  // The foreign keys of a reply or notification would take these locks later, out of order.
-  await sql`
-    select from users where id in (${viewerId}, (select "authorId" from threads where id = ${id}))
-    order by id for key share
-  `.execute(tx);
+  await holdUsers(tx, viewerId, sql`(select "authorId" from threads where id = ${id})`);
   await sql`select from threads where id = ${id} for no key update`.execute(tx);
 }
 

@@ -5,6 +5,10 @@ import { userVisibleTo } from "./visibility";
 
 export type UserRow = Selectable<Tables["users"]>;
 
+/** What is shown of a user beside their content. */
+export type AuthorColumns = Pick<UserRow, "handle" | "avatarKey" | "country">;
+export type UserSummaryRow = AuthorColumns & { id: string };
+
 /**
  * For a lateral join that looks up one user for each row. Given a plain join and no statistics, as
  * after a restore, the planner starts from `users` and reads the other side once for each of them.
@@ -43,6 +47,14 @@ export function lockUser(tx: Transaction, id: string): Promise<UserRow | undefin
     .where("deletedAt", "is", null)
     .forNoKeyUpdate()
     .executeTakeFirst();
+}
+
+/** Takes, in order of id, the locks that an insert's foreign keys would take later in any order. */
+export async function holdUsers(
+  tx: Transaction,
+  ...ids: (string | RawBuilder<unknown>)[]
+): Promise<void> {
+  await sql`select from users where id in (${sql.join(ids)}) order by id for key share`.execute(tx);
 }
 
 export function insertUser(tx: Transaction, email: string): Promise<UserRow> {

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from "kysely";
 
 /** No block stands, either way, between the viewer and the user whose id is in a column. */
-export function notBlocked(viewerId: string, userIdColumn: string): RawBuilder<boolean> {
+function notBlocked(viewerId: string, userIdColumn: string): RawBuilder<boolean> {
   // The viewer's blocks are read once for the whole query, not once for each row.
   return sql<boolean>`(${sql.ref(userIdColumn)} in (
     select "blockedId" from blocks where "blockerId" = ${viewerId}

@@ -1,6 +1,7 @@
 import type { Me } from "@shelfpark/contract";
 import type { Context } from "../context";
 import { enqueue } from "../jobs/job";
+import { refreshChatsOf } from "../models/chatChanges";
 import { markDeleted } from "../models/purge/users";
 import { deleteCodesSentTo } from "../models/signInCodes";
 import { purgeAccountsJob } from "./accountPurge";
@@ -16,6 +17,7 @@ export async function deleteAccount(ctx: Context, userId: string): Promise<Me> {
     await deleteCodesSentTo(tx, keyedHash(ctx.secret, "email", me.email));
     await markDeleted(tx, userId);
     await endSessions(tx, userId);
+    await refreshChatsOf(tx, userId);
     await enqueue(tx, purgeAccountsJob, {});
   });
   return me;

@@ -7,23 +7,28 @@ import {
 } from "@shelfpark/contract";
 import type { Context } from "../context";
 import type { Database } from "../db/database";
-import { decodeCursor, seqPosition, toPage } from "../db/paging";
+import { pageNewestFirst } from "../db/newestFirst";
 import { ApiError, SetupError } from "../errors";
 import { logAdminAction, selectAdminLog, type AdminLogRow } from "../models/adminLog";
 import { countRequestedNames } from "../models/manufacturerRequests";
 import { countReportedTargets } from "../models/reportQueue";
-import { findUserByEmail, updateUser } from "../models/users";
+import { findUserByEmail, updateUser, type UserRow } from "../models/users";
 
 /** What the slower of two admins is told. */
 export function alreadySettled(): ApiError {
   return new ApiError(409, "already_settled", "A moderator has already dealt with this.");
 }
 
+export async function accountNamedByOperator(db: Database, email: string): Promise<UserRow> {
+  const user = await findUserByEmail(db, emailSchema.catch(email).parse(email));
+  if (user) return user;
+  throw new SetupError(`No account has the address ${email}. Its owner must sign in first.`);
+}
+
 /** For the operator's command: no request can set a role. */
 export function promoteToAdmin(db: Database, email: string): Promise<void> {
   return db.transaction().execute(async (tx) => {
-    const user = await findUserByEmail(tx, emailSchema.catch(email).parse(email));
-    if (!user) throw new SetupError(`No account has the address ${email}. Sign in with it first.`);
+    const user = await accountNamedByOperator(tx, email);
     if (user.role === "admin") return;
     await updateUser(tx, user.id, { role: "admin" });
     await logAdminAction(tx, { action: "promote", userId: user.id });
@@ -42,10 +47,6 @@ function toLogEntry({ seq, createdAt, ...entry }: AdminLogRow): AdminLogEntry {
   return { ...entry, createdAt: createdAt.toISOString() };
 }
 
-export async function listAdminLog(
-  { db }: Context,
-  { cursor, limit }: PageQuery,
-): Promise<Page<AdminLogEntry>> {
-  const rows = await selectAdminLog(db, decodeCursor(cursor, seqPosition), limit);
-  return toPage(rows, limit, ({ seq }) => seq, toLogEntry);
+export function listAdminLog({ db }: Context, query: PageQuery): Promise<Page<AdminLogEntry>> {
+  return pageNewestFirst(query, (window) => selectAdminLog(db, window), toLogEntry);
 }

@@ -20,6 +20,7 @@ import { prepareColumns } from "./carColumns";
 import type { CarChange, OpenCollection } from "./collection";
 import { updateListings } from "./listings";
 import { attachMedia, discardMedia } from "./media";
+import { updateCollectionScores } from "./rankings";
 
 function netCount(changes: CarChange[], test: (car: CarRecord) => boolean): number {
   const one = (car: CarRecord | undefined): number => Number(car !== undefined && test(car));
@@ -133,4 +134,5 @@ export async function writeCars(collection: OpenCollection, asked: CarChange[]):
   await addToTotals(tx, changeInTotals(owner.id, changes));
   await writeSnapshots(tx, [owner.id]);
   await updateListings(collection, changes);
+  await updateCollectionScores(collection, changes);
 }

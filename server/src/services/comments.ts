@@ -8,15 +8,16 @@ import {
 } from "@shelfpark/contract";
 import type { Context } from "../context";
 import { pageNewestFirst } from "../db/newestFirst";
-import { ApiError, IdTakenError } from "../errors";
+import { ApiError, IdTakenError, NotFoundError } from "../errors";
 import {
   deleteCommentRow,
   findComment,
+  findCommentAuthor,
   insertComment,
   selectComments,
   type CommentRow,
 } from "../models/comments";
-import { deleteCommentNotification } from "../models/notifications";
+import { retirePost, wasPostDeleted } from "../models/deletedPosts";
 import { requireVisibleCar } from "./cars";
 import { notify } from "./notifications";
 import { reactToCar } from "./reactions";
@@ -56,6 +57,7 @@ export function createComment(
 ): Promise<Comment> {
   return reactToCar(ctx.db, authorId, carId, async (tx, { ownerId }) => {
     if (await insertComment(tx, { id, carId, authorId, text })) {
+      if (await wasPostDeleted(tx, id)) throw new NotFoundError("comment");
       await notify(tx, ownerId, {
         type: "comment",
         actorId: authorId,
@@ -76,13 +78,14 @@ export function deleteComment(
   commentId: string,
 ): Promise<void> {
   return reactToCar(db, viewerId, carId, async (tx, { ownerId }) => {
-    const comment = await findComment(tx, viewerId, carId, commentId);
+    // Across a block too: an owner who blocks a heckler can still take the comment down.
+    const comment = await findCommentAuthor(tx, carId, commentId);
     if (!comment) return;
     if (!mayDeleteComment(viewerId, comment, ownerId)) {
       const message = "Only its author or the car's owner can delete a comment.";
       throw new ApiError(403, "forbidden", message);
     }
     await deleteCommentRow(tx, commentId);
-    await deleteCommentNotification(tx, commentId);
+    await retirePost(tx, commentId);
   });
 }

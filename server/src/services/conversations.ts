@@ -19,8 +19,8 @@ import {
   sumUnreadMessages,
 } from "../models/conversations";
 import { findMessages, type MessageRange } from "../models/messages";
-import { findVisibleUser } from "../models/users";
 import { toConversation, toMessage } from "./chatViews";
+import { requireVisibleUser } from "./profile";
 
 const TOP_OF_LIST = ["infinity", "00000000-0000-0000-0000-000000000000"] as const;
 
@@ -98,7 +98,7 @@ export async function startConversation(
   otherId: string,
 ): Promise<OpenConversation> {
   if (otherId === openerId) throw new RuleError("own_account", "You can't message yourself.");
-  if (!(await findVisibleUser(ctx.db, openerId, otherId))) throw new NotFoundError("collector");
+  await requireVisibleUser(ctx.db, openerId, otherId);
   return openConversation(ctx, openerId, await ensureConversation(ctx.db, openerId, otherId));
 }
 

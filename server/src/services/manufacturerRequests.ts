@@ -8,6 +8,7 @@ import {
 } from "@shelfpark/contract";
 import type { Context } from "../context";
 import type { Transaction } from "../db/database";
+import { pageNewestFirst } from "../db/newestFirst";
 import { decodeCursor, seqPosition, toPage } from "../db/paging";
 import { IdTakenError, RuleError } from "../errors";
 import { holdCatalog } from "../models/catalogWrites";
@@ -73,13 +74,12 @@ export function requestManufacturer(
   });
 }
 
-export async function listOwnRequests(
+export function listOwnRequests(
   { db }: Context,
   userId: string,
-  { cursor, limit }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<ManufacturerRequest>> {
-  const rows = await selectOwnRequests(db, userId, decodeCursor(cursor, seqPosition), limit);
-  return toPage(rows, limit, ({ seq }) => seq, toRequest);
+  return pageNewestFirst(query, (window) => selectOwnRequests(db, userId, window), toRequest);
 }
 
 export async function listRequestQueue(

@@ -1,7 +1,15 @@
-import { ranksCars, type Ranking, type RankingEntry, type RankingQuery } from "@shelfpark/contract";
+import {
+  isListed,
+  ranksCars,
+  type Ranking,
+  type RankingEntry,
+  type RankingQuery,
+} from "@shelfpark/contract";
 import type { Context } from "../context";
+import type { CarRecord } from "../db/tables/collections";
 import { deleteOlderRuns, fillRun, finishRun, startRun } from "../models/rankingRuns";
 import {
+  addToScore,
   findComputedAt,
   selectRankedCars,
   selectRankedUsers,
@@ -9,6 +17,7 @@ import {
   type WantedRanking,
 } from "../models/rankings";
 import { toCar } from "./carViews";
+import type { CarChange, OpenCollection } from "./collection";
 import { toUserSummary } from "./userViews";
 
 /** Builds a new run beside the one being read, and then switches over, so that no read waits. */
@@ -17,6 +26,23 @@ export async function recomputeRankings({ db }: Pick<Context, "db">): Promise<vo
   await fillRun(db, run);
   await finishRun(db, run);
   await deleteOlderRuns(db);
+}
+
+/** A ranked collection's count follows its cars, so that one made private leaves it at once. */
+export async function updateCollectionScores(
+  { tx, owner }: OpenCollection,
+  changes: CarChange[],
+): Promise<void> {
+  const net = new Map<string, number>();
+  const add = (car: CarRecord | undefined, sign: 1 | -1): void => {
+    const list = car && isListed(car) && car.manufacturerId;
+    if (list) net.set(list, (net.get(list) ?? 0) + sign);
+  };
+  for (const { before, after } of changes) {
+    add(before, -1);
+    add(after, 1);
+  }
+  for (const [list, change] of net) if (change !== 0) await addToScore(tx, owner.id, list, change);
 }
 
 type PlacedEntry = RankingEntry & Placing;
@@ -49,7 +75,9 @@ export async function getRanking(
   const entriesIn = (wanted: Placing["part"]): RankingEntry[] =>
     entries.flatMap(({ part, ...entry }) => (part === wanted ? entry : []));
   // Numbered afresh, as a gap would tell of a block or of a car made private.
-  const items = entriesIn("top").map((entry, index) => ({ ...entry, place: index + 1 }));
+  const items = entriesIn("top")
+    .sort((a, b) => b.score - a.score)
+    .map((entry, index) => ({ ...entry, place: index + 1 }));
   return {
     items,
     nextCursor: null,

@@ -8,8 +8,8 @@ import {
 } from "@shelfpark/contract";
 import type { Context } from "../context";
 import { decodeCursor, seqPosition, toPage } from "../db/paging";
-import { ApiError, IdTakenError } from "../errors";
-import { deleteCommentNotification } from "../models/notifications";
+import { ApiError, IdTakenError, NotFoundError } from "../errors";
+import { retirePost, wasPostDeleted } from "../models/deletedPosts";
 import { deleteReplyRow, findReply, insertReply, selectReplies } from "../models/replies";
 import { lockThread } from "../models/threads";
 import { toReply } from "./boardViews";
@@ -44,6 +44,7 @@ export function createReply(
     const thread = await requireThread({ ...ctx, db: tx }, authorId, threadId);
     // A resend is answered even if the thread has been closed since.
     if (await insertReply(tx, { ...post, id, threadId, authorId })) {
+      if (await wasPostDeleted(tx, id)) throw new NotFoundError("reply");
       if (!thread.authorId || isThreadClosed(thread)) {
         throw new ApiError(403, "read_only", "This thread takes no more replies.");
       }
@@ -76,7 +77,7 @@ export function deleteReply(
       throw new ApiError(403, "forbidden", "Only its author can delete a reply.");
     }
     await deleteReplyRow(tx, reply);
-    await deleteCommentNotification(tx, id);
+    await retirePost(tx, id);
     await discardMedia(tx, reply.photoKeys);
   });
 }

@@ -1,7 +1,7 @@
-import { emailSchema, type Me } from "@shelfpark/contract";
+import type { Me } from "@shelfpark/contract";
 import type { Context } from "../context";
 import type { Database, Transaction } from "../db/database";
-import { ApiError, InputError, RuleError, SetupError } from "../errors";
+import { ApiError, InputError, RuleError } from "../errors";
 import {
   findBestPurchase,
   savePurchase,
@@ -9,7 +9,8 @@ import {
   updateDuePurchase,
   type PurchaseRow,
 } from "../models/purchases";
-import { findUserByEmail, lockUser, updateUser, type UserRow } from "../models/users";
+import { lockUser, updateUser, type UserRow } from "../models/users";
+import { accountNamedByOperator } from "./admins";
 import type { Purchase } from "./billingProvider";
 import { lockAccount } from "./profile";
 import { toMe } from "./userViews";
@@ -59,9 +60,7 @@ export async function claimPurchase(ctx: Context, userId: string, proof: string)
 
 /** Replaces the account's earlier grant, so a date in the past takes that back. */
 export async function grantSubscription(db: Database, email: string, until: Date): Promise<void> {
-  const user = await findUserByEmail(db, emailSchema.safeParse(email).data ?? "");
-  if (!user)
-    throw new SetupError(`No account has the address ${email}. Its owner must sign in first.`);
+  const user = await accountNamedByOperator(db, email);
   const standing = until > new Date() ? ({ status: "active", renewsAt: until } as const) : ENDED;
   await addPurchase(db, { id: `grant:${user.id}`, userId: user.id, proof: null, ...standing });
 }

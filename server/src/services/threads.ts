@@ -3,6 +3,7 @@ import type { NewThread, Page, PageQuery, Thread } from "@shelfpark/contract";
 import type { Context } from "../context";
 import { decodeCursor, momentPosition, toPage } from "../db/paging";
 import { ApiError, IdTakenError, NotFoundError } from "../errors";
+import { retirePost, wasPostDeleted } from "../models/deletedPosts";
 import {
   blankThread,
   deleteThreadRow,
@@ -47,6 +48,7 @@ export function createThread(
   return ctx.db.transaction().execute(async (tx) => {
     await requireBoard(tx, boardId);
     if (await insertThread(tx, { ...post, id, boardId, authorId })) {
+      if (await wasPostDeleted(tx, id)) throw new NotFoundError("thread");
       await attachMedia(tx, { id, ownerId: authorId, purpose: "board" }, post.photoKeys);
     }
     const thread = await findThread(tx, authorId, id);
@@ -66,5 +68,6 @@ export function deleteThread({ db }: Context, viewerId: string, id: string): Pro
     if (await hasRepliesByOthers(tx, id, viewerId)) await blankThread(tx, id);
     else await discardMedia(tx, await deleteThreadRow(tx, id));
     await discardMedia(tx, thread.photoKeys);
+    await retirePost(tx, id);
   });
 }

@@ -1,9 +1,7 @@
 import type { Me, User, UserSummary } from "@shelfpark/contract";
 import type { Context } from "../context";
-import type { UserRow } from "../models/users";
+import type { UserRow, UserSummaryRow } from "../models/users";
 import { publicPhoto } from "./photoAccess";
-
-export type UserSummaryRow = Pick<UserRow, "id" | "handle" | "avatarKey" | "country">;
 
 export function toUserSummary(ctx: Context, user: UserSummaryRow): UserSummary {
   return {

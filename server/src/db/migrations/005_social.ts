@@ -44,6 +44,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on comments ("carId", seq);
     create index on comments ("authorId", seq);
 
+    -- The ids of comments, threads and replies, so that a late resend brings none of them back.
+    create table "deletedPosts" (
+      id uuid primary key,
+      "deletedAt" timestamptz(3) not null default now()
+    );
+
     create table notifications (
       id uuid primary key default gen_random_uuid(),
       seq bigint generated always as identity,

@@ -19,6 +19,7 @@ export interface SocialTables {
     removed: Generated<boolean>;
     createdAt: Generated<Date>;
   };
+  deletedPosts: { id: string; deletedAt: Generated<Date> };
   notificationMarks: { userId: string; readSeq: number };
   notifications: {
     id: Generated<string>;

@@ -1,4 +1,0 @@
-import { purgeAccountsJob } from "../services/accountPurge";
-import type { Job } from "./job";
-
-export const accountJobs: Job[] = [purgeAccountsJob];

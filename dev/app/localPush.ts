@@ -7,7 +7,7 @@ function deliverPush(message: PushMessage): void {
 }
 
 /**
- * Shows nothing outside the app. While a user is registered, `deliverPush({ type, targetId,
+ * Shows nothing outside the app. While a user is registered, `deliverPush({ id, type, targetId,
  * opened })` in the JavaScript console plays a push's arrival, or a tap on one.
  */
 export const localPush: PushService = {

@@ -128,9 +128,17 @@ test("one's own cars show fresh likes, a removal, and a queued car that can be d
     .set({ removed: true, listed: false })
     .where("id", "=", removed.id)
     .execute();
+  await site.db
+    .updateTable("media")
+    .set({ hidden: true })
+    .where("key", "in", removed.photoKeys)
+    .execute();
   const page = await openApp(ann);
 
+  await expect(button(page, /^Nissan Micra/).locator("img")).toHaveJSProperty("naturalWidth", 64);
   await button(page, /^Nissan Micra/).click();
+  const fullPhoto = button(page, "View photo 1").locator("img[src*='full.jpg']");
+  await expect(fullPhoto).toHaveJSProperty("naturalWidth", 64);
   await expect(button(page, "Delete")).toBeVisible();
   await expect(shown(page, "Removed by moderator")).toBeVisible();
   await expect(button(page, "Edit")).toHaveCount(0);

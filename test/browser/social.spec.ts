@@ -107,7 +107,7 @@ test("a collector is sorted through, followed, blocked and unblocked", async ({
   await fan.getByRole("dialog").getByRole("button", { name: "Unblock" }).click();
   await expect(text(fan, "You haven't blocked anyone")).toBeVisible();
 
-  await fan.evaluate(`deliverPush({ type: "follow", targetId: "${ann.id}", opened: true })`);
+  await fan.goto(`${site.url}/app/${profile}`);
   await expect(button(fan, "0 Followers")).toBeVisible();
 });
 

@@ -7,6 +7,7 @@ import { useProvided } from "../utils/useProvided";
 import { wait } from "../utils/wait";
 import { openCollection, type Collection } from "./collection/collection";
 import { deviceFor } from "./platform/accountDevice";
+import { discardDownloads } from "./platform/downloads";
 import { persistQueries, restoreQueries } from "./storage/persistedQueries";
 import { openStorage, type Storage } from "./storage/storage";
 import { openStoredValues, type StoredValues } from "./storage/storedValues";
@@ -54,6 +55,8 @@ export async function openAccount(
     if (why === "deleted") await storage.wipe().catch(() => undefined);
     await clearSession(userId);
     onLeft(why);
+    // The last export holds private cars and prices, outside the account's own folders.
+    discardDownloads();
   }
 
   const values = openStoredValues(storage);

@@ -20,6 +20,8 @@ export interface SubscriptionService {
 }
 
 export interface PushMessage {
+  /** The notification's. */
+  id: string;
   type: NotificationType;
   targetId: string;
   /** The user tapped it, as opposed to its arriving while the app is open. */

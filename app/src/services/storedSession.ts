@@ -1,7 +1,11 @@
 import type { Tokens } from "@shelfpark/contract";
+import { createLock } from "../utils/lock";
 import { secrets } from "./platform/secrets";
 
 const KEY = "shelfpark.session";
+
+// Or else a refresh that ends during a sign-out would write the session back.
+const oneAtATime = createLock();
 
 export interface Session {
   userId: string;
@@ -23,10 +27,16 @@ export async function loadTokens(userId: string): Promise<Tokens | undefined> {
   return session?.userId === userId ? session.tokens : undefined;
 }
 
-export async function replaceTokens(userId: string, tokens: Tokens): Promise<void> {
-  if (await loadTokens(userId)) await saveSession({ userId, tokens });
+function whileSignedIn(userId: string, change: () => Promise<void>): Promise<void> {
+  return oneAtATime(async () => {
+    if (await loadTokens(userId)) await change();
+  });
 }
 
-export async function clearSession(userId: string): Promise<void> {
-  if (await loadTokens(userId)) await secrets.remove(KEY);
+export function replaceTokens(userId: string, tokens: Tokens): Promise<void> {
+  return whileSignedIn(userId, () => saveSession({ userId, tokens }));
+}
+
+export function clearSession(userId: string): Promise<void> {
+  return whileSignedIn(userId, () => secrets.remove(KEY));
 }

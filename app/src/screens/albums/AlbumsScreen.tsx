@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { Button } from "../../components/Button";
 import { AlbumNameDialog } from "../../components/cars/AlbumNameDialog";
+import { RefusedChange } from "../../components/RefusedChange";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/types";
 import { useShelf } from "../../services/collection/hooks";
@@ -18,6 +19,7 @@ export function AlbumsScreen({ navigation }: ScreenProps<"Albums">): ReactElemen
       title="Albums"
       footer={<Button icon="add" label="New album" onPress={() => setNaming(true)} />}
     >
+      <RefusedChange about="albums" />
       <ShelfList
         items={summaries}
         renderItem={(album) => <AlbumCard album={album} onPress={() => open(album.id)} />}

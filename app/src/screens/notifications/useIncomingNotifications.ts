@@ -1,11 +1,11 @@
 import type { Notification } from "@shelfpark/contract";
-import type { QueryKey } from "@tanstack/react-query";
+import { noop, type QueryKey } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 import { boardsKey, threadKey } from "../../api/boards";
 import { carKey } from "../../api/cars";
 import { commentsKey } from "../../api/comments";
 import { meKey } from "../../api/me";
-import { notificationsKey } from "../../api/notifications";
+import { notificationsKey, useMarkNotificationsRead } from "../../api/notifications";
 import { collectorKey } from "../../api/profiles";
 import { readAfresh } from "../../api/readAfresh";
 import { useSocketEvent } from "../../api/socketEvents";
@@ -29,6 +29,7 @@ export function useIncomingNotifications(): void {
   const { queryClient, userId } = useAccount();
   const { push } = useServices();
   const navigation = useAppNavigation();
+  const markRead = useMarkNotificationsRead();
 
   function refresh(news?: News): void {
     for (const queryKey of [notificationsKey, ...(news ? outdatedBy(news, userId) : [])]) {
@@ -45,7 +46,10 @@ export function useIncomingNotifications(): void {
 
   const onPush = useEffectEvent((message: PushMessage) => {
     refresh(message);
-    if (message.opened) openTarget(navigation, message);
+    if (!message.opened) return;
+    openTarget(navigation, message);
+    // Offline it stays unread, which loses nothing.
+    markRead(message.id).catch(noop);
   });
   useEffect(() => push && startPush(push, userId, (message) => onPush(message)), [push, userId]);
 }

@@ -4,6 +4,7 @@ import { useSentRequests } from "../../api/manufacturerRequests";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
 import { QueryList } from "../../components/QueryList";
+import { RefusedChange } from "../../components/RefusedChange";
 import { Screen } from "../../components/Screen";
 import { spacing } from "../../constants/theme";
 import { useQueuedRequests } from "../../services/collection/hooks";
@@ -27,6 +28,7 @@ export function RequestsScreen(): ReactElement {
       title="My requests"
       footer={<Button label="Request a manufacturer" onPress={() => setAsking(true)} />}
     >
+      <RefusedChange about="requests" />
       <QueryList
         query={requests}
         ListHeaderComponent={

@@ -9,7 +9,10 @@ import { keepSendingMessages, OUTBOX, type OutboxParts, type UnsentMessage } fro
 
 function startOutbox(messages: Partial<UnsentMessage>[]) {
   const values = openStoredValues({ write: async () => {} } as unknown as Storage);
-  void values.set(OUTBOX, messages);
+  void values.set(
+    OUTBOX,
+    messages.map((message) => ({ conversationId: "chat", ...message })),
+  );
   const events = new EventEmitter();
   const sent: SendFrame[] = [];
   const uploadPhoto = vi.fn(async (key: string) => `uploaded ${key}`);
@@ -57,7 +60,12 @@ test("a message is resent on each new line until acknowledged, and none overtake
   await outbox.acknowledge("b");
 
   expect(outbox.sent.map(({ id }) => id).join("")).toBe("aaaaaab");
-  expect(outbox.sent[5]).toEqual({ type: "message.send", id: "a", imageKey: "uploaded photo" });
+  expect(outbox.sent[5]).toEqual({
+    type: "message.send",
+    id: "a",
+    conversationId: "chat",
+    imageKey: "uploaded photo",
+  });
   expect(outbox.uploadPhoto).toHaveBeenCalledOnce();
   expect(outbox.unsent()).toEqual([]);
 });

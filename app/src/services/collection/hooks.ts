@@ -8,7 +8,7 @@ import { collectionKey } from "./cache";
 import type { Collection } from "./collection";
 import { hasFailed } from "./queue";
 import type { Copy } from "./storedCopy";
-import type { Shelf, ShelfCar } from "./types";
+import type { Refusal, Shelf, ShelfCar } from "./types";
 import type { View } from "./view";
 
 export function collectionQuery({ cache }: Collection): UseQueryOptions<Copy> {
@@ -53,6 +53,10 @@ export function useUnsentCount(): number {
 /** The names of the manufacturers whose requests are not sent yet. */
 export function useQueuedRequests(): string[] {
   return useView((view) => view.requestedNames);
+}
+
+export function useRefusals(): Refusal[] {
+  return useView((view) => view.refusals);
 }
 
 /** `sync` fetches what changed on the server and gives failed uploads another go. */

@@ -3,7 +3,7 @@ import { isAboutCar, isDeletion, type Change } from "./changes";
 import { deliver, type DeliveryParts } from "./delivery";
 import type { Line } from "./queue";
 import { RetriesUsedError, withRetries, type RetryParts } from "./retries";
-import { dueSteps, type Step } from "./steps";
+import { dueSteps, withLaterEdits, type Step } from "./steps";
 import type { CollectionEvent, Parking } from "./types";
 
 // Settling redraws the collection, so a bulk edit settles about once a second, not once a car.
@@ -25,11 +25,16 @@ function judge({ report }: SenderParts, change: Change, error: unknown): Outcome
   if (!(error instanceof ApiError)) throw error;
   if (error.status === 401 || error.code === "suspended") throw error;
   if (error.status === 404) return isAboutCar(change) && !isDeletion(change) ? DELETED : "done";
-  if (isAboutCar(change)) {
-    return { state: error.status === 402 ? "needsSubscription" : "refused", reason: error.message };
-  }
-  report({ type: "problem", message: error.message });
-  return "done";
+  if (!isAboutCar(change)) report({ type: "problem", message: error.message });
+  return { state: error.status === 402 ? "needsSubscription" : "refused", reason: error.message };
+}
+
+function deliverOrMend(parts: SenderParts, step: Step): Promise<boolean> {
+  return deliver(parts, step).catch((error: unknown) => {
+    const mended = error instanceof ApiError && error.status === 400 && withLaterEdits(step);
+    if (!mended) throw error;
+    return deliver(parts, mended);
+  });
 }
 
 async function sendBatch(parts: SenderParts, steps: Step[]): Promise<void> {
@@ -38,7 +43,7 @@ async function sendBatch(parts: SenderParts, steps: Step[]): Promise<void> {
   const parked: [Line, Parking][] = [];
   const deadline = Date.now() + BATCH_MS;
   for (const step of steps) {
-    const outcome = await withRetries(parts, () => deliver(parts, step)).then(
+    const outcome = await withRetries(parts, () => deliverOrMend(parts, step)).then(
       (hasArrived): Outcome => (hasArrived ? "done" : "overtaken"),
       (error: unknown) => judge(parts, step.change, error),
     );

@@ -1,4 +1,5 @@
 import type { AlbumInfo, OwnCar } from "@shelfpark/contract";
+import type { Change } from "./changes";
 
 /** Why a change is set aside until the collector acts. */
 export interface Parking {
@@ -24,6 +25,12 @@ export interface Shelf {
   albums: AlbumInfo[];
   /** False until every car has been read from the device or, the first time, downloaded. */
   isComplete: boolean;
+}
+
+/** A parked change to an album or a request. A car's shows on the car. */
+export interface Refusal {
+  change: Change;
+  reason: string;
 }
 
 export type CollectionEvent =

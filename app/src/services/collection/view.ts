@@ -3,7 +3,7 @@ import { replaceEqualDeep } from "@tanstack/react-query";
 import { applyToAlbums, applyToCar, isAboutCar, isDeletion } from "./changes";
 import type { Line } from "./queue";
 import type { Copy } from "./storedCopy";
-import type { Pending, Shelf, ShelfCar } from "./types";
+import type { Pending, Refusal, Shelf, ShelfCar } from "./types";
 
 /** What screens show: the server's copy with the queue laid over it. */
 export interface View {
@@ -12,6 +12,7 @@ export interface View {
   unsentCount: number;
   queuedPosts: number;
   requestedNames: string[];
+  refusals: Refusal[];
 }
 
 export interface Sources {
@@ -66,6 +67,12 @@ function cancelsOut({ changes }: Line): boolean {
   return ["addCar", "createAlbum"].includes(changes[0].kind) && changes.slice(-1).some(isDeletion);
 }
 
+function refusalOf({ changes: [change], parking }: Line): Refusal | [] {
+  return parking?.state === "refused" && !isAboutCar(change)
+    ? { change, reason: parking.reason }
+    : [];
+}
+
 /** Whatever is equal to its counterpart in the view before stays the same object. */
 export function buildView(sources: Sources, before: View | undefined): View {
   const { copy } = sources;
@@ -81,7 +88,9 @@ export function buildView(sources: Sources, before: View | undefined): View {
   const posts = [...queued].filter(
     ([id, car]) => hasPhotos(car) && !hasPhotos(synced.byId.get(id)),
   );
-  const names = changes.flatMap((one) => (one.kind === "requestManufacturer" ? one.name : []));
+  const names = lines.flatMap(({ changes: [one], parking }) =>
+    one.kind === "requestManufacturer" && parking?.state !== "refused" ? one.name : [],
+  );
 
   return {
     shelf: {
@@ -93,6 +102,7 @@ export function buildView(sources: Sources, before: View | undefined): View {
     unsentCount: lines.filter((line) => !cancelsOut(line)).length,
     queuedPosts: posts.length,
     requestedNames: replaceEqualDeep(before?.requestedNames, names),
+    refusals: replaceEqualDeep(before?.refusals, lines.flatMap(refusalOf)),
   };
 }
 

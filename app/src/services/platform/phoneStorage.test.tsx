@@ -59,7 +59,7 @@ test("tokens are kept in the secure store alone, and one account can't touch ano
   await replaceTokens("bob", { accessToken: "late", refreshToken: "late" });
   await clearSession("bob");
   expect([await loadTokens("ann"), await loadTokens("bob")]).toEqual([tokens, undefined]);
-  await clearSession("ann");
+  await Promise.all([clearSession("ann"), replaceTokens("ann", tokens)]);
   expect(await loadSession()).toBeUndefined();
 });
 
@@ -95,4 +95,12 @@ test("accounts share nothing on a phone, and wiping one leaves the other", async
     "dan",
     ["dan.jpg"],
   ]);
+});
+
+test("thousands of records are read back, and one that Android couldn't read is refused", async () => {
+  const storage = openStorage(deviceFor("eve"));
+  const records = Array.from({ length: 1201 }, (_, at): [string, number] => [`queue/${at}`, at]);
+  await storage.write(records);
+  await expect(storage.write([["value/list", "車".repeat(700_000)]])).rejects.toThrow("no room");
+  expect(Object.fromEntries(await storage.readAll(""))).toEqual(Object.fromEntries(records));
 });

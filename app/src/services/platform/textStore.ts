@@ -3,6 +3,11 @@ import { createStore, delMany, getMany, keys as allKeys, setMany } from "idb-key
 import { Platform } from "react-native";
 import type { TextStore } from "../storage/device";
 
+// Android writes an entry of over 2 MB, but then fails every read that includes it.
+const MAX_ENTRY_CHARACTERS = 600_000;
+// `multiGet` compares each key with every other, and a bulk edit queues thousands.
+const KEYS_PER_READ = 500;
+
 function onPhone(place: string): TextStore {
   const prefix = `${place}/`;
   const placed = (keys: string[]): string[] => keys.map((key) => prefix + key);
@@ -11,8 +16,20 @@ function onPhone(place: string): TextStore {
       const own = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
       return own.map((key) => key.slice(prefix.length));
     },
-    get: async (keys) => (await AsyncStorage.multiGet(placed(keys))).map(([, text]) => text),
-    set: (entries) => AsyncStorage.multiSet(entries.map(([key, text]) => [prefix + key, text])),
+    async get(keys) {
+      const texts: (string | null)[] = [];
+      for (let start = 0; start < keys.length; start += KEYS_PER_READ) {
+        const found = await AsyncStorage.multiGet(placed(keys.slice(start, start + KEYS_PER_READ)));
+        texts.push(...found.map(([, text]) => text));
+      }
+      return texts;
+    },
+    async set(entries) {
+      if (entries.some(([, text]) => text.length > MAX_ENTRY_CHARACTERS)) {
+        throw new Error("An entry is too large to be read back.");
+      }
+      await AsyncStorage.multiSet(entries.map(([key, text]) => [prefix + key, text]));
+    },
     remove: (keys) => AsyncStorage.multiRemove(placed(keys)),
     // A phone runs one copy of the app, so nothing else writes.
     watch: () => () => undefined,

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import http from "node:http";
+import { json } from "node:stream/consumers";
 import { routes } from "@shelfpark/contract";
 import { handlers } from "@shelfpark/server/routes/index";
 import { expect, test } from "vitest";
@@ -101,4 +102,18 @@ test("a part's name can't build a huge list", async () => {
   expect(await (await signUp(site)).refusal(routes.uploadMedia, upload)).toMatchObject({
     code: "malformed_upload",
   });
+});
+
+test("calls that offer to upgrade to HTTP/2 are answered as they are, on one connection", async () => {
+  const headers = {
+    authorization: `Bearer ${(await signUp(site)).accessToken}`,
+    "content-type": "application/json",
+    connection: "Upgrade, keep-alive",
+    upgrade: "h2c",
+  };
+  for (const name of ["Rally", "Vans"]) {
+    const call = http.request(`${site.url}/albums`, { method: "POST", headers });
+    const [response] = await once(call.end(JSON.stringify({ name }).padStart(90_000)), "response");
+    expect(await json(response)).toMatchObject({ name });
+  }
 });

@@ -1,10 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { routes } from "@shelfpark/contract";
+import { CAR_SORTS, routes } from "@shelfpark/contract";
 import { recomputeRankings } from "@shelfpark/server/services/rankings";
+import { alertWishersJob } from "@shelfpark/server/services/wishes";
 import { DefaultQueryExecutor } from "kysely";
 import { expect, test, vi } from "vitest";
 import { replyTo, startThread } from "../support/boards";
 import { signUp } from "../support/collectors";
+import { jobFinished } from "../support/jobs";
 import { siteForTests } from "../support/siteForTests";
 import { openSocket } from "../support/socket";
 
@@ -19,10 +21,12 @@ const ownersAlone = {
   privateNote: "Overpaid",
 };
 const sale = { id: randomUUID(), price: "7002.02", currency: "USD", soldOn: "1988-07-06" };
+const album = await ann.call(routes.createAlbum, { body: { name: "AnnsAlbum" } });
 const addCar = (model, fields) =>
-  ann.addCar({ model, currentValue: "7003.03", ...ownersAlone, ...fields });
+  ann.addCar({ model, currentValue: "7003.03", albumIds: [album.id], ...ownersAlone, ...fields });
 
 // Others meet each car while it is public, so that chats, notifications and rankings refer to it.
+await bob.addCar({ model: "Private Car", owned: false });
 const cars = [
   await addCar("ShownCar", { quantity: 2, askingPrice: "7004.04" }),
   await addCar("PrivateCar", { forSale: true, askingPrice: "1" }),
@@ -54,6 +58,7 @@ for (const fan of [bob, cat, ...crowd]) {
   conversations.push(conversation);
 }
 await recomputeRankings(site);
+await jobFinished(site.db, alertWishersJob);
 
 await ann.call(routes.recordSale, { params: cars[0], body: sale });
 await ann.call(routes.updateCar, { params: cars[1], body: { private: true } });
@@ -74,8 +79,15 @@ const ids = [
   ...conversations,
 ].map(({ id }) => ({ id }));
 const QUERIES = {
-  "/cars": [{}, { forSale: true }, { following: true }, ...cars.map(({ model }) => ({ q: model }))],
+  "/cars": [
+    {},
+    { forSale: true },
+    { following: true },
+    { wishlist: true },
+    ...cars.map(({ model }) => ({ q: model })),
+  ],
   "/users": [{ q: "ann" }, { q: "fan" }],
+  "/users/:id/cars": CAR_SORTS.map((sort) => ({ sort })),
   "/rankings": [
     {},
     { type: "liked_30_days" },
@@ -107,7 +119,9 @@ test("no route shows another collector what is the owner's alone", async () => {
     sale.soldOn,
     "7004.04",
     ann.email,
-    ...cars.slice(1).map(({ model }) => model),
+    album.id,
+    album.name,
+    ...cars.slice(1).flatMap(({ id, model }) => [id, model]),
     cars[1].photoKeys[0],
   ];
   expect(await foundBy(ann, secrets)).toEqual(secrets);
@@ -132,7 +146,7 @@ test.each([
   expect(await foundBy(bob, content)).toEqual([]);
   // The conversation stays as evidence, and the list of blocks has to name whom it can unblock.
   const elsewhere = reads.filter(({ route }) => !/^\/(conversations|blocks)/.test(route.path));
-  expect(await foundBy(bob, [ann.handle], elsewhere)).toEqual([]);
+  expect(await foundBy(bob, [ann.handle, ann.id], elsewhere)).toEqual([]);
   await blocker.call(routes.unblockUser, { params: blocked });
 });
 

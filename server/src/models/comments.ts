@@ -3,7 +3,7 @@ import type { Database, Transaction } from "../db/database";
 import type { SeqWindow } from "../db/newestFirst";
 import type { Tables } from "../db/tables";
 import { addToCarCounter } from "./reactions";
-import type { AuthorColumns } from "./users";
+import { userOf, type AuthorColumns, type UserRow } from "./users";
 import { userVisibleTo } from "./visibility";
 
 export type CommentRow = Selectable<Tables["comments"]> & AuthorColumns;
@@ -12,14 +12,14 @@ function visibleComments(
   db: Database,
   viewerId: string,
   carId: string,
-): SelectQueryBuilder<Tables, "comments" | "users", CommentRow> {
+): SelectQueryBuilder<Tables & { author: UserRow }, "comments" | "author", CommentRow> {
   return db
     .selectFrom("comments")
-    .innerJoin("users", "users.id", "comments.authorId")
+    .crossJoinLateral(userOf("comments.authorId").as("author"))
     .selectAll("comments")
-    .select(["users.handle", "users.avatarKey", "users.country"])
+    .select(["handle", "avatarKey", "country"])
     .where("comments.carId", "=", carId)
-    .where(userVisibleTo(viewerId, "users"));
+    .where(userVisibleTo(viewerId, "author"));
 }
 
 export function selectComments(

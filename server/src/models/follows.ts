@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import type { Database, Transaction } from "../db/database";
 import type { SeqWindow } from "../db/newestFirst";
-import type { UserSummaryRow } from "./users";
+import { userOf, type UserSummaryRow } from "./users";
 import { userVisibleTo } from "./visibility";
 
 export type ListedUserRow = UserSummaryRow & {
@@ -84,10 +84,10 @@ export function selectFollows(
   const isFollowers = side === "followers";
   return db
     .selectFrom("follows")
-    .innerJoin("users", "users.id", isFollowers ? "follows.followerId" : "follows.followeeId")
+    .crossJoinLateral(userOf(isFollowers ? "followerId" : "followeeId").as("other"))
     .select(["id", "handle", "avatarKey", "country", "follows.seq"])
     .where(isFollowers ? "followeeId" : "followerId", "=", userId)
-    .where(userVisibleTo(viewerId, "users"))
+    .where(userVisibleTo(viewerId, "other"))
     .where("follows.seq", "<", before)
     .orderBy("follows.seq", "desc")
     .limit(limit)

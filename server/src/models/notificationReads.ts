@@ -4,7 +4,7 @@ import type { Database } from "../db/database";
 import type { SeqWindow } from "../db/newestFirst";
 import { preparedQuery } from "../db/prepared";
 import type { Tables } from "../db/tables";
-import type { AuthorColumns } from "./users";
+import { userOf, type AuthorColumns } from "./users";
 import { carVisibleTo, userVisibleTo } from "./visibility";
 
 export interface NotificationRow extends Selectable<Tables["notifications"]>, AuthorColumns {
@@ -24,7 +24,7 @@ function readSeqOf(userId: string): RawBuilder<number> {
 function fromVisibleNotifications(userId: string): RawBuilder<unknown> {
   return sql`
     from notifications
-    join users as actor on actor.id = notifications."actorId"
+    cross join lateral ${userOf("actorId")} as actor
     left join cars on cars.id = notifications."targetId"
     left join users as owner on owner.id = cars."ownerId"
     left join threads on threads.id = notifications."targetId" and not threads.removed

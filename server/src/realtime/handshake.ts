@@ -1,4 +1,4 @@
-import { STATUS_CODES, type IncomingMessage } from "node:http";
+import { STATUS_CODES, type IncomingMessage, type Server } from "node:http";
 import type { Duplex } from "node:stream";
 import { BEARER_PROTOCOL, SOCKET_PATH, type ErrorReply } from "@shelfpark/contract";
 import type { Context, Viewer } from "../context";
@@ -10,6 +10,19 @@ import { bearerToken, verifyToken } from "../services/tokens";
 function accessTokenOf({ headers }: IncomingMessage): string | undefined {
   const [protocol, token] = headers["sec-websocket-protocol"]?.split(",") ?? [];
   return protocol === BEARER_PROTOCOL ? token?.trim() : bearerToken(headers.authorization);
+}
+
+/**
+ * Node hands over every request that offers an upgrade, and Java's client offers HTTP/2 on each
+ * plain call. Such a request goes back to the routes without its offer.
+ */
+export function ignoreUpgrade(http: Server, request: IncomingMessage, bodyStart: Buffer): void {
+  const { method, url, httpVersion, headers, socket } = request;
+  const { upgrade, ...kept } = headers;
+  const lines = Object.entries(kept).map(([name, value]) => `${name}: ${String(value)}\r\n`);
+  const head = `${method} ${url} HTTP/${httpVersion}\r\n${lines.join("")}\r\n`;
+  socket.unshift(Buffer.concat([Buffer.from(head, "latin1"), bodyStart]));
+  http.emit("connection", socket);
 }
 
 export async function authorizeUpgrade(ctx: Context, request: IncomingMessage): Promise<Viewer> {

@@ -8,7 +8,7 @@ import { answerFrame } from "./answers";
 import { Connection } from "./connection";
 import { Connections } from "./connections";
 import { createDelivery } from "./delivery";
-import { authorizeUpgrade, refuseUpgrade } from "./handshake";
+import { authorizeUpgrade, ignoreUpgrade, refuseUpgrade } from "./handshake";
 import { listenForEvents } from "./listener";
 import { toRefusal } from "./refusals";
 
@@ -68,6 +68,9 @@ export async function startRealtime(ctx: Context, http: Server): Promise<Realtim
   }
 
   http.on("upgrade", async (request, stream, head) => {
+    if (request.headers.upgrade?.toLowerCase() !== "websocket") {
+      return ignoreUpgrade(http, request, head);
+    }
     stream.on("error", () => stream.destroy());
     try {
       const viewer = await authorizeUpgrade(ctx, request);

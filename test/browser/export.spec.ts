@@ -54,7 +54,10 @@ test("a collector cancels an export, loses the connection, and at last downloads
   );
 });
 
-test("a suspended collector can still take everything", async ({ openApp, site }) => {
+test("a suspended collector can still export, also on the way to deleting the account", async ({
+  openApp,
+  site,
+}) => {
   const ann = await signUp(site);
   const car = await ann.addCar();
   await updateUser(site.db, ann.id, { suspendedAt: new Date() });
@@ -63,4 +66,10 @@ test("a suspended collector can still take everything", async ({ openApp, site }
   await page.getByRole("radio", { name: "ZIP" }).click();
   const { text } = await downloadWith(page, "Export everything");
   expect(text).toContain(`photos/car/nissan-skyline-gt-r-${car.id}-1.jpg`);
+
+  await button(page, "Back").click();
+  await button(page, "Delete account").click();
+  await button(page, /^Export first/).click();
+  await page.getByRole("radio", { name: "PDF" }).click();
+  expect((await downloadWith(page, "Export inventory")).text).toMatch(/^%PDF/);
 });

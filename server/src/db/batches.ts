@@ -1,7 +1,7 @@
 import { sql, type SelectQueryBuilder } from "kysely";
 
 /** Few enough that turning them into a file holds up no other request. */
-const BATCH_ROWS = 200;
+const BATCH_ROWS = 50;
 
 /**
  * All of a query's rows in the order of `key`, which must be unique among them. Each batch is a

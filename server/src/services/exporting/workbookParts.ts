@@ -7,8 +7,8 @@ export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone=
 export const NAMESPACE = `${SCHEMAS}/spreadsheetml/2006/main`;
 export const SHEET_PART = "xl/worksheets/sheet1.xml";
 
-/** Positions in `cellXfs` below. A `literal` cell stays text even after it is edited. */
-export const STYLES = { plain: 0, title: 1, money: 2, day: 3, literal: 4 } as const;
+/** Positions in `cellXfs` below. The last two stay text even after the cell is edited. */
+export const STYLES = { plain: 0, title: 1, money: 2, day: 3, literal: 4, lines: 5 } as const;
 
 function relationships(targets: Record<string, string>): string {
   const links = Object.entries(targets).map(
@@ -47,12 +47,15 @@ export const FIXED_PARTS = {
     </fills>
     <borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
     <cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
-    <cellXfs count="5">
+    <cellXfs count="6">
       <xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0"/>
       <xf numFmtId="0" fontId="1" fillId="0" borderId="0" xfId="0" applyFont="1"/>
       <xf numFmtId="2" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
       <xf numFmtId="164" fontId="0" fillId="0" borderId="0" xfId="0" applyNumberFormat="1"/>
       <xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0" quotePrefix="1"/>
+      <xf numFmtId="0" fontId="0" fillId="0" borderId="0" xfId="0" quotePrefix="1" applyAlignment="1">
+        <alignment wrapText="1"/>
+      </xf>
     </cellXfs>
     <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
   </styleSheet>`,

@@ -47,6 +47,7 @@ function cell(address: string, kind: OwnColumn["kind"], value: string): string {
   if (kind === "day" && value >= FIRST_SURE_DAY) {
     return numberCell(address, (Date.parse(value) - DAY_ZERO) / DAY_MS, STYLES.day);
   }
+  if (value.includes("\n")) return textCell(address, value, STYLES.lines);
   return textCell(address, value, guardText(value) === value ? STYLES.plain : STYLES.literal);
 }
 

@@ -8,12 +8,31 @@ const { resolve } = createRequire(import.meta.url);
 const UNSHAPED =
   /^[\p{sc=Latn}\p{sc=Grek}\p{sc=Cyrl}\p{sc=Hani}\p{sc=Hira}\p{sc=Kana}\p{sc=Hang}\p{sc=Zyyy}]*$/u;
 
-function sideBySide(font: Font, text: string): GlyphRun {
-  const glyphs = Array.from(text, (character) => {
+interface Glyph {
+  id: number;
+  advanceWidth: number;
+  codePoints: number[];
+}
+
+interface Typeface {
+  font: Font;
+  unitsPerEm: number;
+  glyphOf(character: string): Glyph | undefined;
+}
+
+function glyphFinder(font: Font): Typeface["glyphOf"] {
+  const found = new Map<string, Glyph>();
+  return (character) => {
     const codePoint = character.codePointAt(0) as number;
-    const { id, advanceWidth } = font.glyphForCodePoint(codePoint);
-    return { id, advanceWidth, codePoints: [codePoint] };
-  });
+    if (!found.has(character) && font.hasGlyphForCodePoint(codePoint)) {
+      const { id, advanceWidth } = font.glyphForCodePoint(codePoint);
+      found.set(character, { id, advanceWidth, codePoints: [codePoint] });
+    }
+    return found.get(character);
+  };
+}
+
+function sideBySide(glyphs: Glyph[]): GlyphRun {
   const positions = glyphs.map(({ advanceWidth }) => ({
     xAdvance: advanceWidth,
     yAdvance: 0,
@@ -23,6 +42,7 @@ function sideBySide(font: Font, text: string): GlyphRun {
   return {
     glyphs,
     positions,
+    // pdfkit scales the positions before it asks.
     get advanceWidth() {
       return positions.reduce((sum, { xAdvance }) => sum + xAdvance, 0);
     },
@@ -33,11 +53,13 @@ function sideBySide(font: Font, text: string): GlyphRun {
  * Shaping a word is slow, and pdfkit's cache of shaped words grows with every item number. So the
  * cache is off, and only the scripts that need it are shaped.
  */
-async function openFont(file: string): Promise<Font> {
+async function openFont(file: string): Promise<Typeface> {
   const font = create(await readFile(resolve(file))) as Font;
+  const glyphOf = glyphFinder(font);
   const layout = (text: string): GlyphRun =>
-    UNSHAPED.test(text) ? sideBySide(font, text) : font.layout(text);
-  return Object.create(font, { layout: { value: layout } }) as Font;
+    UNSHAPED.test(text) ? sideBySide([...text].map(glyphOf) as Glyph[]) : font.layout(text);
+  const { unitsPerEm } = font;
+  return { font: Object.create(font, { layout: { value: layout } }) as Font, unitsPerEm, glyphOf };
 }
 
 const [regular, bold, everyScript] = await Promise.all([
@@ -56,14 +78,9 @@ export interface Letter {
 
 /** In the first font that has it, or else as the replacement mark. */
 export function toLetter(character: string, isBold: boolean): Letter {
-  const codePoint = character.codePointAt(0) as number;
-  const font = [isBold ? bold : regular, everyScript].find((font) =>
-    font.hasGlyphForCodePoint(codePoint),
-  );
-  if (!font) return toLetter("\ufffd", isBold);
-  return {
-    text: character,
-    font,
-    width: font.glyphForCodePoint(codePoint).advanceWidth / font.unitsPerEm,
-  };
+  for (const { font, unitsPerEm, glyphOf } of [isBold ? bold : regular, everyScript]) {
+    const glyph = glyphOf(character);
+    if (glyph) return { text: character, font, width: glyph.advanceWidth / unitsPerEm };
+  }
+  return toLetter("\ufffd", isBold);
 }

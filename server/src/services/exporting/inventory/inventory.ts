@@ -12,7 +12,7 @@ import { printNoCars, printTitle, printTotals, TITLE } from "./summary";
 import { loadThumbnail } from "./thumbnails";
 import { formatDay, joinFacts } from "./wording";
 
-const CARS_AT_A_TIME = 10;
+const CARS_AT_A_TIME = 5;
 
 /** With or without a photo, and whether or not others may see them. */
 async function* carsInHand({ cars }: ExportSource): AsyncIterable<CarRow[]> {

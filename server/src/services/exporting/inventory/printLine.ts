@@ -49,7 +49,7 @@ export function printLine(
   { size, color, bold = false }: TextStyle,
 ): void {
   const visible = text.replace(INVISIBLE, "").replace(/\s+/g, " ");
-  const all = Array.from(visible, (character) => toLetter(character, bold));
+  const all = [...visible].map((character) => toLetter(character, bold));
   const letters = isFigure ? all : cutTo(width / SMALLEST_WORDS, all, toLetter("…", bold));
   const fitted = Math.min(size, width / widthOf(letters));
 

@@ -1,7 +1,7 @@
-import AxeBuilder from "@axe-core/playwright";
 import type { Locator, Page } from "@playwright/test";
 import { routes } from "@shelfpark/contract";
 import { signUp, uniqueHandle } from "../support/collectors";
+import { expectAccessible } from "./support/accessibility";
 import { addCarOnScreen, chooseCarAction, searchPicker } from "./support/carForm";
 import { button, expect, field, openTab, test } from "./support/fixtures";
 
@@ -99,10 +99,7 @@ test("search, filters and chips narrow the feed, and every dead end has a way ou
   await field(page, "Year to").fill("1990");
   await button(page, "Apply").click();
   await expect(cards(page)).toHaveText([/Pao/]);
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === "serious" || impact === "critical")).toEqual(
-    [],
-  );
+  await expectAccessible(page);
   await button(page, "Remove 1980–1990").click();
   await expect(cards(page)).toHaveCount(2);
 

@@ -1,7 +1,7 @@
-import AxeBuilder from "@axe-core/playwright";
 import { routes } from "@shelfpark/contract";
 import type { Page } from "@playwright/test";
 import { signUp } from "../support/collectors";
+import { expectAccessible } from "./support/accessibility";
 import { button, expect, field, test } from "./support/fixtures";
 
 const SHEET = `Vitrine im Flur;;;;;
@@ -38,10 +38,7 @@ test("a collector checks a sheet's preview, imports it and finds the cars", asyn
   await button(page, "1:43").click();
   await expect(page.getByText("Line 5: Schuco, Opel")).toBeVisible();
   await expect(button(page, "Import 2 cars")).toBeEnabled();
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === "serious" || impact === "critical")).toEqual(
-    [],
-  );
+  await expectAccessible(page);
 
   await button(page, "Import 2 cars").click();
   await expect(page.getByText("2 cars imported")).toBeVisible();

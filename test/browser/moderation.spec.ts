@@ -94,7 +94,7 @@ test("a moderator removes, dismisses, suspends and tends the catalog", async ({
   await decide(desk, `Reported collector, ${cheat.handle}`, "Suspend");
   await confirm(desk, "Suspend");
 
-  await openTab(desk, "Users");
+  await openTab(desk, "Suspended");
   await button(desk, "Lift").first().click();
   await expect(desk.getByText(`${cheat.handle} is no longer suspended.`)).toBeVisible();
 

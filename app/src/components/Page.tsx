@@ -2,10 +2,12 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use, type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, column, spacing, WIDE_COLUMN_WIDTH } from "../constants/theme";
+import { colors, column, spacing, wideColumn } from "../constants/theme";
 
 export interface PageProps {
   header?: ReactNode;
+  /** Under the header and as wide as it: text tabs, or a slim notice. */
+  subheader?: ReactNode;
   /** Stays at the foot, above the keyboard and the home bar. */
   footer?: ReactNode;
   background?: "page" | "card";
@@ -17,6 +19,7 @@ export interface PageProps {
 /** A whole display's frame: clear of the system's bars and the keyboard, centred when wide. */
 export function Page({
   header,
+  subheader,
   footer,
   background = "page",
   wide,
@@ -25,7 +28,7 @@ export function Page({
   const insets = useSafeAreaInsets();
   const isOverTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottom = isOverTabBar ? 0 : insets.bottom;
-  const width = [column, wide && styles.wide];
+  const width = wide ? wideColumn : column;
   return (
     // The keyboard covers the home bar, so the room kept for that is taken off again.
     <KeyboardAvoidingView
@@ -34,6 +37,7 @@ export function Page({
       style={[styles.fill, { backgroundColor: colors[background] }]}
     >
       {header}
+      {subheader}
       <View style={[styles.fill, width, !footer && { paddingBottom: bottom }]}>{children}</View>
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottom }]}>
@@ -46,7 +50,6 @@ export function Page({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  wide: { maxWidth: WIDE_COLUMN_WIDTH },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.hairline },
   footerContent: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.sm },
 });

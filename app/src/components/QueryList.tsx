@@ -9,8 +9,7 @@ import { ErrorState } from "./ErrorState";
 import { RowsSkeleton } from "./Skeleton";
 import { usePullToRefresh } from "./usePullToRefresh";
 
-interface QueryListProps<Item> extends Omit<FlashListProps<Item>, "data" | "renderItem"> {
-  query: PagedQuery<Item>;
+interface ListProps<Item> extends Omit<FlashListProps<Item>, "data" | "renderItem"> {
   renderItem(item: Item, index: number): ReactElement;
   empty: ReactElement;
   skeleton?: ReactElement;
@@ -39,13 +38,21 @@ function NextPage({ query }: { query: PagedQuery<unknown> }): ReactElement | nul
 }
 
 /** A paged list from the server: virtualised, endless, with pull to refresh and every state. */
-export function QueryList<Item extends { id: string }>({
+export function QueryList<Item extends { id: string }>(
+  props: ListProps<Item> & { query: PagedQuery<Item> },
+): ReactElement {
+  return <QueryRows {...props} rows={props.query.data} />;
+}
+
+/** A QueryList whose caller arranges the query's items into rows. */
+export function QueryRows<Row extends { id: string }>({
   query,
+  rows,
   renderItem,
   empty,
   skeleton = <RowsSkeleton />,
   ...list
-}: QueryListProps<Item>): ReactElement {
+}: ListProps<Row> & { query: PagedQuery<unknown>; rows: Row[] | undefined }): ReactElement {
   const error = useBlockingError(query);
   const refreshControl = usePullToRefresh(query.refetch);
   const placeholder = query.data ? empty : skeleton;
@@ -58,7 +65,7 @@ export function QueryList<Item extends { id: string }>({
 
   return (
     <FlashList
-      data={error ? [] : query.data}
+      data={error ? [] : rows}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => renderItem(item, index)}
       ItemSeparatorComponent={Gap}

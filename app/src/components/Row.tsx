@@ -7,6 +7,8 @@ import { Touchable } from "./Touchable";
 
 interface RowProps {
   title: string;
+  /** One for a handle, which has no space to break at. */
+  titleLines?: number;
   detail?: string;
   icon?: IconName;
   /** In place of an icon: an avatar or a thumbnail. */
@@ -20,6 +22,7 @@ interface RowProps {
 /** A line of a list or a menu. Group rows in a flush Card. */
 export function Row({
   title,
+  titleLines = 2,
   detail,
   icon,
   leading,
@@ -32,7 +35,7 @@ export function Row({
     <>
       {icon ? <Icon name={icon} color={destructive ? "danger" : "text"} /> : leading}
       <View style={styles.words}>
-        <Text color={destructive ? "danger" : "heading"} numberOfLines={2}>
+        <Text color={destructive ? "danger" : "heading"} numberOfLines={titleLines}>
           {title}
         </Text>
         {detail ? (

@@ -55,3 +55,4 @@ export const TOUCH_TARGET = 44;
 export const COLUMN_WIDTH = 640;
 export const WIDE_COLUMN_WIDTH = 1100;
 export const column = { width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" } as const;
+export const wideColumn = { ...column, maxWidth: WIDE_COLUMN_WIDTH } as const;

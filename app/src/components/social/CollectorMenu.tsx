@@ -25,7 +25,7 @@ export function CollectorMenu({
   return (
     <>
       <IconButton
-        icon="ellipsis-vertical"
+        icon="ellipsis-horizontal"
         label={label}
         color="onAccent"
         onPress={() => setShown("menu")}

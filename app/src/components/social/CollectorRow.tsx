@@ -21,6 +21,7 @@ export function CollectorRow({ user, detail, action }: CollectorRowProps): React
     <Card flush>
       <Row
         title={user.handle}
+        titleLines={1}
         detail={detail ?? countryName(user.country)}
         leading={<Avatar user={user} size={48} />}
         trailing={action}

@@ -31,17 +31,19 @@ export function AdminScreen(): ReactElement {
           onPress={() => navigation.navigate("AdminLog")}
         />
       }
+      subheader={
+        <TextTabs
+          active={active}
+          onChange={(tab) => setActive(tab)}
+          tabs={[
+            { key: "requests", label: "Requests", count: counts?.requests },
+            { key: "reports", label: "Reports", count: counts?.reports },
+            { key: "catalog", label: "Catalog" },
+            { key: "suspended", label: "Suspended" },
+          ]}
+        />
+      }
     >
-      <TextTabs
-        active={active}
-        onChange={(tab) => setActive(tab)}
-        tabs={[
-          { key: "requests", label: "Requests", count: counts?.requests },
-          { key: "reports", label: "Reports", count: counts?.reports },
-          { key: "catalog", label: "Catalog" },
-          { key: "suspended", label: "Users" },
-        ]}
-      />
       <Tab />
     </Screen>
   );

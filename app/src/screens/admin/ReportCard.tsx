@@ -36,7 +36,7 @@ function Remarks({
       {lines.map(({ handle, text }, index) => (
         <Text key={index} variant="small">
           <Text variant="smallStrong" color="heading">
-            {handle}
+            {handle}:
           </Text>{" "}
           {text}
         </Text>

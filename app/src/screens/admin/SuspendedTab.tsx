@@ -24,8 +24,8 @@ export function SuspendedTab(): ReactElement {
       renderItem={(user) => (
         <CollectorRow
           user={user}
-          detail={`Suspended ${formatDate(user.suspendedAt)}`}
-          action={<Button variant="outlined" label="Lift" onPress={() => lift(user)} />}
+          detail={`Since ${formatDate(user.suspendedAt)}`}
+          action={<Button variant="text" label="Lift" onPress={() => lift(user)} />}
         />
       )}
       empty={

@@ -48,14 +48,20 @@ export function CarFormScreen({
   ...draft
 }: DraftProps & { title: string; footer: ReactNode; children: ReactNode }): ReactElement {
   return (
-    <Screen title={title} actions={<DiscardDraft {...draft} />} footer={footer}>
-      {draft.form.isResumed && (
-        <Notice
-          slim
-          icon="document-text-outline"
-          message="Your unsaved draft is back as you left it."
-        />
-      )}
+    <Screen
+      title={title}
+      actions={<DiscardDraft {...draft} />}
+      footer={footer}
+      subheader={
+        draft.form.isResumed && (
+          <Notice
+            slim
+            icon="document-text-outline"
+            message="Your unsaved draft is back as you left it."
+          />
+        )
+      }
+    >
       <CarFormBody form={draft.form}>{children}</CarFormBody>
     </Screen>
   );

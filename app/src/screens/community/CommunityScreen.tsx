@@ -21,12 +21,16 @@ export function CommunityScreen({
   const unread = useUnreadMessageCount();
   const { key, Pane } = SECTIONS.find((it) => it.key === route.params?.section) ?? SECTIONS[0];
   return (
-    <Screen title="Community">
-      <TextTabs
-        tabs={SECTIONS.map((it) => ({ ...it, count: it.key === "messages" ? unread : 0 }))}
-        active={key}
-        onChange={(section) => navigation.setParams({ section })}
-      />
+    <Screen
+      title="Community"
+      subheader={
+        <TextTabs
+          tabs={SECTIONS.map((it) => ({ ...it, count: it.key === "messages" ? unread : 0 }))}
+          active={key}
+          onChange={(section) => navigation.setParams({ section })}
+        />
+      }
+    >
       <Pane />
     </Screen>
   );

@@ -18,6 +18,7 @@ export function ExploreScreen(): ReactElement {
   const { q = "", following = false } = controls.search;
   return (
     <Page
+      wide
       header={
         <>
           <Masthead />

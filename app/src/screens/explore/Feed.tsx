@@ -2,14 +2,15 @@ import type { Car } from "@shelfpark/contract";
 import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
 import { hashKey } from "@tanstack/react-query";
-import { useEffect, useRef, type ReactElement } from "react";
+import { useEffect, useMemo, useRef, type ReactElement } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useMe } from "../../api/me";
-import { QueryList } from "../../components/QueryList";
+import { QueryRows } from "../../components/QueryList";
 import { usePullToRefresh } from "../../components/usePullToRefresh";
 import { spacing } from "../../constants/theme";
 import { useServices } from "../../services/appServices";
 import { FeedCard } from "./FeedCard";
+import { FeedRow, useFeedColumns } from "./FeedRow";
 import { FeedSkeleton } from "./FeedSkeleton";
 import { NoCarsFound } from "./NoCarsFound";
 import { useFreshFeed } from "./useFreshFeed";
@@ -22,14 +23,28 @@ interface FeedProps {
   header?: ReactElement;
 }
 
-function precedesAd(index: number): boolean {
-  return (index + 1) % CARS_PER_AD === 0;
+interface CarRow {
+  id: string;
+  cars: Car[];
+  /** Which of the feed's ads follows the row, if one does. */
+  adPosition?: number;
+}
+
+function rowsOf(feed: Car[], columns: number): CarRow[] {
+  return feed.flatMap(({ id }, start) => {
+    if (start % columns !== 0) return [];
+    const cars = feed.slice(start, start + columns);
+    const adsSoFar = (start + cars.length) / CARS_PER_AD;
+    return { id, cars, adPosition: Number.isInteger(adsSoFar) ? adsSoFar - 1 : undefined };
+  });
 }
 
 export function Feed({ controls, header }: FeedProps): ReactElement {
   const { search } = controls;
-  const list = useRef<FlashListRef<Car>>(null);
+  const list = useRef<FlashListRef<CarRow>>(null);
   const { query, restart } = useFreshFeed(search, list);
+  const columns = useFeedColumns();
+  const rows = useMemo(() => rowsOf(query.data ?? [], columns), [query.data, columns]);
   const refreshControl = usePullToRefresh(restart);
   const { AdSlot } = useServices();
   const isSubscriber = useMe().subscriptionStatus === "active";
@@ -39,22 +54,33 @@ export function Feed({ controls, header }: FeedProps): ReactElement {
   useScrollToTop(list);
 
   return (
-    <QueryList
+    <QueryRows
       ref={list}
       testID="feed"
       query={query}
+      rows={rows}
       refreshControl={refreshControl}
       onScrollBeginDrag={Keyboard.dismiss}
       ListHeaderComponent={header}
       skeleton={<FeedSkeleton />}
       empty={query.isPlaceholderData ? <FeedSkeleton /> : <NoCarsFound controls={controls} />}
-      getItemType={(_, index) => (precedesAd(index) ? "carAndAd" : "car")}
-      renderItem={(car, index) => (
+      getItemType={({ adPosition }) => (adPosition === undefined ? "cars" : "carsAndAd")}
+      renderItem={({ cars, adPosition }) => (
         <>
-          <FeedCard car={car} offersContact={search.forSale} />
-          {AdSlot && !isSubscriber && precedesAd(index) && (
+          <FeedRow columns={columns}>
+            {cars.map((car, place) => (
+              // Keyed by place, so that the list can recycle a row with its cards.
+              <FeedCard
+                key={place}
+                car={car}
+                isSearchHit={Boolean(search.q)}
+                offersContact={search.forSale}
+              />
+            ))}
+          </FeedRow>
+          {AdSlot && !isSubscriber && adPosition !== undefined && (
             <View style={styles.ad}>
-              <AdSlot position={Math.floor(index / CARS_PER_AD)} />
+              <AdSlot position={adPosition} />
             </View>
           )}
         </>

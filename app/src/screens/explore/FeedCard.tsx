@@ -21,12 +21,15 @@ export const PHOTO_ASPECT = 16 / 10;
 
 interface FeedCardProps {
   car: Car;
+  /** Adds the casting name and item number, as a search may have matched those. */
+  isSearchHit?: boolean;
   offersContact?: boolean;
 }
 
 /** Memoized, so that a like redraws its own card alone. */
 export const FeedCard = memo(function FeedCard({
   car,
+  isSearchHit,
   offersContact,
 }: FeedCardProps): ReactElement {
   const { userId } = useAccount();
@@ -38,16 +41,21 @@ export const FeedCard = memo(function FeedCard({
       CONDITION_LABELS[car.condition],
       PACKAGING_LABELS[car.packaging],
     ],
-    [car.year, car.castingName, car.itemNumber],
+    isSearchHit ? [car.itemNumber, car.castingName] : [],
   ].map((facts) => facts.filter(Boolean).join(" · "));
   return (
-    <Card flush role="article">
-      <Touchable onPress={() => openCar(car)}>
+    <Card flush role="article" style={styles.grows}>
+      <Touchable onPress={() => openCar(car)} style={styles.grows}>
         <CarPhoto photoKey={car.photoKeys[0]} size="thumb" style={styles.photo} />
         <View style={styles.words}>
-          <Text variant="strong" color="heading" numberOfLines={2}>
-            {carTitle(car)}
-          </Text>
+          <View style={styles.heading}>
+            <Text variant="strong" color="heading" numberOfLines={2} style={styles.title}>
+              {carTitle(car)}
+            </Text>
+            <Text variant="small" color="secondary">
+              {car.year}
+            </Text>
+          </View>
           {factLines.filter(Boolean).map((line, index) => (
             <Text key={index} variant="small" color="secondary" numberOfLines={1}>
               {line}
@@ -79,8 +87,11 @@ export const FeedCard = memo(function FeedCard({
 });
 
 const styles = StyleSheet.create({
+  grows: { flexGrow: 1 },
   photo: { aspectRatio: PHOTO_ASPECT },
   words: { padding: spacing.md, paddingBottom: spacing.xs, gap: 2 },
+  heading: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
+  title: { flex: 1 },
   offer: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.md },
   contact: { marginHorizontal: spacing.md, marginBottom: spacing.md },
 });

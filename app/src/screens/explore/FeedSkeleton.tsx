@@ -4,18 +4,30 @@ import { Card } from "../../components/Card";
 import { Bone, Skeleton } from "../../components/Skeleton";
 import { spacing } from "../../constants/theme";
 import { PHOTO_ASPECT } from "./FeedCard";
+import { FeedRow, useFeedColumns } from "./FeedRow";
+
+function CardBones(): ReactElement {
+  return (
+    <Card flush>
+      <Bone aspectRatio={PHOTO_ASPECT} borderRadius={0} />
+      <View style={styles.lines}>
+        <Bone width="60%" height={16} />
+        <Bone width="80%" height={12} />
+        <Bone width="35%" height={28} borderRadius={14} />
+      </View>
+    </Card>
+  );
+}
 
 export function FeedSkeleton(): ReactElement {
+  const columns = useFeedColumns();
   return (
     <Skeleton count={3}>
-      <Card flush>
-        <Bone aspectRatio={PHOTO_ASPECT} borderRadius={0} />
-        <View style={styles.lines}>
-          <Bone width="60%" height={16} />
-          <Bone width="80%" height={12} />
-          <Bone width="35%" height={28} borderRadius={14} />
-        </View>
-      </Card>
+      <FeedRow columns={columns}>
+        {Array.from({ length: columns }, (_, place) => (
+          <CardBones key={place} />
+        ))}
+      </FeedRow>
     </Skeleton>
   );
 }

@@ -12,6 +12,7 @@ export function ForSaleScreen({ navigation }: ScreenProps<"ForSale">): ReactElem
   const controls = useSearchControls({ forSale: true });
   return (
     <Page
+      wide
       header={
         <>
           <Header title="For Sale" onBack={navigation.goBack} />

@@ -5,7 +5,7 @@ import { useMe } from "../../api/me";
 import { Avatar } from "../../components/Avatar";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
-import { colors, column, spacing, TOUCH_TARGET } from "../../constants/theme";
+import { colors, spacing, TOUCH_TARGET, wideColumn } from "../../constants/theme";
 import { useAppNavigation } from "../../navigation/types";
 
 export function Masthead(): ReactElement {
@@ -33,7 +33,7 @@ export function Masthead(): ReactElement {
 const styles = StyleSheet.create({
   masthead: { backgroundColor: colors.card },
   line: {
-    ...column,
+    ...wideColumn,
     paddingHorizontal: spacing.lg,
     flexDirection: "row",
     alignItems: "center",

@@ -4,7 +4,7 @@ import { Chip, ChipRow } from "../../components/Chip";
 import { AppliedFilters } from "../../components/filters/AppliedFilters";
 import { FilterSheet, type FilterSheetProps } from "../../components/filters/FilterSheet";
 import { SearchBar } from "../../components/SearchBar";
-import { colors, column, spacing } from "../../constants/theme";
+import { colors, spacing, wideColumn } from "../../constants/theme";
 import type { SearchControls } from "./useSearchControls";
 
 interface SearchPanelProps extends Pick<FilterSheetProps, "without"> {
@@ -26,7 +26,7 @@ export function SearchPanel({
   const [filtering, setFiltering] = useState(false);
   return (
     <View style={styles.panel}>
-      <View style={column}>
+      <View style={wideColumn}>
         <View style={styles.line}>
           <View style={styles.bar}>
             <SearchBar label={label} value={typed} onChange={setTyped} />

@@ -26,9 +26,9 @@ function useOwnListingsStamp(): string {
  * A feed that catches up whenever it comes back into view at its top. Further down, new cars would
  * push the reader's place away, so only a change to the user's own cars refreshes it.
  */
-export function useFreshFeed(
+export function useFreshFeed<Row>(
   search: CarSearch,
-  list: RefObject<FlashListRef<Car> | null>,
+  list: RefObject<FlashListRef<Row> | null>,
 ): { query: PagedQuery<Car>; restart(): Promise<void> } {
   const queryClient = useQueryClient();
   const query = useCarSearch(search);

@@ -29,10 +29,12 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
         <Icon name={icon} size={20} color={color} />
       </View>
       <View style={styles.words}>
-        <Text variant="smallStrong" color="heading" numberOfLines={1}>
-          {actor.handle}
+        <Text variant="small">
+          <Text variant="smallStrong" color="heading">
+            {actor.handle}
+          </Text>{" "}
+          {deed}
         </Text>
-        <Text variant={read ? "small" : "label"}>{deed}</Text>
         {subject ? (
           <Text variant="small" color="secondary" numberOfLines={thumbUrl ? 1 : 2}>
             {subject}

@@ -14,6 +14,7 @@ import { usePullToRefresh } from "../../components/usePullToRefresh";
 import { useAppNavigation } from "../../navigation/types";
 import { useRefetchOnFocus } from "../chat/useRefetchOnFocus";
 import { SignOutRow } from "../settings/SignOutRow";
+import { TransferRows } from "../settings/TransferRows";
 import { ProfileCard } from "./ProfileCard";
 import { Shortcuts } from "./Shortcuts";
 
@@ -42,8 +43,7 @@ function CollectionRows(): ReactElement {
   return (
     <RowGroup title="Your collection">
       <Row icon="cash-outline" title="Sold" onPress={() => navigate("Sold")} />
-      <Row icon="download-outline" title="Import" onPress={() => navigate("Import")} />
-      <Row icon="share-outline" title="Export" onPress={() => navigate("Export")} />
+      <TransferRows />
       <Row
         icon="construct-outline"
         title="Manufacturer requests"
@@ -61,8 +61,7 @@ export function ProfileScreen(): ReactElement {
   useRefetchOnFocus(query);
   useScrollToTop(scroller);
   return (
-    <Screen title="Profile">
-      <OfflineNotice />
+    <Screen title="Profile" subheader={<OfflineNotice />}>
       <ScrollBody ref={scroller} refreshControl={refreshControl}>
         <ProfileCard me={me} />
         <Shortcuts />

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { EmptyState } from "../../components/EmptyState";
 import { ManufacturerField } from "../../components/fields/ManufacturerField";
-import { colors, spacing } from "../../constants/theme";
+import { spacing } from "../../constants/theme";
 import { RankingList } from "./RankingList";
 import { Segments } from "./Segments";
 import { useRankedManufacturer } from "./useRankedManufacturer";
@@ -59,10 +59,6 @@ export function Rankings(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  top: { paddingTop: spacing.sm, backgroundColor: colors.card },
-  picker: {
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md,
-    backgroundColor: colors.card,
-  },
+  top: { paddingTop: spacing.sm },
+  picker: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Chip, ChipRow } from "../../components/Chip";
-import { colors, spacing } from "../../constants/theme";
 
 interface SegmentsProps<Value extends string> {
   label: string;
@@ -17,7 +16,7 @@ export function Segments<Value extends string>({
   onChange,
 }: SegmentsProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.bar}>
+    <View role="radiogroup" aria-label={label}>
       <ChipRow>
         {(Object.entries(choices) as [Value, string][]).map(([choice, words]) => (
           <Chip
@@ -32,7 +31,3 @@ export function Segments<Value extends string>({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { paddingBottom: spacing.xs, backgroundColor: colors.card },
-});

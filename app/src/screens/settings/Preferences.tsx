@@ -1,5 +1,6 @@
 import { NOTIFICATION_TYPES, type NotificationType } from "@shelfpark/contract";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { CurrencyField } from "../../components/fields/RegionFields";
 import { SwitchField } from "../../components/fields/SwitchField";
 import { RowGroup } from "../../components/RowGroup";
@@ -39,14 +40,16 @@ export function Preferences(): ReactElement {
         />
       </RowGroup>
       <RowGroup title="Notifications" padded>
-        {NOTIFICATION_TYPES.map((type) => (
-          <SwitchField
-            key={type}
-            label={NOTIFICATION_LABELS[type]}
-            value={!mutedNotifications.includes(type)}
-            onChange={(isOn) => setNotified(type, isOn)}
-          />
-        ))}
+        <View>
+          {NOTIFICATION_TYPES.map((type) => (
+            <SwitchField
+              key={type}
+              label={NOTIFICATION_LABELS[type]}
+              value={!mutedNotifications.includes(type)}
+              onChange={(isOn) => setNotified(type, isOn)}
+            />
+          ))}
+        </View>
       </RowGroup>
     </>
   );

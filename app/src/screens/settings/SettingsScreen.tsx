@@ -14,6 +14,7 @@ import { LeavingRows } from "./LeavingRows";
 import { MinimumAge } from "./MinimumAge";
 import { PolicyRows } from "./PolicyRows";
 import { Preferences } from "./Preferences";
+import { TransferRows } from "./TransferRows";
 
 function subscriptionLine(me: Me, postsLeft: number): string {
   const usage = `${FREE_POSTS - postsLeft} of ${FREE_POSTS} posts used`;
@@ -58,16 +59,23 @@ function AccountRows(): ReactElement {
 export function SettingsScreen(): ReactElement {
   const isOnline = useIsOnline();
   return (
-    <Screen title="Settings">
-      {!isOnline && (
-        <Notice
-          slim
-          icon="cloud-offline-outline"
-          message="Offline. Reconnect to change settings."
-        />
-      )}
+    <Screen
+      title="Settings"
+      subheader={
+        !isOnline && (
+          <Notice
+            slim
+            icon="cloud-offline-outline"
+            message="Offline. Reconnect to change settings."
+          />
+        )
+      }
+    >
       <ScrollBody>
         <AccountRows />
+        <RowGroup title="Your collection">
+          <TransferRows />
+        </RowGroup>
         <Preferences />
         <PolicyRows />
         <LeavingRows />

@@ -48,9 +48,15 @@ export function StatsScreen({ navigation }: ScreenProps<"Stats">): ReactElement 
   );
 
   return (
-    <Screen title="Stats">
-      <OfflineNotice />
-      <TextTabs<StatsRange> tabs={RANGE_TABS} active={range} onChange={setRange} />
+    <Screen
+      title="Stats"
+      subheader={
+        <>
+          <TextTabs<StatsRange> tabs={RANGE_TABS} active={range} onChange={setRange} />
+          <OfflineNotice />
+        </>
+      }
+    >
       <ScrollBody refreshControl={refreshControl}>
         <WhenDownloaded skeleton={<GraphsSkeleton />}>
           {counted.length === 0 && (

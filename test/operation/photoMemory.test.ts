@@ -18,8 +18,8 @@ test.runIf(process.platform === "linux")(
       [201, blank(8000, 6200).jpeg({ optimiseCoding: false })],
       [201, blank(6000, 4400).jpeg(progressive)],
       [413, blank(6000, 4500).jpeg(progressive)],
-      [201, png(16_000, 3100)],
-      [201, png(16_000, 1200).toColourspace("rgb16")],
+      [201, png(8192, 6000)],
+      [201, png(4096, 4096).toColourspace("rgb16")],
       [413, png(250_000, 20)],
     ];
     const files = await Promise.all(photos.map(([, photo]) => photo.toBuffer()));

@@ -1,6 +1,6 @@
 import { MAX_PHOTO_PIXELS, PHOTO_EDGE, type PhotoFile } from "@shelfpark/contract";
 import pLimit from "p-limit";
-import sharp from "sharp";
+import sharp, { type Metadata } from "sharp";
 import { ApiError, InputError } from "../errors";
 
 const THUMB_EDGE = 480;
@@ -11,8 +11,11 @@ const FORMATS = new Set(["jpeg", "png", "webp"]);
 const MAX_DECODED_BYTES = 160_000_000;
 const oneAtATime = pLimit(1);
 
-// Resizing holds hundreds of whole rows, so a long thin image would be held whole too.
-const MAX_EDGE = 16_384;
+// Resizing holds hundreds of whole rows, and only a PNG's are not shrunk as they are decoded.
+function maxEdgeOf({ format, depth }: Metadata): number {
+  if (format !== "png") return 16_384;
+  return depth === "uchar" ? 8192 : 4096;
+}
 
 // No upload is read twice, so a cache would only hold memory.
 sharp.cache(false);
@@ -52,13 +55,14 @@ export async function renderPhoto(upload: Buffer): Promise<Record<PhotoFile, Buf
     refuseAsTooLarge(`A photo can be up to ${MAX_PHOTO_PIXELS / 1e6} megapixels.`);
   }
 
-  if (Math.max(header.width, header.height) > MAX_EDGE) {
-    refuseAsTooLarge(`A photo can be up to ${MAX_EDGE.toLocaleString("en")} pixels wide or high.`);
+  const maxEdge = maxEdgeOf(header);
+  if (Math.max(header.width, header.height) > maxEdge) {
+    refuseAsTooLarge(`In this format, a photo can be up to ${maxEdge} pixels wide or high.`);
   }
 
   if (header.format === "jpeg" && !header.isProgressive) return resize(upload);
 
-  const isHeavy = header.isProgressive || header.format === "webp" || header.depth !== "uchar";
+  const isHeavy = header.isProgressive || header.format === "webp";
   if (isHeavy && header.width * header.height * header.channels * 2 > MAX_DECODED_BYTES) {
     refuseAsTooLarge(
       "That photo is too large in this format. Save it smaller, or as a plain JPEG.",

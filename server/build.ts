@@ -2,7 +2,7 @@ import { build } from "esbuild";
 import manifest from "./package.json" with { type: "json" };
 
 await build({
-  entryPoints: ["src/main.ts", "src/services/importing/files/printWorkbook.js"],
+  entryPoints: ["src/main.ts", "src/services/importing/files/printWorkbook.ts"],
   entryNames: "[name]",
   outdir: process.argv[2] ?? "dist",
   bundle: true,

@@ -53,6 +53,8 @@ type SiteOptions = Omit<ServerOptions, "settings"> & { env?: Environment };
 
 /** The real server, in this process, in surroundings of its own. */
 export async function startSite({ env, ...options }: SiteOptions = {}) {
+  // The server passes these on to its workbook reader, which runs from source here.
+  if (!process.execArgv.includes("--import=tsx")) process.execArgv.push("--import=tsx");
   const surroundings = await prepareSurroundings();
   const server = await startServer({
     settings: readSettings({ ...surroundings.env, ...env }),

@@ -19,9 +19,18 @@ const columnUseSchema = z
   .describe("A field; `extra` goes into the private note under its title; `skip` is left out.");
 export type ColumnUse = z.output<typeof columnUseSchema>;
 
-/** Several columns can go into the private note or be left out. Any other field has one. */
+const SHARED_USES: ColumnUse[] = [
+  "privateNote",
+  "extra",
+  "skip",
+  "state",
+  "chaseKind",
+  "packaging",
+];
+
+/** Several columns can have these uses, such as one each for TH and STH. Any other has one. */
 export function isSharedUse(use: ColumnUse): boolean {
-  return use === "privateNote" || use === "extra" || use === "skip";
+  return SHARED_USES.includes(use);
 }
 
 const defaultsSchema = z.strictObject({
@@ -110,8 +119,7 @@ const importPreviewSchema = z.object({
   rowCount: z.int(),
   counts: countsSchema,
   problems: z.array(lineNoteSchema),
-  ignored: z.array(lineNoteSchema).describe("Titles, totals and repeated headers."),
-  errorCells: z.array(z.string()).describe("The first that show an error, and count as empty."),
+  ignored: z.array(lineNoteSchema).describe("Titles, headings, totals and repeated headers."),
   questions: z.array(questionSchema),
   sheets: z.array(z.string()),
   sheet: z.string().nullable(),

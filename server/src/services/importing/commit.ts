@@ -79,10 +79,10 @@ export function createImport(
   options: ImportOptions,
 ): Promise<ImportResult> {
   return inTurn(async () => {
-    const file = await readSheetFile(upload.bytes);
+    const sheets = await readSheetFile(upload.bytes);
     // Planned under the owner's lock, so that a second press sees the rows of the first.
     return changeCollection(db, ownerId, async (collection) => {
-      const plan = await planImport(collection.tx, collection, file, options);
+      const plan = await planImport(collection.tx, collection, sheets, options);
       const id = await carryOut(collection, plan, upload.name);
       const created = plan.newRows.length;
       return { id, created, skipped: plan.rows.length - created, problems: plan.problems };

@@ -25,11 +25,7 @@ export interface Conventions {
 
 const MONEY_USES: ColumnUse[] = ["purchasePrice", "currentValue", "askingPrice"];
 
-export async function studyHabits(
-  rows: SheetRow[],
-  columns: Column[],
-  formatSigns: string[],
-): Promise<Habits> {
+export async function studyHabits(rows: SheetRow[], columns: Column[]): Promise<Habits> {
   const amounts = columns.filter(({ use }) => MONEY_USES.includes(use));
   const dates = columns.filter(({ use }) => use === "purchaseDate");
   const signs = new Set(amounts.map(({ title }) => signInTitle(title)));
@@ -42,7 +38,6 @@ export async function studyHabits(
       signs.add(amount?.sign);
     }
   });
-  if (![...signs].some(Boolean)) habits.signs = new Set(formatSigns);
   return habits;
 }
 
@@ -81,6 +76,8 @@ export function conventionsOf(
     },
     dateOrder: (date) =>
       sole(habits.dateOrders) ??
+      // Where dates are written with points, the day comes first.
+      (/^\d+\./.test(date) && !habits.dateOrders.has("monthFirst") ? "dayFirst" : undefined) ??
       ask("dateOrder", `What comes first in ${date}?`, {
         dayFirst: "The day",
         monthFirst: "The month",

@@ -13,7 +13,7 @@ import type { UserRow } from "../../models/users";
 import { planAlbums } from "./albumNames";
 import { forEachPaced } from "./batches";
 import { indexCatalog } from "./catalog";
-import type { SheetFile } from "./files/sheet";
+import type { Sheet } from "./files/sheet";
 import { lineNote } from "./lineNotes";
 import { readSheet, type SheetReading } from "./readSheet";
 import type { PlannedRow } from "./rows/readRow";
@@ -42,11 +42,11 @@ function checkRoom({ unpostedCarCount }: UserRow, added: number): void {
 export async function planImport(
   db: Database,
   { owner, albums }: { owner: UserRow; albums: AlbumRow[] },
-  file: SheetFile,
+  sheets: Sheet[],
   options: ImportOptions,
 ): Promise<Plan> {
   const catalog = indexCatalog(await selectManufacturers(db), await selectScales(db));
-  const sheet = await readSheet(file, options, owner, catalog);
+  const sheet = await readSheet(sheets, options, owner, catalog);
   const rowsThatAre = (outcome: PlannedRow["outcome"]): PlannedRow[] =>
     sheet.rows.filter((row) => row.outcome === outcome);
 

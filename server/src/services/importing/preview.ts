@@ -11,7 +11,7 @@ import { addToTotal, type TotalsByCurrency } from "../currencyTotals";
 import { requireAccount } from "../profile";
 import type { Column } from "./columns/matchColumns";
 import { readSheetFile } from "./files/readSheetFile";
-import type { SheetFile } from "./files/sheet";
+import type { Sheet } from "./files/sheet";
 import { excerpt } from "./lineNotes";
 import { inTurn, planImport, type Plan } from "./plan";
 import type { PlannedRow } from "./rows/readRow";
@@ -48,7 +48,7 @@ function describeColumn({ index, title, sample, use }: Column): ImportPreview["c
   return { index, title: excerpt(title), examples, use };
 }
 
-function toPreview(plan: Plan, { sheets, errorCells }: SheetFile): ImportPreview {
+function toPreview(plan: Plan, sheets: Sheet[]): ImportPreview {
   const { rows, newRows, counts, problems, ignored, questions, hasHeader, defaults } = plan;
   const unlisted = new Set(newRows.flatMap((row) => row.unlistedManufacturer ?? []));
   return {
@@ -64,7 +64,6 @@ function toPreview(plan: Plan, { sheets, errorCells }: SheetFile): ImportPreview
     problems,
     ignored,
     questions,
-    errorCells,
     sheets: sheets.flatMap(({ name }) => name ?? []),
     sheet: plan.name,
     hasHeader,
@@ -85,12 +84,12 @@ export function previewImport(
   options: ImportOptions,
 ): Promise<ImportPreview> {
   return inTurn(async () => {
-    const file = await readSheetFile(bytes);
+    const sheets = await readSheetFile(bytes);
     const [owner, albums] = await Promise.all([
       requireAccount(db, ownerId),
       selectAlbums(db, ownerId),
     ]);
-    const plan = await planImport(db, { owner, albums }, file, options);
-    return toPreview(plan, file);
+    const plan = await planImport(db, { owner, albums }, sheets, options);
+    return toPreview(plan, sheets);
   });
 }

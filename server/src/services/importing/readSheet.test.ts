@@ -1,33 +1,10 @@
-import { OTHER_MANUFACTURER_ID, type ImportOptions } from "@shelfpark/contract";
+import { OTHER_MANUFACTURER_ID } from "@shelfpark/contract";
 import fc from "fast-check";
 import Papa from "papaparse";
 import { describe, expect, test } from "vitest";
+import { read } from "../../../../test/support/sheets";
 import { ApiError } from "../../errors";
 import { guardText, readList, unguardText } from "../ownSheet";
-import { indexCatalog } from "./catalog";
-import { readSheetFile } from "./files/readSheetFile";
-import { readSheet } from "./readSheet";
-
-const catalog = indexCatalog(
-  ["Hot Wheels", "Matchbox", "Norev", "Jada Toys", "Mercury"].map((name) => ({
-    id: name,
-    name,
-    country: null,
-    active: true,
-  })),
-  [18, 43, 64].map((ratio) => ({ id: `1:${ratio}`, ratio, common: true })),
-);
-
-async function read(text: string, options: ImportOptions = {}, defaultCurrency = "USD") {
-  const file = await readSheetFile(Buffer.from(text));
-  const sheet = await readSheet(file, options, { id: "ann", defaultCurrency }, catalog);
-  return {
-    ...sheet,
-    cars: sheet.rows.map(({ car }) => car),
-    uses: sheet.columns.map(({ use }) => use),
-    problems: sheet.rows.flatMap(({ line, problems }) => problems.map((why) => `${line} ${why}`)),
-  };
-}
 
 describe("files as people save them", () => {
   const header = ["Brand", "Scale", "Make", "Model", "Year", "Color", "Paid", "Value"];

@@ -9,12 +9,13 @@ import {
 import { InputError } from "../../errors";
 import { forEachPaced } from "./batches";
 import type { Catalog } from "./catalog";
+import { readYesNo, stateNamed } from "./cells/words";
 import { recognizer } from "./columns/contents";
 import { findTable, type Table } from "./columns/layout";
 import { isOwnSheet, matchColumns, type Column } from "./columns/matchColumns";
-import { countKnownTitles } from "./columns/titles";
+import { countKnownTitles, fieldsTitled, NAME_FIELDS } from "./columns/titles";
 import { conventionsOf, studyHabits } from "./conventions";
-import { FileError, type Sheet, type SheetFile } from "./files/sheet";
+import { FileError, type Sheet } from "./files/sheet";
 import { rowReader, type PlannedRow, type RowContext } from "./rows/readRow";
 
 export interface SheetReading {
@@ -28,13 +29,20 @@ export interface SheetReading {
   questions: ImportQuestion[];
 }
 
-/** Unless one is asked for, the first that has column titles: a cover sheet has none. */
-function chooseSheet({ sheets }: SheetFile, name: string | undefined): Sheet {
-  const [first] = sheets;
-  if (!first) throw new FileError("no_rows");
-  const hasTitles = ({ rows }: Sheet): boolean =>
-    rows.slice(0, 10).some(({ cells }) => countKnownTitles(cells) > 1);
-  if (name === undefined) return sheets.find(hasTitles) ?? first;
+/** A cover sheet has no column titles, and a summary has none for the cars' names. */
+function promiseOf({ rows }: Sheet): number {
+  const top = rows.slice(0, 10).map(({ cells }) => cells);
+  const namesCars = (title: string): boolean =>
+    fieldsTitled(title).some((field) => NAME_FIELDS.includes(field));
+  const headers = top.filter((cells) => countKnownTitles(cells) > 1);
+  return Number(headers.length > 0) + Number(headers.flat().some(namesCars));
+}
+
+function chooseSheet(sheets: Sheet[], name: string | undefined): Sheet {
+  if (sheets.length === 0) throw new FileError("no_rows");
+  if (name === undefined) {
+    return sheets.reduce((best, next) => (promiseOf(next) > promiseOf(best) ? next : best));
+  }
 
   const named = sheets.find((sheet) => sheet.name === name);
   if (!named) throw new InputError({ options: "The file has no filled sheet of that name." });
@@ -60,24 +68,31 @@ function boundsOf({ header, rows }: Table): RowContext["bounds"] {
   return { width: isRegular ? usual : Infinity, filled: Infinity };
 }
 
+/** A sheet that is called so, or a checklist in which only the owned cars are ticked. */
+function isWishlist({ name }: Sheet, columns: Column[]): boolean {
+  const ticksOwned = ({ use, title, sample }: Column): boolean =>
+    use === "state" && stateNamed(title) === "owned" && sample.every(readYesNo);
+  return stateNamed(name ?? "") === "planned" || columns.some(ticksOwned);
+}
+
 /** Turns one sheet of a file into cars, without looking at the collection. */
 export async function readSheet(
-  file: SheetFile,
+  sheets: Sheet[],
   options: ImportOptions,
   owner: { id: string; defaultCurrency: string },
   catalog: Catalog,
 ): Promise<SheetReading> {
   checkChoices(options, catalog);
-  const sheet = chooseSheet(file, options.sheet);
+  const sheet = chooseSheet(sheets, options.sheet);
   const recognize = recognizer(catalog);
   const table = await findTable(sheet.rows, recognize, options.hasHeader);
   if (table.rows.length > MAX_IMPORT_ROWS) throw new FileError("too_many_rows");
 
   const columns = await matchColumns(table, recognize, options.columns);
   const usualCurrency = options.defaults?.currency ?? owner.defaultCurrency;
-  const habits = await studyHabits(table.rows, columns, file.currencySigns);
+  const habits = await studyHabits(table.rows, columns);
   const conventions = conventionsOf(habits, options.answers, usualCurrency);
-  const { manufacturerId, scaleId, condition, packaging, owned } = CAR_DEFAULTS;
+  const { manufacturerId, scaleId, condition, packaging } = CAR_DEFAULTS;
   const sign = columns.some(({ use }) => use === "currency") ? undefined : conventions.soleSign;
   const currency = (sign && conventions.currencyOf(sign)) ?? usualCurrency;
   const defaults = {
@@ -85,7 +100,7 @@ export async function readSheet(
     scaleId,
     condition,
     packaging,
-    owned,
+    owned: !isWishlist(sheet, columns),
     currency,
     ...options.defaults,
   };

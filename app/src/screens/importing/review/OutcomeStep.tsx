@@ -2,7 +2,6 @@ import type { ImportPreview } from "@shelfpark/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SwitchField } from "../../../components/fields/SwitchField";
-import { Notice } from "../../../components/Notice";
 import { Text } from "../../../components/Text";
 import { colors, radii, spacing } from "../../../constants/theme";
 import { formatCount, formatMoney, plural } from "../../../utils/format";
@@ -39,8 +38,7 @@ function Figures({ counts, totals }: Pick<ImportPreview, "counts" | "totals">): 
 }
 
 export function OutcomeStep({ preview, options, choose }: StepProps): ReactElement {
-  const { rows, rowCount, counts, problems, ignored, unreadableRows, errorCells, newAlbums } =
-    preview;
+  const { rows, rowCount, counts, problems, ignored, unreadableRows, newAlbums } = preview;
   return (
     <StepCard number={4} title="Preview">
       <Figures counts={counts} totals={preview.totals} />
@@ -53,11 +51,6 @@ export function OutcomeStep({ preview, options, choose }: StepProps): ReactEleme
         problems={problems}
         message={`${plural(problems.length, "row")} will be skipped.`}
       />
-      {errorCells.length > 0 && (
-        <Notice
-          message={`Cells that show an error in your workbook count as empty. Check ${errorCells.join(", ")}.`}
-        />
-      )}
       {unreadableRows > 0 && (
         <SwitchField
           label={`Import ${plural(unreadableRows, "unclear row")} anyway`}

@@ -4,12 +4,14 @@ import { plainDigits } from "./numbers";
 /** Where a sign is shared, the likeliest currency comes first. */
 const SIGNS: Record<string, string> = {
   $: "USD CAD AUD NZD MXN SGD HKD TWD ARS CLP COP BRL",
+  DOLLAR: "USD CAD AUD NZD SGD HKD TWD",
+  PESO: "MXN ARS CLP COP PHP",
   KR: "SEK NOK DKK ISK",
   "¥": "JPY CNY",
   "€": "EUR",
   EURO: "EUR",
-  EUROS: "EUR",
   "£": "GBP",
+  POUND: "GBP",
   US$: "USD",
   C$: "CAD",
   CA$: "CAD",
@@ -46,7 +48,10 @@ const currenciesBySign = new Map<string, string[]>([
 
 /** A currency's sign or code in the one spelling that we keep it in, if it is one. */
 export function readSign(text: string): string | undefined {
-  const sign = text.normalize("NFKC").toUpperCase().replace(/[\s.]/g, "");
+  const sign = text
+    .normalize("NFKC")
+    .toUpperCase()
+    .replace(/[\s.]|(?<=\w{4})S$/g, "");
   return currenciesBySign.has(sign) ? sign : undefined;
 }
 
@@ -54,20 +59,31 @@ export function currenciesSigned(sign: string): string[] {
   return currenciesBySign.get(sign) ?? [];
 }
 
-/** The sign in a title such as "Price (€)" or "value_usd". */
+const USUAL_CODES = new Set(Object.values(SIGNS).join(" ").split(" "));
+
+/** The sign in a title such as "Price (€)" or "value_usd". "(all in)" names no Albanian lek. */
 export function signInTitle(title: string): string | undefined {
   const words = title.match(/\b[a-z]{1,2}\$|\p{Sc}|\p{L}+/giu) ?? [];
-  return words.map(readSign).findLast(Boolean);
+  const isPlainWord = (word: string): boolean =>
+    /^\w[a-z]{2}$/.test(word) && !USUAL_CODES.has(word.toUpperCase());
+  return words
+    .filter((word) => !isPlainWord(word))
+    .map(readSign)
+    .findLast(Boolean);
 }
 
 const MAX_AMOUNT_LENGTH = 40;
 const AMOUNT =
-  /^([^\d.,−-]*(?:(?<=\p{L})\. ?)?)([−-]?[\d.,][\d.,\s'’]*?)(?:[.,][-–]{1,2})?\s*([\p{L}\p{Sc}]*\.?)$/u;
+  /^([^\d.,−-]*(?:(?<=\p{L})\. ?)?)([−-]?[\d.,][\d.,\s'’]*?)(?:[.,][-–=]{1,2})?\s*([\p{L}\p{Sc}]*\.?)$/u;
 
 /** The number of `1.250,00 €` apart from its sign. Anything else beside a number is no amount. */
 export function splitAmount(text: string): { number: string; sign?: string } | undefined {
   if (text.length > MAX_AMOUNT_LENGTH) return undefined;
-  const [, before = "", number, after = ""] = AMOUNT.exec(plainDigits(text)) ?? [];
+  // The French write 20€50, and the Spanish 12'50.
+  const usual = plainDigits(text)
+    .replace(/^(\d+) ?€ ?(\d\d)$/, "$1,$2€")
+    .replace(/^(\d+)['’](\d\d)\b/, "$1,$2");
+  const [, before = "", number, after = ""] = AMOUNT.exec(usual) ?? [];
   const signs = [before, after].filter(Boolean).map(readSign);
   return number && signs.every(Boolean) ? { number, sign: signs.at(-1) } : undefined;
 }

@@ -4,13 +4,15 @@ import { fullYear, plainDigits } from "./numbers";
 export type DateOrder = "dayFirst" | "monthFirst";
 
 const LANGUAGES = ["en", "de", "fr", "es", "pt", "it", "nl"];
-const MONTH_NAMES = Array.from({ length: 12 }, (_, month) =>
-  LANGUAGES.map((language) =>
+const MONTH_NAMES = Array.from({ length: 12 }, (_, month) => [
+  ...LANGUAGES.map((language) =>
     foldText(new Date(2000, month, 15).toLocaleString(language, { month: "long" })),
   ),
-);
+  // The German and Dutch short forms are the only ones that aren't the start of the name.
+  ...(month === 2 ? ["mrz", "mrt"] : []),
+]);
 
-const TIME = /(?:t|,? )\d\d?:\d\d.*$/;
+const TIME = /(?:t|,? )\d\d?:\d\d.*$|(?<=\d{4}) \d\d?\.\d\d(?:\.\d\d)?$/;
 const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$|^(\d{4})(\d\d)(\d\d)$/;
 const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)$/;
 const SERIAL = /^[1-5]\d{4}(?:\.\d+)?$/;
@@ -36,14 +38,16 @@ function monthIn(text: string): number {
 
 /** The order that a date such as 25/03/2024 shows its column to have. */
 export function orderShownBy(text: string): DateOrder | undefined {
-  const [, first, mark, second] = YEAR_LAST.exec(withoutTime(text)) ?? [];
+  const [, first, , second] = YEAR_LAST.exec(withoutTime(text)) ?? [];
   if (Number(second) > 12) return "monthFirst";
-  return Number(first) > 12 || mark === "." ? "dayFirst" : undefined;
+  return Number(first) > 12 ? "dayFirst" : undefined;
 }
 
-/** Only a year or a month: `2019`, `03/2019`, `March 2019`. */
+/** Without a day or without a year: `2019`, `03/2019`, `March 2019`, `Mar-19`, `3 Mar`. */
 export function isPartialDate(text: string): boolean {
-  return /^(?:\d\d?[-/.]|\p{L}+\.?[ -])?\d{4}(?:-\d\d)?$/u.test(text);
+  const date = foldText(text);
+  const isOfMonth = monthIn(date) > 0 && /^\D*\d\d?\D*$/.test(date);
+  return isOfMonth || /^(?:\d\d?[-/.]|\p{L}+\.?(?: de |[ /-]))?\d{4}(?:-\d\d)?$/u.test(date);
 }
 
 /** Gives year-month-day, not yet checked against the calendar. `orderOf` settles 03/04/2024. */

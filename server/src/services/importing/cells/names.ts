@@ -54,7 +54,9 @@ export interface NameParts {
 
 /** "’71 Datsun 510 Wagon" is a Datsun, a 510 Wagon and from 1971. */
 export function splitName(name: string): NameParts {
-  const [year, undated] = takeYear(name);
+  // A spreadsheet swallows the apostrophe of a cell typed as '67 Ford Mustang.
+  const lostApostrophe = /^\d\d /.test(name) && takeLeading(name.slice(3), makeNamed)[0];
+  const [year, undated] = takeYear(lostApostrophe ? `'${name}` : name);
   const [make, model] = takeLeading(undated, makeNamed);
   return { make, model, year };
 }

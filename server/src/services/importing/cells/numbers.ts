@@ -24,3 +24,10 @@ export function readYear(text: string): number | undefined {
   const short = /^['’‘`´]?(\d\d)$/.exec(text)?.[1];
   return short ? fullYear(Number(short)) : readWholeNumber(text);
 }
+
+/** `1960s`, `1968-69` and `ca. 1970`. */
+export function isRoughYear(text: string): boolean {
+  return /^(?:\d{4} ?(?:['’]?s|er|\?|[-–/] ?\d{2}(?:\d\d)?)|(?:ca?\.?|circa|~) ?\d{4})$/i.test(
+    text,
+  );
+}

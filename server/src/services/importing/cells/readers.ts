@@ -15,28 +15,36 @@ import { readList } from "../../ownSheet";
 import { ambiguousMarkOf, readRounded, readSign, signInTitle, splitAmount } from "./amounts";
 import { isPartialDate, readDay } from "./dates";
 import { takeLeading } from "./names";
-import { readWholeNumber, readYear } from "./numbers";
+import { isRoughYear, readWholeNumber, readYear } from "./numbers";
 import { checked, type Facts, type Reader } from "./reading";
 import { readChase, readCondition, readPackaging, readState, yesNoReader } from "./wordReaders";
+import { giftNamed } from "./words";
 
 const rules = carFieldsSchema.shape;
 const nameSchema = textSchema("A name", 1, 120);
 const manufacturerSchema = textSchema("Manufacturer", 1, MAX_NAME_LENGTH);
 const albumsSchema = z.array(albumNameSchema.shape.name).max(MAX_ALBUMS);
 const salesSchema = z.array(saleSchema.omit({ id: true })).max(MAX_QUANTITY);
+const CENTLESS = /^(?:[¥円₩₫]|JPY|KRW)$/;
 
-function reader(
-  field: keyof CarFields & keyof Facts,
-  convert: (text: string) => unknown = String,
-): Reader {
-  return (text) => checked(field, rules[field], convert(text));
+function reader(field: keyof CarFields & keyof Facts): Reader {
+  return (text) => checked(field, rules[field], text);
+}
+
+function yearReader(field: "year" | "releaseYear"): Reader {
+  return (text) =>
+    isRoughYear(text)
+      ? { remark: "It names no single year." }
+      : checked(field, rules[field], readYear(text));
 }
 
 function amountReader(field: "purchasePrice" | "currentValue" | "askingPrice"): Reader {
   return (text, { title, conventions }) => {
+    if (field === "purchasePrice" && giftNamed(text)) return { remark: "It names no price." };
     const { number = "", sign = signInTitle(title) } = splitAmount(text) ?? {};
     const mark = ambiguousMarkOf(number);
-    const meaning = mark && conventions.markMeaning(number, mark);
+    const meaning =
+      mark && (CENTLESS.test(sign ?? "") ? "thousands" : conventions.markMeaning(number, mark));
     if (mark && !meaning) return { problem: "It can be read two ways. Say which is meant." };
 
     const reading = readRounded(meaning === "thousands" ? number.replace(/\D/, "") : number);
@@ -72,7 +80,9 @@ const readScale: Reader = (text, { catalog }) => {
 };
 
 const readQuantity: Reader = (text) => {
-  const quantity = readWholeNumber(text.replace(/^x ?| ?(?:x|pcs?|stk)\.?$/i, ""));
+  const quantity = readWholeNumber(
+    text.replace(/^x ?| ?(?:x|pcs?|st(?:k|ück|uks?)?|ex|un|uds?|pz)\.?$/i, ""),
+  );
   // None left is right for a sold car, which only the whole row can tell.
   return quantity === 0 ? { facts: { quantity } } : checked("quantity", rules.quantity, quantity);
 };
@@ -98,7 +108,7 @@ export const READERS: Record<Exclude<SheetField, "privateNote">, Reader> = {
   make: reader("make"),
   // With no make beside it a model is a full name, so the whole row decides how long it may be.
   model: (text) => checked("model", nameSchema, text),
-  year: reader("year", readYear),
+  year: yearReader("year"),
   series: reader("series"),
   castingName: reader("castingName"),
   color: reader("color"),
@@ -111,7 +121,7 @@ export const READERS: Record<Exclude<SheetField, "privateNote">, Reader> = {
   currency: readCurrency,
   purchaseDate: readPurchaseDate,
   itemNumber: reader("itemNumber"),
-  releaseYear: reader("releaseYear", readYear),
+  releaseYear: yearReader("releaseYear"),
   chaseKind: readChase,
   variation: reader("variation"),
   storagePlace: reader("storagePlace"),

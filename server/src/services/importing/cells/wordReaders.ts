@@ -1,14 +1,34 @@
+import type { Condition, Packaging } from "@shelfpark/contract";
+import { takeLeading } from "./names";
 import type { Reader } from "./reading";
-import { chaseNamed, conditionNamed, packagingNamed, readYesNo, stateNamed } from "./words";
+import {
+  chaseNamed,
+  conditionNamed,
+  ownedStatusNamed,
+  packagingNamed,
+  readYesNo,
+  stateNamed,
+} from "./words";
+
+/** Reads `NM`, `MOC`, `Mint in box` and `Good (box worn)`, whose last words are left over. */
+export function gradeOf(
+  text: string,
+): [condition?: Condition, packaging?: Packaging, hasMore?: boolean] {
+  if (conditionNamed(text) ?? packagingNamed(text))
+    return [conditionNamed(text), packagingNamed(text)];
+  const [condition, rest] = takeLeading(text.replace(/ ?[/,] ?/g, " "), conditionNamed);
+  return condition ? [condition, packagingNamed(rest), !packagingNamed(rest)] : [];
+}
 
 export const readCondition: Reader = (text) => {
-  const condition = conditionNamed(text);
-  const packaging = packagingNamed(text);
+  const [condition, packaging, hasMore] = gradeOf(text);
   if (!condition && !packaging) return { problem: "Use Mint, Near mint, Good or Played." };
-  return { facts: condition && { condition }, implied: packaging && { packaging } };
+  const remark = hasMore ? "Only its first words are read." : undefined;
+  return { facts: condition && { condition }, implied: packaging && { packaging }, remark };
 };
 
 // In the next three, a column may be titled with one of the words and hold only yes and no.
+// A sheet can have several such columns, so a no gives way to another column's yes.
 
 export const readPackaging: Reader = (text, { title }) => {
   const titled = packagingNamed(title) ?? "boxed";
@@ -16,6 +36,7 @@ export const readPackaging: Reader = (text, { title }) => {
   const isTitled = readYesNo(text);
   const answered = isTitled ? titled : opposite;
   const packaging = isTitled === undefined ? packagingNamed(text) : answered;
+  if (isTitled === false) return { implied: { packaging } };
   return packaging ? { facts: { packaging } } : { problem: "Use Carded, Boxed or Loose." };
 };
 
@@ -31,10 +52,13 @@ export const readChase: Reader = (text, { title }) => {
 
 export const readState: Reader = (text, { title }) => {
   const titled = stateNamed(title) ?? "owned";
-  const opposite = titled === "owned" ? "planned" : "owned";
   const isTitled = readYesNo(text);
-  const answered = isTitled ? titled : opposite;
-  const state = isTitled === undefined ? stateNamed(text) : answered;
+  if (isTitled !== undefined && titled === "owned") {
+    return { implied: { state: isTitled ? "owned" : "planned" } };
+  }
+  if (isTitled === false) return {};
+  if (ownedStatusNamed(text)) return { implied: { state: "owned" }, remark: "It counts as owned." };
+  const state = isTitled ? titled : stateNamed(text);
   return state ? { facts: { state } } : { problem: "Use Owned, Wishlist or Sold." };
 };
 

@@ -19,14 +19,16 @@ function vocabulary<Meaning extends string>(words: Record<Meaning, string>): Voc
 
 export const conditionNamed = vocabulary<Condition>({
   mint: `M, new, perfect, MOC, MIB, MIP, NIB, MISB, neu, neuf, neuve, parfait, nuevo, perfecto,
-    novo, nova, perfeito, nuovo, perfetto, nieuw, nieuwstaat`,
-  near_mint: `NM, like new, excellent, EX, neuwertig, wie neu, sehr gut, comme neuf, très bon,
+    novo, nova, perfeito, nuovo, perfetto, nieuw, nieuwstaat, brand new, sealed, unbespielt, nueva,
+    lacrado, nuova, perfette`,
+  near_mint: `NM, like new, excellent, EX, neuwertig, top, wie neu, sehr gut, comme neuf, très bon,
     très bon état, como nuevo, casi nuevo, excelente, como novo, quase novo, ótimo, come nuovo,
-    quasi nuovo, ottimo, als nieuw, zo goed als nieuw, zgan`,
+    quasi nuovo, ottimo, als nieuw, zo goed als nieuw, zgan, TBE, muy buen estado, ottime`,
   good: `very good, VG, gut, bon, bon état, bueno, muy bueno, bom, boa, muito bom, buono, buone,
-    goed, zeer goed`,
+    goed, zeer goed, BE, buen estado, buena, buona`,
   played: `played with, playworn, used, worn, fair, poor, bespielt, gebraucht, joué, usé, jugado,
-    usado, brincado, giocato, usato, bespeeld, gebruikt`,
+    usado, brincado, giocato, usato, bespeeld, gebruikt, leicht bespielt, stark bespielt, occasion,
+    usada, usata`,
 });
 
 export const packagingNamed = vocabulary<Packaging>({
@@ -35,7 +37,7 @@ export const packagingNamed = vocabulary<Packaging>({
   boxed: `box, in box, MIB, NIB, MISB, OVP, Karton, Schachtel, boîte, en boîte, caja, en caja,
     caixa, na caixa, scatola, in scatola, doos, in doos`,
   loose: `opened, unboxed, no box, lose, ohne OVP, sans boîte, en vrac, suelto, sin caja, solto,
-    sem caixa, sfuso, senza scatola, los, zonder doos`,
+    sem caixa, sfuso, senza scatola, los, zonder doos, aberto, abierto`,
 });
 
 export const chaseNamed = vocabulary<ChaseKind | "regular">({
@@ -50,7 +52,7 @@ export const chaseNamed = vocabulary<ChaseKind | "regular">({
 export const stateNamed = vocabulary<CarState>({
   owned: `own, have, in collection, Besitz, im Besitz, vorhanden, possédé, tengo, en colección,
     tenho, na coleção, posseduto, in bezit`,
-  planned: `wishlist, wish, want, wanted, gesucht, Wunschliste, recherché, souhaité, buscado,
+  planned: `wishlist, wish, want, want list, need, wanted, gesucht, Wunschliste, recherché, souhaité, buscado,
     deseado, quiero, desejado, quero, cercato, desiderato, gezocht, verlanglijst`,
   sold: "verkauft, vendu, vendido, venduto, verkocht",
 });
@@ -62,9 +64,19 @@ const answerNamed = vocabulary({
 
 export function readYesNo(text: string): boolean | undefined {
   if (/^[✓✔✅☑]\ufe0f?$/u.test(text)) return true;
+  if (/^[✗✘❌☐]\ufe0f?$/u.test(text)) return false;
   const answer = answerNamed(text);
   return answer && answer === "yes";
 }
+
+/** Statuses of a car that is owned, for which we have no field. */
+export const ownedStatusNamed = vocabulary({
+  ordered: "preorder, preordered, on order, on display, displayed, stored, for sale, for trade",
+});
+
+export const giftNamed = vocabulary({
+  gift: "free, present, gratis, Geschenk, geschenkt, cadeau, offert, regalo, presente, gekregen",
+});
 
 const colorNamed = vocabulary({
   color: `black, white, red, blue, green, yellow, orange, purple, pink, brown, gray, grey, silver,
@@ -77,6 +89,11 @@ const colorNamed = vocabulary({
 export function isColor(text: string): boolean {
   const words = text.split(/[^\p{L}]+/u);
   return words.length <= 3 && words.some(colorNamed);
+}
+
+/** What a spreadsheet shows for a formula that fails, such as `#REF!` or `#N/A`. */
+export function isFormulaError(text: string): boolean {
+  return /^#(?:[¡¿]?[\p{Lu}/0]{3,12}[!?]|N\/?[ABDV])$/u.test(text);
 }
 
 /** What people write in a cell that they can't fill. */

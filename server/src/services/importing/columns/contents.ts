@@ -4,21 +4,30 @@ import { decimalMarkOf, readSign, splitAmount } from "../cells/amounts";
 import { readDay } from "../cells/dates";
 import { makeNamed } from "../cells/names";
 import { readWholeNumber } from "../cells/numbers";
+import { readScaleRatio } from "../cells/scales";
 import { chaseNamed, conditionNamed, isColor, packagingNamed, stateNamed } from "../cells/words";
 
 const MAX_RECOGNIZED_LENGTH = 60;
+const LONGEST_SERIES = 15;
 
 function isAmount(text: string): boolean {
   const amount = splitAmount(text);
   return Boolean(amount && (amount.sign ?? decimalMarkOf(amount.number)));
 }
 
+/** A bare number or a date can be read as a scale, but is no sign of one. */
+function isScale(text: string): boolean {
+  // 1/10 is more often the first car of a series of ten.
+  return (
+    text.includes(":") || (text.includes("/") && Number(readScaleRatio(text)) > LONGEST_SERIES)
+  );
+}
+
 /** The fields that a cell gives away with no title to help. */
 const TESTS = {
   make: makeNamed,
   manufacturer: (text, catalog) => catalog.manufacturerNamed(text),
-  // A bare number or a date can be read as a scale, but is no sign of one.
-  scale: (text, catalog) => /[:/]/.test(text) && catalog.scaleIdOf(text),
+  scale: (text, catalog) => isScale(text) && catalog.scaleIdOf(text),
   year: (text) => /^.{4,9}$/.test(text) && yearSchema.safeParse(readWholeNumber(text)).success,
   color: isColor,
   condition: conditionNamed,

@@ -1,10 +1,12 @@
-import { foldText, nameKey, type LineNote } from "@shelfpark/contract";
+import type { LineNote } from "@shelfpark/contract";
 import { forEachPaced } from "../batches";
 import { splitName } from "../cells/names";
 import type { SheetRow } from "../files/sheet";
 import { lineNote } from "../lineNotes";
 import { shareOf, type Recognize } from "./contents";
-import { countKnownTitles } from "./titles";
+import { followHeaders } from "./laterHeaders";
+import { whyNoCar } from "./notCars";
+import { countKnownTitles, fieldsTitled } from "./titles";
 
 /** A sheet with its cars told apart from what stands around them. */
 export interface Table {
@@ -14,17 +16,20 @@ export interface Table {
 }
 
 const TOP_ROWS = 30;
-const TOTAL =
-  /^(?:grand |sub-?|zwischen|gesamt|sous-)?(?:totals?|totaa?le?|totaux|sum|summe|gesamt|somm?[ae]|suma|som)(?: ?(?:value|paid|cost|cars|items|wert|general|geral))?(?:[\s:.=]+[\d\p{Sc}].{0,20}|:)?$/u;
-const FIGURE = /^\P{L}*$|^\p{L}{0,3}[\s$]*\d[\d.,\s]*\p{L}{0,9}$/u;
 const BULLET = /^(?:[-*•–·]|\d{1,5}[.)])\s+/;
 
 function filled({ cells }: SheetRow): string[] {
   return cells.filter(Boolean);
 }
 
-function countValues({ cells }: SheetRow, recognize: Recognize): number {
+function countValues(cells: string[], recognize: Recognize): number {
   return cells.filter((cell) => recognize(cell).length > 0).length;
+}
+
+/** A summary such as "Paid, 800, Value, 1200" shares titles with the header too, but has figures. */
+function isLaterHeader(row: SheetRow, earlier: SheetRow): boolean {
+  const shared = filled(row).filter((cell) => earlier.cells.includes(cell));
+  return shared.length > 1 && !earlier.cells.some((cell) => /^\P{L}*\d/u.test(cell));
 }
 
 /** The row with the most titles that we know, among those above the first car. */
@@ -33,9 +38,12 @@ function findTitledRow(top: SheetRow[], recognize: Recognize): SheetRow | undefi
   const firstFull = top.find((row) => filled(row).length === widest);
   let best: { row?: SheetRow; titles: number } = { titles: 0 };
   for (const row of top) {
-    const titles = countKnownTitles(row.cells);
-    const values = countValues(row, recognize);
+    // A word such as Loose or Sold can be a title or stand under one, so it tells nothing.
+    const cells = row.cells.filter((cell) => !recognize(cell)[0] || !fieldsTitled(cell)[0]);
+    const titles = countKnownTitles(cells);
+    const values = countValues(cells, recognize);
     if (values > 1 && values >= titles && (best.row || row === firstFull)) break;
+    if (best.row && isLaterHeader(row, best.row)) break;
     const isLikely = titles > 1 || row === firstFull;
     if (isLikely && titles > values && titles > best.titles) best = { row, titles };
   }
@@ -60,22 +68,8 @@ function looksLikeHeader(first: SheetRow, top: SheetRow[], recognize: Recognize)
   const hasValuesUnderIt = ({ cells }: SheetRow): boolean =>
     cells.filter((cell, index) => first.cells[index] && /\d/.test(cell) && recognize(cell)[0])
       .length > 0;
-  const isWords = !/\d/.test(first.cells.join("")) && countValues(first, recognize) === 0;
+  const isWords = !/\d/.test(first.cells.join("")) && countValues(first.cells, recognize) === 0;
   return isWords && shareOf(below, hasValuesUnderIt) > 0.5;
-}
-
-function isTotals(row: SheetRow): boolean {
-  const cells = filled(row);
-  const label = cells.findIndex(
-    (cell) => cell.length < 50 && /^[gstz]/i.test(cell) && TOTAL.test(foldText(cell)),
-  );
-  return label >= 0 && cells.every((cell, index) => index === label || FIGURE.test(cell));
-}
-
-function repeats(header: SheetRow | undefined): (row: SheetRow) => boolean {
-  const keys = header?.cells.map(nameKey);
-  return ({ cells }) =>
-    cells.length === keys?.length && cells.every((cell, index) => nameKey(cell) === keys[index]);
 }
 
 function withoutBullet(row: SheetRow): SheetRow {
@@ -94,21 +88,19 @@ export async function findTable(
     first && (hasHeader || looksLikeHeader(first, top, recognize)) ? first : undefined;
   const header = hasHeader === false ? undefined : (findTitledRow(top, recognize) ?? untitled);
   const firstLine = (header ?? first)?.line ?? 0;
-  const repeatsHeader = repeats(header);
+  const headers = header && followHeaders(header);
 
-  const whyNoCar = (row: SheetRow): string | undefined => {
+  const whyIgnored = (row: SheetRow): string | undefined => {
     if (row.line < firstLine) return "A title above the table.";
-    if (repeatsHeader(row)) return "The column titles again.";
-    if (row.cells.every((cell) => /^[-–—=_:*\s\p{Sc}]*$/u.test(cell))) return "A dividing line.";
-    return isTotals(row) ? "A row of totals." : undefined;
+    return headers?.takesAsHeader(row) ? "The column titles again." : whyNoCar(row, recognize);
   };
 
   const table: Table = { header, rows: [], ignored: [] };
   const others = sheetRows.filter((row) => row !== header);
   await forEachPaced(others, (row) => {
-    const reason = whyNoCar(row);
+    const reason = whyIgnored(row);
     if (reason) table.ignored.push(lineNote(row, reason));
-    else table.rows.push(header ? row : withoutBullet(row));
+    else table.rows.push(headers ? headers.aligned(row) : withoutBullet(row));
   });
   return table;
 }

@@ -7,13 +7,13 @@ import {
 import { InputError } from "../../../errors";
 import { OWN_COLUMNS } from "../../ownSheet";
 import { forEachPaced } from "../batches";
-import { splitName } from "../cells/names";
+import { makeNamed, splitName } from "../cells/names";
 import { readYear } from "../cells/numbers";
 import type { SheetRow } from "../files/sheet";
 import { shareOf, type Recognize } from "./contents";
 import type { Table } from "./layout";
 import { scoreColumn } from "./scores";
-import { countKnownTitles, fieldsTitled } from "./titles";
+import { countKnownTitles, fieldsTitled, NAME_FIELDS } from "./titles";
 
 export interface Column {
   index: number;
@@ -67,7 +67,7 @@ async function assignByScore(table: Table, columns: Column[], recognize: Recogni
 
 /** Every car needs a name. With no title to go by, it follows the make or holds the most makes. */
 function ensureName(columns: Column[]): void {
-  if (columns.some(({ use }) => use === "model" || use === "name" || use === "castingName")) return;
+  if (columns.some(({ use }) => NAME_FIELDS.includes(use))) return;
   const free = columns.filter(({ use }) => use === "extra");
   const make = columns.find(({ use }) => use === "make");
   const afterMake = make && free.find(({ index }) => index === make.index + 1);
@@ -79,12 +79,22 @@ function ensureName(columns: Column[]): void {
   else if (columns.length === 1 && columns[0]) columns[0].use = "name";
 }
 
+function using(columns: Column[], use: ColumnUse): Column | undefined {
+  return columns.find((column) => column.use === use);
+}
+
+/** Beside "Model", a "Car" of Ford is the make. */
+function checkName(columns: Column[]): void {
+  const name = using(columns, "name");
+  if (!name || !using(columns, "model") || using(columns, "make")) return;
+  if (shareOf(name.sample, makeNamed) > 0.5) name.use = "make";
+}
+
 /** Beside "'67 Camaro", a "Year" of 2019 is when the toy came out. */
 function checkYear(columns: Column[], rows: SheetRow[]): void {
-  const using = (use: ColumnUse): Column | undefined => columns.find((one) => one.use === use);
-  const year = using("year");
-  const name = using("name") ?? using("castingName") ?? using("model");
-  if (!year || !name || using("releaseYear")) return;
+  const year = using(columns, "year");
+  const name = using(columns, "name") ?? using(columns, "castingName") ?? using(columns, "model");
+  if (!year || !name || using(columns, "releaseYear")) return;
   const dated = spread(rows)
     .map(({ cells }) => [
       splitName(cells[name.index] ?? "").year,
@@ -120,6 +130,7 @@ export async function matchColumns(
   } else {
     await assignByScore(table, columns, recognize);
     ensureName(columns);
+    checkName(columns);
     checkYear(columns, table.rows);
   }
   applyChoices(columns, choices);

@@ -1,4 +1,5 @@
 import type { SheetField } from "@shelfpark/contract";
+import { gradeOf } from "../cells/wordReaders";
 import { isPlaceholder, readYesNo } from "../cells/words";
 import { shareOf, type Recognize } from "./contents";
 import { fieldsTitled } from "./titles";
@@ -9,7 +10,7 @@ const MOST = 0.6;
 /** Whatever their column is called, these are told by what it holds. */
 const UNMISTAKABLE: SheetField[] = ["manufacturer", "make", "scale", "condition", "packaging"];
 /** Their titles also stand above other things, as "Status" does above "On display". */
-const WORD_FIELDS: SheetField[] = ["condition", "packaging", "state", "chaseKind"];
+const WORD_FIELDS: SheetField[] = ["packaging", "state", "chaseKind"];
 const YES_NO_FIELDS: SheetField[] = ["forSale", "openToTrades", "private"];
 
 /** How well each field that a column may hold fits it. The higher claim gets the field. */
@@ -22,9 +23,12 @@ export function scoreColumn(
   const titled = fieldsTitled(column.title);
   const share = (...fields: SheetField[]): number =>
     shareOf(sample, (cell) => recognize(cell).some((field) => fields.includes(field)));
-  const yesNoShare = shareOf(sample, (cell) => readYesNo(cell) !== undefined);
+  // Beside a 2, a 1 under "Box" is the number of a box and no yes.
+  const isCounted = sample.some((cell) => Number(cell) > 1);
+  const yesNoShare = isCounted ? 0 : shareOf(sample, (cell) => readYesNo(cell) !== undefined);
   const belies = (field: SheetField): boolean => {
     if (field === "sales") return true;
+    if (field === "condition") return shareOf(sample, (cell) => gradeOf(cell).some(Boolean)) < 0.5;
     if (YES_NO_FIELDS.includes(field)) return yesNoShare < 0.5;
     return WORD_FIELDS.includes(field) && share(field) + yesNoShare < 0.5;
   };
@@ -37,9 +41,13 @@ export function scoreColumn(
   // "Brand" may hold Hot Wheels, Porsche or both: the title only tips the balance.
   const isBrand = titled.includes("make") || titled.includes("manufacturer");
   if (isBrand || (titled.length === 0 && share("make", "manufacturer") >= MOST)) {
+    // Beside a column that says Hot Wheels, the one that says Mattel is the less telling.
+    const parentShare = shareOf(sample, (cell) => /^mattel$/i.test(cell));
     for (const field of ["make", "manufacturer"] as const) {
       const title = titled.includes(field) ? TITLE_SCORE : TITLE_SCORE - 0.3;
-      scores.set(field, (isBrand ? title : 0) + share(field));
+      const holdsTheOther = share("make", "manufacturer") - share(field) >= MOST;
+      if (holdsTheOther) scores.delete(field);
+      else scores.set(field, (isBrand ? title : 0) + share(field) - parentShare / 2);
     }
   } else if (titled.length === 0) {
     // Among titles that we know, an unknown one such as "Wheel color" means something else.

@@ -1,4 +1,10 @@
-import { nameKey, SHEET_FIELD_LABELS, SHEET_FIELDS, type SheetField } from "@shelfpark/contract";
+import {
+  nameKey,
+  SHEET_FIELD_LABELS,
+  SHEET_FIELDS,
+  type ColumnUse,
+  type SheetField,
+} from "@shelfpark/contract";
 
 /** In English, German, French, Spanish, Portuguese, Italian and Dutch, besides our own titles. */
 const TITLES: Partial<Record<SheetField, string>> = {
@@ -12,7 +18,7 @@ const TITLES: Partial<Record<SheetField, string>> = {
   manufacturer: `brand, maker, mfr, mfg, diecast brand, toy brand, model brand, model maker,
     diecast manufacturer, model manufacturer, producer, company, Hersteller, Modellhersteller,
     Fabrikat, fabricant, fabricante, produttore, fabbricante, fabrikant, producent`,
-  scale: "size, Maßstab, échelle, escala, scala, schaal",
+  scale: "Maßstab, échelle, escala, scala, schaal",
   model: "car model, vehicle model, Modell, Typ, modèle, modelo, modello",
   year: `model year, car year, vehicle year, yr, Jahr, Baujahr, Modelljahr, année, année du modèle,
     millésime, año, año del modelo, ano do modelo, anno, anno del modello, jaar, bouwjaar`,
@@ -26,18 +32,21 @@ const TITLES: Partial<Record<SheetField, string>> = {
   condition: `cond, grade, Zustand, état, estado, condición, condição, conservação, condizione,
     condizioni, stato, staat, conditie`,
   packaging: `package, packing, carded, loose, boxed, Verpackung, OVP, emballage, conditionnement,
-    embalaje, empaque, embalagem, confezione, verpakking`,
+    embalaje, empaque, embalagem, confezione, verpakking, box, in box, boîte, caja, caixa, scatola,
+    doos`,
   state: `owned, own, have, in collection, wishlist, wanted, sold, Besitz, vorhanden, Wunschliste,
     verkauft, statut, possédé, vendu, estado, tengo, vendido, situação, tenho, stato, posseduto,
     venduto, in bezit, verkocht`,
   quantity: `qty, count, copies, pieces, pcs, Anzahl, Menge, Stück, Stückzahl, quantité, qté,
     cantidad, unidades, quantidade, qtd, qtde, quantità, qtà, aantal`,
   purchasePrice: `price, paid, price paid, paid price, amount paid, cost, buy price, bought for,
-    unit price, Preis, Kaufpreis, Einkaufspreis, bezahlt, prix, prix d'achat, prix payé, coût,
+    unit price, price each, cost each, EK, Stückpreis, precio compra, prix achat, prezzo acquisto,
+    Preis, Kaufpreis, Einkaufspreis, bezahlt, prix, prix d'achat, prix payé, coût,
     precio, precio de compra, precio pagado, coste, costo, preço, preço de compra, preço pago,
     valor pago, custo, prezzo, prezzo d'acquisto, prezzo di acquisto, prezzo pagato, prijs,
     aankoopprijs, aanschafprijs, betaald`,
-  currentValue: `value, worth, market value, estimated value, est value, estimate, Wert, Marktwert,
+  currentValue: `value each,
+    value, worth, market value, estimated value, est value, estimate, Wert, Marktwert,
     Zeitwert, Schätzwert, aktueller Wert, valeur, valeur actuelle, valeur estimée, cote, valor,
     valor actual, valor atual, valor estimado, valor de mercado, valore, valore attuale,
     quotazione, waarde, huidige waarde`,
@@ -48,7 +57,8 @@ const TITLES: Partial<Record<SheetField, string>> = {
   purchaseDate: `date, bought, bought on, date bought, purchased, purchased on, date purchased,
     date of purchase, acquired, date acquired, Datum, Kaufdatum, gekauft am, date d'achat,
     acheté le, fecha, fecha de compra, data, data de compra, data da compra, data d'acquisto,
-    data di acquisto, aankoopdatum, gekocht op`,
+    data di acquisto, aankoopdatum, gekocht op, gekauft, date achat, fecha compra, data compra,
+    data acquisto, gekocht`,
   itemNumber: `item no, item num, toy number, toy num, toy no, sku, code, product code, item code,
     part number, model number, model no, catalog number, catalogue number, ref, reference,
     Artikelnummer, Art.-Nr., Artikel-Nr., Bestellnummer, referencia, código, codice,
@@ -67,6 +77,8 @@ const TITLES: Partial<Record<SheetField, string>> = {
     nota, notas, observaciones, comentarios, observações, obs, commenti, osservazioni, notitie,
     notities, opmerking, opmerkingen`,
 };
+
+export const NAME_FIELDS: ColumnUse[] = ["name", "model", "castingName"];
 
 const MAX_TITLE_LENGTH = 80;
 

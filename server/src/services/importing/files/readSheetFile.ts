@@ -1,5 +1,5 @@
 import { readDelimited } from "./delimited";
-import { FileError, type SheetFile } from "./sheet";
+import { FileError, type Sheet } from "./sheet";
 import { readWorkbook } from "./workbook";
 
 const ZIP_SIGNATURE = Buffer.from("PK\x03\x04");
@@ -13,12 +13,8 @@ function decode(bytes: Buffer): string {
 }
 
 /** Goes by what the file holds, not by its name. */
-export async function readSheetFile(bytes: Buffer): Promise<SheetFile> {
+export async function readSheetFile(bytes: Buffer): Promise<Sheet[]> {
   if (bytes.subarray(0, 4).equals(ZIP_SIGNATURE)) return readWorkbook(bytes);
   const rows = await readDelimited(decode(bytes));
-  return {
-    sheets: rows.length > 0 ? [{ name: null, rows }] : [],
-    currencySigns: [],
-    errorCells: [],
-  };
+  return rows.length > 0 ? [{ name: null, rows }] : [];
 }

@@ -17,14 +17,6 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
-export interface SheetFile {
-  sheets: Sheet[];
-  /** Those in a workbook's number formats, which its cells show but don't hold. */
-  currencySigns: string[];
-  /** The addresses of the first few that show an error such as #REF!, and are read as empty. */
-  errorCells: string[];
-}
-
 /** Reading stops here. The margin is for titles, headers and totals, which aren't cars. */
 export const MAX_SHEET_ROWS = MAX_IMPORT_ROWS + 5000;
 export const MAX_UNPACKED_BYTES = MAX_IMPORT_UNPACKED_MB * 1024 * 1024;

@@ -3,16 +3,10 @@ import { once } from "node:events";
 import type { Readable } from "node:stream";
 import { fileURLToPath } from "node:url";
 import { inspectWorkbook } from "./inspectWorkbook";
-import {
-  addRow,
-  FileError,
-  MAX_SHEET_ROWS,
-  MAX_UNPACKED_BYTES,
-  type Sheet,
-  type SheetFile,
-} from "./sheet";
+import { addRow, FileError, MAX_SHEET_ROWS, MAX_UNPACKED_BYTES, type Sheet } from "./sheet";
 
-const PROGRAM = fileURLToPath(new URL("printWorkbook.js", import.meta.url));
+/** Node adds the ending, which is .ts in the source and .js in a build. */
+const PROGRAM = fileURLToPath(new URL("printWorkbook", import.meta.url));
 const HEAP_MB = 1024;
 const TIMEOUT_MS = 100_000;
 const MAX_ROWS_IN_ALL_SHEETS = 4 * MAX_SHEET_ROWS;
@@ -46,7 +40,8 @@ async function collectSheets(output: Readable): Promise<Sheet[]> {
 
 /** The library never pauses while it parses, so it gets a process with its own time and memory. */
 async function parseApart(bytes: Buffer): Promise<Sheet[]> {
-  const child = spawn(process.execPath, [`--max-old-space-size=${HEAP_MB}`, PROGRAM], {
+  const nodeOptions = [...process.execArgv, `--max-old-space-size=${HEAP_MB}`];
+  const child = spawn(process.execPath, [...nodeOptions, PROGRAM], {
     env: {},
     stdio: ["pipe", "pipe", "ignore"],
     timeout: TIMEOUT_MS,
@@ -65,9 +60,9 @@ async function parseApart(bytes: Buffer): Promise<Sheet[]> {
   }
 }
 
-export async function readWorkbook(bytes: Buffer): Promise<SheetFile> {
-  const findings = await inspectWorkbook(bytes).catch((error: unknown) => {
+export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+  await inspectWorkbook(bytes).catch((error: unknown) => {
     throw error instanceof FileError ? error : new FileError("unreadable_workbook");
   });
-  return { sheets: await parseApart(bytes), ...findings };
+  return parseApart(bytes);
 }

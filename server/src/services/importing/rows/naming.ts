@@ -6,6 +6,8 @@ import { excerpt } from "../lineNotes";
 import type { Gathered } from "./readCells";
 
 const SCALE_WORD = /(?:^| )\(?(1[:/]\d{2,3})\)?(?= |$)/;
+/** What a workbook holds for a Saab 9-3. */
+const DAY = /^\d{4}-\d\d-\d\d$/;
 
 /** Takes the scale and the manufacturer out of a line such as "Norev 1:43 Citroën DS". */
 function splitLine(line: string, facts: Facts, catalog: Catalog): NameParts {
@@ -14,12 +16,12 @@ function splitLine(line: string, facts: Facts, catalog: Catalog): NameParts {
   if (scaleId) facts.scaleId ??= scaleId;
   const name = (scaleId && line.replace(SCALE_WORD, "").trim()) || line;
 
-  const whole = splitName(name);
-  if (whole.make || whole.year) return whole;
-  const [manufacturer, rest] = takeLeading(name, catalog.manufacturerNamed);
+  const [manufacturer, rest] = takeLeading(name, (words) =>
+    makeNamed(words) ? undefined : catalog.manufacturerNamed(words),
+  );
   const parts = manufacturer && splitName(rest);
   // Many manufacturers are plain words, so one counts only before a real car: not in "Spark Plug".
-  if (!parts?.make && !parts?.year) return whole;
+  if (!parts?.make && !parts?.year) return splitName(name);
   if (!facts.unlistedManufacturer) facts.manufacturerId ??= manufacturer?.id;
   return parts;
 }
@@ -29,12 +31,16 @@ function isSameMake(typed: string, found: string): boolean {
 }
 
 /** Fills in the make, model and year from a full name, which is kept as the casting name. */
-export function offerFromName({ facts, remarks, noteLines }: Gathered, catalog: Catalog): void {
+export function offerFromName(
+  { facts, remarks, noteLines, unreadable }: Gathered,
+  catalog: Catalog,
+): void {
   if (facts.name && facts.castingName && facts.name !== facts.castingName) {
     noteLines.push(`Name: ${facts.name}`);
   }
   facts.castingName ??= facts.name ?? null;
   const name = facts.model ?? facts.name ?? facts.castingName;
+  if (DAY.test(name ?? "")) unreadable.push(`A spreadsheet turned its name into the date ${name}.`);
   if (!name || (facts.model && facts.make)) return;
 
   const parts = splitLine(name, facts, catalog);

@@ -1,9 +1,9 @@
-import { SHEET_FIELD_LABELS, type SheetField } from "@shelfpark/contract";
+import { isSharedUse, SHEET_FIELD_LABELS, type SheetField } from "@shelfpark/contract";
 import type { Catalog } from "../catalog";
 import { makeNamed } from "../cells/names";
 import { READERS } from "../cells/readers";
 import type { Facts, Reader, Reading } from "../cells/reading";
-import { isPlaceholder } from "../cells/words";
+import { isFormulaError, isPlaceholder } from "../cells/words";
 import type { Column } from "../columns/matchColumns";
 import type { Conventions } from "../conventions";
 import { excerpt } from "../lineNotes";
@@ -18,6 +18,7 @@ export interface SheetContext {
 /** What the cells of one row say, taken one by one. */
 export interface Gathered {
   facts: Facts;
+  implied?: Facts;
   signs: string[];
   noteLines: string[];
   remarks: string[];
@@ -29,6 +30,7 @@ type Field = Exclude<SheetField, "privateNote">;
 type Gather = (text: string, row: Gathered) => void;
 
 const REMEMBERED_CELLS = 2000;
+const OVERRULED: Reading = { remark: "An earlier column says otherwise." };
 
 /** A sheet with only one column for brands has manufacturers and makes in it side by side. */
 function brandReader(column: Column, catalog: Catalog): Reader {
@@ -51,21 +53,29 @@ function readerOf(field: Field, column: Column, sheet: SheetContext): Reader {
   const read = isOnlyBrand ? brandReader(column, sheet.catalog) : READERS[field];
   return (text, context) => {
     const tidy = text.replace(/\s+/g, " ");
+    if (isFormulaError(tidy)) return { problem: "Its formula gives an error." };
     return isPlaceholder(tidy) ? {} : read(tidy, context);
   };
+}
+
+function contradicts({ facts = {} }: Reading, known: Facts): boolean {
+  const fields = Object.keys(facts) as (keyof Facts)[];
+  return fields.some((field) => field in known && known[field] !== facts[field]);
 }
 
 function fieldGatherer(field: Field, column: Column, sheet: SheetContext): Gather {
   const label = excerpt(column.title) || SHEET_FIELD_LABELS[field];
   const read = readerOf(field, column, sheet);
   const context = { title: label, catalog: sheet.catalog, conventions: sheet.conventions };
+  const isShared = isSharedUse(field);
   // Most columns hold the same few values over and over.
   const readings = new Map<string, Reading>();
   return (text, row) => {
     const reading = readings.get(text) ?? read(text, context);
     if (readings.size < REMEMBERED_CELLS) readings.set(text, reading);
-    const { facts, implied, sign, remark, problem } = reading;
-    if (implied) row.facts = { ...implied, ...row.facts };
+    const isOverruled = isShared && contradicts(reading, row.facts);
+    const { facts, implied, sign, remark, problem } = isOverruled ? OVERRULED : reading;
+    if (implied) row.implied = { ...implied, ...row.implied };
     Object.assign(row.facts, facts);
     if (sign) row.signs.push(sign);
     if (problem || remark) {
@@ -95,6 +105,7 @@ export function cellsReader(sheet: SheetContext): (cells: string[]) => Gathered 
       const text = cells[index];
       if (text) gather(text, row);
     }
+    if (row.implied) row.facts = { ...row.implied, ...row.facts };
     return row;
   };
 }

@@ -144,6 +144,11 @@ test("a long feed has an ad after every 12 cars but for subscribers, and keeps i
   await expect.poll(() => topOf(card(page, "#24."))).toBe(top);
   await expect(page.getByRole("searchbox")).toHaveValue(make);
 
+  await page.setViewportSize({ width: 1024, height: 4000 });
+  await expect(cards(page)).toHaveCount(26);
+  await expect(ads(page)).toHaveCount(2);
+  expect(await topOf(card(page, "#12."))).toBe(await topOf(card(page, "#10.")));
+
   await site.db
     .updateTable("users")
     .set({ subscriptionStatus: "active" })

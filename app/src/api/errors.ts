@@ -32,6 +32,11 @@ export function isNotFound(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status === 404;
 }
 
+/** The id in an address was malformed, as when a shared link is cut short. */
+export function isBrokenLink(error: unknown): boolean {
+  return error instanceof ApiError && error.code === "invalid_input" && "id" in error.fields;
+}
+
 export function messageOf(error: unknown): string {
   return error instanceof ExplainedError ? error.message : "Something went wrong. Try again.";
 }

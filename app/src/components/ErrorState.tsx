@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { isNotFound, messageOf, OfflineError } from "../api/errors";
+import { isBrokenLink, isNotFound, messageOf, OfflineError } from "../api/errors";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
+import { GoneState } from "./GoneState";
 
 /** Why a screen has nothing to show: no connection, something gone, or a fault. */
 export function ErrorState({
@@ -11,10 +12,9 @@ export function ErrorState({
   error: unknown;
   onRetry(): unknown;
 }): ReactElement {
-  if (isNotFound(error)) {
-    return (
-      <EmptyState icon="eye-off-outline" title={error.message} hint="Go back to keep browsing." />
-    );
+  if (isNotFound(error)) return <GoneState title={error.message} />;
+  if (isBrokenLink(error)) {
+    return <GoneState title="This link doesn't work" hint="It may have been cut short." />;
   }
   const retry = <Button label="Retry" onPress={onRetry} />;
   return error instanceof OfflineError ? (

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useMe } from "../../api/me";
-import { EmptyState } from "../../components/EmptyState";
+import { GoneState } from "../../components/GoneState";
 import { Screen } from "../../components/Screen";
 
 /** Keeps a screen from anyone else who opens its address. */
@@ -9,11 +9,7 @@ export function forAdmins(Guarded: () => ReactElement): () => ReactElement {
     if (useMe().role === "admin") return <Guarded />;
     return (
       <Screen title="Not found">
-        <EmptyState
-          icon="eye-off-outline"
-          title="This page isn't available"
-          hint="Go back to keep browsing."
-        />
+        <GoneState title="This page isn't available" />
       </Screen>
     );
   };

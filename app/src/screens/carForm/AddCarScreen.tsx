@@ -1,10 +1,12 @@
 import { CAR_DEFAULTS, carTitle, isPosted, type CarPatch } from "@shelfpark/contract";
 import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { useCatalog } from "../../api/catalog";
 import { useMe } from "../../api/me";
 import { Button } from "../../components/Button";
 import { ButtonRow } from "../../components/ButtonRow";
 import { useToast } from "../../components/Toast";
+import { spacing } from "../../constants/theme";
 import type { ScreenProps } from "../../navigation/types";
 import {
   useAlbums,
@@ -59,10 +61,11 @@ function NewCarForm({ draftName, template, onRestart }: NewCarFormProps): ReactE
       footer={
         <ButtonRow>
           <Button
-            variant="outlined"
+            variant="text"
             label="Save and add another"
             disabled={form.isPreparingPhoto}
             onPress={() => save({ addAnother: true })}
+            style={styles.lesser}
           />
           <Button
             label="Save"
@@ -103,3 +106,5 @@ export function AddCarScreen({ route }: ScreenProps<"AddCar">): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ lesser: { paddingHorizontal: spacing.xs } });

@@ -1,7 +1,7 @@
 import { carState, isPosted, type OwnCar } from "@shelfpark/contract";
 import { useState, type ReactElement } from "react";
 import { Button } from "../../components/Button";
-import { EmptyState } from "../../components/EmptyState";
+import { GoneState } from "../../components/GoneState";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/types";
 import { useCollection, useShelfCar } from "../../services/collection/hooks";
@@ -56,10 +56,9 @@ export function EditCarScreen({ route }: ScreenProps<"EditCar">): ReactElement {
   return (
     <Screen title={TITLE}>
       <OnceShelfLoaded>
-        <EmptyState
-          icon="eye-off-outline"
+        <GoneState
           title={car ? "Removed by moderator" : "This car is no longer in your collection."}
-          hint="It can't be edited. Go back to your other cars."
+          hint="It can't be edited."
         />
       </OnceShelfLoaded>
     </Screen>

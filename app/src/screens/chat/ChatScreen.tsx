@@ -74,8 +74,8 @@ export function ChatScreen({ route, navigation }: ScreenProps<"Chat">): ReactEle
           />
         ))
       }
+      subheader={!isOnline && <Notice slim icon="cloud-offline-outline" message={OFFLINE} />}
     >
-      {!isOnline && <Notice slim icon="cloud-offline-outline" message={OFFLINE} />}
       {carId ? <OpenedCar id={carId} /> : lastCar && <PinnedCar car={lastCar} />}
       {body()}
     </Screen>

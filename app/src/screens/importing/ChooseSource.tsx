@@ -34,10 +34,15 @@ export function ChooseSource({ pasted, onPaste, onChosen }: ChooseSourceProps): 
   const isEmpty = kind === "text" && !pasted.trim();
 
   return (
-    <Screen title="Import" footer={<Button {...action} disabled={!isOnline || isEmpty} />}>
-      {!isOnline && (
-        <Notice slim icon="cloud-offline-outline" message="You're offline. Reconnect to import." />
-      )}
+    <Screen
+      title="Import"
+      footer={<Button {...action} disabled={!isOnline || isEmpty} />}
+      subheader={
+        !isOnline && (
+          <Notice slim icon="cloud-offline-outline" message="Offline. Reconnect to import." />
+        )
+      }
+    >
       <ScrollBody>
         <StepCard number={1} title="Your list">
           <ChoiceField<typeof kind>

@@ -25,7 +25,7 @@ export function RequestsScreen(): ReactElement {
   const [asking, setAsking] = useState(false);
   return (
     <Screen
-      title="My requests"
+      title="Your requests"
       footer={<Button label="Request a manufacturer" onPress={() => setAsking(true)} />}
     >
       <RefusedChange about="requests" />

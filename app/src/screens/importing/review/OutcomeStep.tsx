@@ -77,7 +77,7 @@ export function OutcomeStep({ preview, options, choose }: StepProps): ReactEleme
       {ignored.length > 0 && (
         <View style={styles.ignored}>
           <Text role="heading" variant="label" color="secondary">
-            Not taken for cars
+            Lines that aren't cars
           </Text>
           <LineNotes title="Not cars" notes={ignored} />
         </View>

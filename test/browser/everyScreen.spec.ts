@@ -1,0 +1,113 @@
+import { readdirSync, readFileSync } from "node:fs";
+import type { Page } from "@playwright/test";
+import { expectAccessible } from "./support/accessibility";
+import { expect, openTab, test as base } from "./support/fixtures";
+import { furnishedAccount } from "./support/furnishedAccount";
+
+const SCREENS = new URL("../../app/src/screens/", import.meta.url);
+
+/** An address under /app/, a text that shows once its content is there, and a text tab to open. */
+type Visit = [address: string, content: string, tab?: string];
+
+function visitsTo(account: Awaited<ReturnType<typeof furnishedAccount>>): Visit[] {
+  const { ann, bob, eve, album, car, bobsCar, thread } = account;
+  return [
+    ["explore", car.model],
+    ["collection", car.model],
+    ["community", thread.title],
+    ["community", bob.handle, "Messages"],
+    ["community", "Updated every hour", "Rankings"],
+    ["profile", ann.handle],
+    ["add", "The basics"],
+    ["admin", "Atelier Miniatures"],
+    ["admin", "Wire the money", "Reports"],
+    ["admin", "Deactivate", "Catalog"],
+    ["admin/log", ann.handle],
+    ["albums", album.name],
+    [`albums/${album.id}`, car.model],
+    [`albums/${album.id}/add`, "Twin Mill"],
+    ["blocked", eve.handle],
+    [`boards/${thread.boardId}`, thread.title],
+    [`boards/${thread.boardId}/new`, "Post in General"],
+    [`cars/${car.id}`, "Stunning"],
+    [`cars/${car.id}/edit`, album.name],
+    [`cars/${bobsCar.id}`, "Contact seller"],
+    ["cars/cut-short", "This link doesn't work"],
+    [`chat?userId=${bob.id}&carId=${bobsCar.id}`, "Wire the money"],
+    [`collectors/${bob.id}`, car.model],
+    [`collectors/${bob.id}/followers`, ann.handle],
+    [`collectors/${bob.id}/following`, ann.handle],
+    ["export", "PDF"],
+    ["for-sale", "Contact seller"],
+    ["import", "Choose a file"],
+    ["notifications", "Stunning"],
+    ["photograph", "Twin Mill"],
+    ["requests", "Atelier Miniatures"],
+    ["settings", "Import"],
+    ["settings/delete-account", "Export first"],
+    ["settings/devices", "This device"],
+    ["settings/profile", "Handle"],
+    ["sold", car.model],
+    ["stats", "Most valuable"],
+    ["subscribe", "$2.99"],
+    [`threads/${thread.id}`, "Gift cards only"],
+  ];
+}
+
+/** The paths of `stackScreens`, read from the source, as Node can't load React Native. */
+function stackPaths() {
+  return readdirSync(SCREENS, { recursive: true, encoding: "utf8" })
+    .filter((file) => file.endsWith("stack.ts"))
+    .flatMap((file) => readFileSync(new URL(file, SCREENS), "utf8").match(/(?<=path: ")[^"]+/g)!);
+}
+
+/** As the browser's own Back and Forward do, which is far quicker than a new start. */
+function goTo(page: Page, address: string) {
+  return page.evaluate((path) => {
+    history.pushState(null, "", path);
+    dispatchEvent(new PopStateEvent("popstate"));
+  }, `/app/${address}`);
+}
+
+/** The page clips what sticks out, so each element is measured. Sideways scrollers are exempt. */
+function stickingOut(page: Page) {
+  return page.locator("#root").evaluate((root) => {
+    const search = (element: Element): string[] => {
+      const { left, right } = element.getBoundingClientRect();
+      const { visibility, overflowX, textOverflow } = getComputedStyle(element);
+      if (visibility === "visible" && (left < -1 || right > innerWidth + 1)) {
+        return [element.textContent || element.outerHTML];
+      }
+      const holdsItsContent = overflowX === "auto" || textOverflow === "ellipsis";
+      return holdsItsContent ? [] : [...element.children].flatMap(search);
+    };
+    return search(root);
+  });
+}
+
+// A worker, and so a site, of its own: other tests count on empty admin queues and rankings.
+const test = base.extend<object, { apart: true }>({ apart: [true, { scope: "worker" }] });
+
+test("every screen is accessible, and fits a 320 pt phone", async ({ site, openApp }) => {
+  const account = await furnishedAccount(site);
+  const visits = visitsTo(account);
+  const page = await openApp(account.ann);
+  await page.setViewportSize({ width: 320, height: 1600 });
+
+  await page.getByRole("tablist").waitFor();
+  const tabPaths = await page
+    .getByRole("tab")
+    .evaluateAll((tabs) => tabs.map((tab) => tab.ariaLabel!.match(/\w+/)![0].toLowerCase()));
+  const unvisited = [...tabPaths, ...stackPaths()].filter((path) => {
+    const pattern = new RegExp(`^${path.replace(/:\w+/g, "[^/]+")}(\\?|$)`);
+    return !visits.some(([address]) => pattern.test(address));
+  });
+  expect(unvisited).toEqual([]);
+
+  for (const [address, content, tab] of visits) {
+    await (tab ? openTab(page, tab) : goTo(page, address));
+    await expect(page.getByText(content).filter({ visible: true }).first(), address).toBeVisible();
+    expect.soft(await stickingOut(page), address).toEqual([]);
+    await expectAccessible(page);
+  }
+});

@@ -24,7 +24,7 @@ const fields = fc.record({
   purchasePrice: price,
 });
 const cars = [];
-for (const sample of fc.sample(fields, 23)) cars.push(await ann.addCar(sample));
+for (const sample of fc.sample(fields, 23)) cars.unshift(await ann.addCar(sample));
 
 async function allPages(viewer, ordering) {
   const seen = [];
@@ -78,6 +78,6 @@ test("scales sort by number, text ignores case and accents, and empty values com
 test("hidden values can't be told from the order", async () => {
   await ann.call(routes.updateMe, { body: { hideValues: true } });
   const seen = await allPages(bob, { sort: "value", order: "asc" });
-  expect(ids(seen)).toEqual(ids(cars).reverse());
+  expect(ids(seen)).toEqual(ids(cars));
   expect(seen.filter((car) => car.currentValue !== null)).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, spacing, TOUCH_TARGET } from "../constants/theme";
@@ -14,7 +14,12 @@ export interface HeaderProps {
   red?: boolean;
 }
 
-export function Header({ title, onBack, actions, red }: HeaderProps): ReactElement {
+export const Header = memo(function Header({
+  title,
+  onBack,
+  actions,
+  red,
+}: HeaderProps): ReactElement {
   const { top } = useSafeAreaInsets();
   const color = red ? "onAccent" : "heading";
   return (
@@ -35,7 +40,7 @@ export function Header({ title, onBack, actions, red }: HeaderProps): ReactEleme
       <View style={[styles.side, styles.actions]}>{actions}</View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

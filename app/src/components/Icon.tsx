@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { colors, type ColorName } from "../constants/theme";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -11,6 +11,10 @@ interface IconProps {
 }
 
 /** Decoration: the control around it carries the label. */
-export function Icon({ name, size = 22, color = "text" }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = "text",
+}: IconProps): ReactElement {
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

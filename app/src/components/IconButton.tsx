@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, shadow, TOUCH_TARGET, type ColorName } from "../constants/theme";
 import { Badge, withUnread } from "./Badge";
@@ -16,7 +16,7 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -38,7 +38,7 @@ export function IconButton({
       <Badge count={unread} style={styles.badge} />
     </Touchable>
   );
-}
+});
 
 const centered = { alignItems: "center", justifyContent: "center" } as const;
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useCallback, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radii, shadow, spacing, TOUCH_TARGET } from "../constants/theme";
 import { Input } from "./fields/Input";
@@ -15,6 +15,7 @@ interface SearchBarProps {
 
 export function SearchBar({ label, value, onChange, autoFocus }: SearchBarProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  const clear = useCallback(() => onChange(""), [onChange]);
   return (
     <View style={[styles.bar, focused && styles.focused]}>
       <Icon name="search" size={20} color="secondary" />
@@ -34,12 +35,7 @@ export function SearchBar({ label, value, onChange, autoFocus }: SearchBarProps)
         style={styles.input}
       />
       {value !== "" && (
-        <IconButton
-          icon="close-circle"
-          label="Clear search"
-          color="secondary"
-          onPress={() => onChange("")}
-        />
+        <IconButton icon="close-circle" label="Clear search" color="secondary" onPress={clear} />
       )}
     </View>
   );

@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { memo, type ReactElement } from "react";
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
 import { colors, typography, type ColorName } from "../constants/theme";
 
 interface TextProps extends NativeTextProps {
@@ -8,15 +8,24 @@ interface TextProps extends NativeTextProps {
   centered?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = "body",
   color = "text",
   centered,
   style,
   ...rest
 }: TextProps): ReactElement {
-  const look = { color: colors[color], textAlign: centered ? "center" : undefined } as const;
   return (
-    <NativeText maxFontSizeMultiplier={2} style={[typography[variant], look, style]} {...rest} />
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[styles[variant], inks[color], centered && styles.centered, style]}
+      {...rest}
+    />
   );
-}
+});
+
+// A browser turns these into classes once, and would work a plain object out at every render.
+const styles = StyleSheet.create({ ...typography, centered: { textAlign: "center" } });
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

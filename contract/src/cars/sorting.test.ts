@@ -9,12 +9,7 @@ const catalog = {
 
 /** The values of cars that were added in the given order, sorted up and then down. */
 function bothWays(sort: CarSort, field: string, values: unknown[]) {
-  const cars = values.map((value, day) => ({
-    ...CAR_DEFAULTS,
-    createdAt: new Date(Date.UTC(2026, 0, day + 1)).toISOString(),
-    [field]: value,
-    value,
-  }));
+  const cars = values.toReversed().map((value) => ({ ...CAR_DEFAULTS, [field]: value, value }));
   return (["asc", "desc"] as const).map((order) =>
     sortCars(cars, { sort, order }, catalog).map((car) => car.value),
   );

@@ -28,14 +28,7 @@ export interface SortCatalog {
 
 type Sortable = Pick<
   OwnCar,
-  | "createdAt"
-  | "manufacturerId"
-  | "scaleId"
-  | "make"
-  | "model"
-  | "year"
-  | "currentValue"
-  | "purchasePrice"
+  "manufacturerId" | "scaleId" | "make" | "model" | "year" | "currentValue" | "purchasePrice"
 >;
 
 type SortValue = string | number | null;
@@ -60,20 +53,21 @@ function compare(a: string | number, b: string | number): number {
   return a < b ? -1 : Number(a > b);
 }
 
-/** The order of the server's sort indexes: empty values last both ways, ties to the newer car. */
+/**
+ * Takes the cars newest first. Gives the order of the server's sort indexes: empty values last both
+ * ways, ties to the newer car.
+ */
 export function sortCars<Car extends Sortable>(
   cars: readonly Car[],
   { sort, order }: CarOrdering,
   catalog: SortCatalog,
 ): Car[] {
-  // One pass over a collection that is newest first already.
-  const newestFirst = [...cars].sort((a, b) => compare(b.createdAt, a.createdAt));
-  if (sort === "createdAt") return order === "desc" ? newestFirst : newestFirst.reverse();
+  if (sort === "createdAt") return order === "desc" ? [...cars] : [...cars].reverse();
 
   // Values repeat throughout a collection, so only the distinct ones are folded and compared.
   const groups = new Map<SortValue, Car[]>();
   const groupOfValue = new Map<SortValue, Car[]>();
-  for (const car of newestFirst) {
+  for (const car of cars) {
     const value = SORT_VALUES[sort](car, catalog);
     let group = groupOfValue.get(value);
     if (!group) {
@@ -86,5 +80,8 @@ export function sortCars<Car extends Sortable>(
   }
   const keys = [...groups.keys()].filter((key) => key !== null).sort(compare);
   if (order === "desc") keys.reverse();
-  return [...keys, null].flatMap((key) => groups.get(key) ?? []);
+  // `flatMap` is many times slower.
+  const sorted: Car[] = [];
+  for (const key of [...keys, null]) groups.get(key)?.forEach((car) => sorted.push(car));
+  return sorted;
 }

@@ -11,10 +11,12 @@ import { Ribbons } from "../Ribbons";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 import { CardPhoto } from "./CardPhoto";
-import { gridStyles, PHOTO_HEIGHT, WORDS_HEIGHT } from "./gridLayout";
+import { CARD_HEIGHT, gridStyles, PHOTO_HEIGHT } from "./gridLayout";
 import { makerLine } from "./makerLine";
 import { ribbonsOf, type ShownCar } from "./ribbonsOf";
 import { Tick } from "./Tick";
+
+const INSET = 10;
 
 const STATE_ICONS = {
   owned: { name: "checkmark-circle", color: "success" },
@@ -68,27 +70,25 @@ export function GridCard<Item extends ShownCar>({
       style={[gridStyles.cell, styles.card]}
     >
       <CardPhoto photoKey={car.photoKeys[0]} />
-      <View style={styles.words}>
-        <Text variant="caption" color="secondary" numberOfLines={1}>
-          {maker}
+      <Text variant="caption" color="secondary" numberOfLines={1} style={styles.maker}>
+        {maker}
+      </Text>
+      <Text variant="smallStrong" color="heading" numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+      <View style={styles.foot}>
+        {showsState && <Icon size={18} {...STATE_ICONS[state]} />}
+        <Text
+          variant="strong"
+          color={showsState ? "heading" : "accent"}
+          numberOfLines={1}
+          style={styles.headline}
+        >
+          {headline}
         </Text>
-        <Text variant="smallStrong" color="heading" numberOfLines={2}>
-          {title}
+        <Text variant="caption" color="secondary" numberOfLines={1} style={styles.detail}>
+          {detail}
         </Text>
-        <View style={styles.foot}>
-          {showsState && <Icon size={18} {...STATE_ICONS[state]} />}
-          <Text
-            variant="strong"
-            color={showsState ? "heading" : "accent"}
-            numberOfLines={1}
-            style={styles.headline}
-          >
-            {headline}
-          </Text>
-          <Text variant="caption" color="secondary" numberOfLines={1} style={styles.detail}>
-            {detail}
-          </Text>
-        </View>
       </View>
       <Ribbons ribbons={ribbons} />
       {car.pending?.state === "uploading" && (
@@ -103,12 +103,19 @@ export function GridCard<Item extends ShownCar>({
 }
 
 const styles = StyleSheet.create({
-  card: { ...cardLook, overflow: "hidden" },
-  words: { flexGrow: 1, minHeight: WORDS_HEIGHT, padding: 10, gap: 2 },
-  foot: { marginTop: "auto", flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  card: { ...cardLook, minHeight: CARD_HEIGHT, overflow: "hidden" },
+  maker: { marginTop: INSET, marginHorizontal: INSET },
+  title: { marginVertical: 2, marginHorizontal: INSET },
+  foot: {
+    margin: INSET,
+    marginTop: "auto",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+  },
   headline: { flexShrink: 1, fontWeight: "700" },
   detail: { flex: 1, textAlign: "right" },
-  progress: { position: "absolute", top: PHOTO_HEIGHT - spacing.lg, left: 10, right: 10 },
+  progress: { position: "absolute", top: PHOTO_HEIGHT - spacing.lg, left: INSET, right: INSET },
   chosen: {
     position: "absolute",
     inset: 0,

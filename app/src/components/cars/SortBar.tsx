@@ -1,5 +1,5 @@
 import type { CarOrdering, CarSort, SortOrder } from "@shelfpark/contract";
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing, TOUCH_TARGET } from "../../constants/theme";
 import { plural } from "../../utils/format";
@@ -46,16 +46,15 @@ interface SortBarProps {
   onChange(ordering: CarOrdering): void;
 }
 
-/** The line above a grid: how many cars it holds, and their order. Inset by the page margin. */
-export function SortBar({ count, ordering, onChange }: SortBarProps): ReactElement {
+const SortButton = memo(function SortButton({
+  ordering,
+  onChange,
+}: Omit<SortBarProps, "count">): ReactElement {
   const [open, setOpen] = useState(false);
   const { sort, order } = ordering;
   const close = (): void => setOpen(false);
   return (
-    <View style={styles.bar}>
-      <Text aria-live="polite" variant="label" color="secondary">
-        {plural(count, "car")}
-      </Text>
+    <>
       <Touchable
         aria-label={`Sort: ${SORT_LABELS[sort]}, ${ORDER_LABELS[order].toLowerCase()}`}
         onPress={() => setOpen(true)}
@@ -81,6 +80,18 @@ export function SortBar({ count, ordering, onChange }: SortBarProps): ReactEleme
           />
         </Sheet>
       )}
+    </>
+  );
+});
+
+/** The line above a grid: how many cars it holds, and their order. Inset by the page margin. */
+export function SortBar({ count, ...sorting }: SortBarProps): ReactElement {
+  return (
+    <View style={styles.bar}>
+      <Text aria-live="polite" variant="label" color="secondary">
+        {plural(count, "car")}
+      </Text>
+      <SortButton {...sorting} />
     </View>
   );
 }

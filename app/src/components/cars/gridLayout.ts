@@ -3,7 +3,7 @@ import { spacing, WIDE_COLUMN_WIDTH } from "../../constants/theme";
 
 export const PHOTO_HEIGHT = 140;
 /** With room for two lines of title every card is as tall, and a new order needs no new layout. */
-export const WORDS_HEIGHT = 102;
+export const CARD_HEIGHT = PHOTO_HEIGHT + 102;
 
 const MIN_CELL_WIDTH = 190;
 const CELL_MARGIN = spacing.md / 2;
@@ -16,7 +16,7 @@ export function useColumnCount(): number {
 
 /** Enough to fill what the header and bars leave of the window. */
 export function useCardsPerScreen(): number {
-  const rows = useWindowDimensions().height / (PHOTO_HEIGHT + WORDS_HEIGHT + 2 * CELL_MARGIN);
+  const rows = useWindowDimensions().height / (CARD_HEIGHT + 2 * CELL_MARGIN);
   return Math.round(rows) * useColumnCount();
 }
 

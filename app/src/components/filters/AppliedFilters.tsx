@@ -5,7 +5,7 @@ import {
   PACKAGING_LABELS,
   type CarFilters,
 } from "@shelfpark/contract";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useCatalog, type Catalog } from "../../api/catalog";
 import { countryName } from "../../utils/format";
 import { Chip, ChipRow } from "../Chip";
@@ -53,7 +53,10 @@ interface AppliedFiltersProps {
 }
 
 /** A row of the filters in force, each with a cross. With none, it takes no room. */
-export function AppliedFilters({ filters, onChange }: AppliedFiltersProps): ReactElement | null {
+export const AppliedFilters = memo(function AppliedFilters({
+  filters,
+  onChange,
+}: AppliedFiltersProps): ReactElement | null {
   const applied = describe(filters, useCatalog());
   if (applied.length === 0) return null;
   return (
@@ -69,4 +72,4 @@ export function AppliedFilters({ filters, onChange }: AppliedFiltersProps): Reac
       {applied.length > 1 && <Chip label="Clear all" onPress={() => onChange({})} />}
     </ChipRow>
   );
-}
+});

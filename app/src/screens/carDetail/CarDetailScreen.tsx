@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useCar } from "../../api/cars";
+import { useComments } from "../../api/comments";
 import { isNotFound } from "../../api/errors";
 import { useBlockingError } from "../../api/useBlockingError";
 import { EmptyState } from "../../components/EmptyState";
@@ -39,6 +40,8 @@ function NotOnShelf(): ReactElement {
 function FromServer({ id }: { id: string }): ReactElement {
   const { userId } = useAccount();
   const query = useCar(id);
+  // Opened from a link, the comments would else be asked for only once the car is here.
+  useComments(id, query.isPending);
   const error = useBlockingError(query);
   const car = isNotFound(query.error) ? undefined : query.data;
   // A car that is on screen stays there when the signal drops.

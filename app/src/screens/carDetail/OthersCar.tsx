@@ -1,6 +1,6 @@
 import type { Car } from "@shelfpark/contract";
 import { randomUUID } from "expo-crypto";
-import { useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { useOpenCar } from "../../api/cars";
 import { useCatalog } from "../../api/catalog";
 import type { SheetAction } from "../../components/ActionSheet";
@@ -10,7 +10,7 @@ import { CollectorRow } from "../../components/social/CollectorRow";
 import { LikeButton } from "../../components/social/LikeButton";
 import { useToast } from "../../components/Toast";
 import { useAppNavigation } from "../../navigation/types";
-import { useCollection } from "../../services/collection/hooks";
+import { useCollection, useShelf } from "../../services/collection/hooks";
 import { wishFor } from "../carForm/templates";
 import { useDuplicates } from "../carForm/useDuplicates";
 import { ActionBar } from "./ActionBar";
@@ -21,7 +21,9 @@ function useWishlistAction(car: Car): SheetAction {
   const catalog = useCatalog();
   const openCar = useOpenCar();
   const toast = useToast();
-  const wish = useDuplicates(car).find(({ owned }) => !owned);
+  const { cars } = useShelf();
+  const planned = useMemo(() => cars.filter(({ owned }) => !owned), [cars]);
+  const [wish] = useDuplicates(car, planned);
   if (wish) return { label: "On your Wishlist", icon: "bookmark", onPress: () => openCar(wish) };
   return {
     label: "Add to wishlist",

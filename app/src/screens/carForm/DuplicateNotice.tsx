@@ -7,6 +7,7 @@ import { useCollection } from "../../services/collection/hooks";
 import { formatCount } from "../../utils/format";
 import { CarGlance } from "./CarGlance";
 import { useFormApi } from "./formContext";
+import { useDeferredCars } from "./useDeferredCars";
 import { useDuplicates } from "./useDuplicates";
 
 interface DuplicateNoticeProps {
@@ -22,7 +23,7 @@ export function DuplicateNotice({
 }: DuplicateNoticeProps): ReactElement | null {
   const values = useStore(useFormApi().store, (state) => state.values);
   const { editCars } = useCollection();
-  const matches = useDuplicates(values).filter(({ id }) => id !== newCarId);
+  const matches = useDuplicates(values, useDeferredCars()).filter(({ id }) => id !== newCarId);
   const match = matches.find(({ owned }) => owned) ?? matches[0];
   if (!match) return null;
 

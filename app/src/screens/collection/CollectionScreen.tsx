@@ -1,5 +1,5 @@
 import { hasFilters, matchesFilters, type CarFilters } from "@shelfpark/contract";
-import { memo, useMemo, useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { CarGrid } from "../../components/cars/CarGrid";
 import { SortBar } from "../../components/cars/SortBar";
@@ -18,7 +18,7 @@ import { useOwnGrid } from "./useOwnGrid";
 import { useSortedCars } from "./useSortedCars";
 import { WhenDownloaded } from "./WhenDownloaded";
 
-const Actions = memo(function Actions({ onSelect }: { onSelect?(): void }): ReactElement {
+function Actions({ onSelect }: { onSelect?(): void }): ReactElement {
   const navigation = useAppNavigation();
   return (
     <>
@@ -32,7 +32,7 @@ const Actions = memo(function Actions({ onSelect }: { onSelect?(): void }): Reac
       />
     </>
   );
-});
+}
 
 export function CollectionScreen(): ReactElement {
   const { cars, isComplete, error } = useShelf();
@@ -52,6 +52,8 @@ export function CollectionScreen(): ReactElement {
   );
 
   const topic = useMemo(() => ({ shelf, filters, ordering }), [shelf, filters, ordering]);
+  const onSelect = cars.length > 0 ? selection.start : undefined;
+  const actions = useMemo(() => <Actions onSelect={onSelect} />, [onSelect]);
 
   function emptyState(): ReactElement {
     if (found.length > 0)
@@ -81,7 +83,7 @@ export function CollectionScreen(): ReactElement {
       selection={selection}
       shown={shown}
       album={hits ? undefined : album}
-      actions={<Actions onSelect={cars.length > 0 ? selection.start : undefined} />}
+      actions={actions}
     >
       {!isComplete && shown.length > 0 && (error ?? hits) && (
         <Notice

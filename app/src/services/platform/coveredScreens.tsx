@@ -9,7 +9,9 @@ interface Covered {
 function HiddenWhileCovered({ children }: Covered): ReactElement {
   const visibility = useIsFocused() ? "visible" : "hidden";
   return (
-    <div style={{ position: "absolute", inset: 0, display: "flex", visibility }}>{children}</div>
+    <div style={{ position: "absolute", inset: 0, display: "flex", contain: "strict", visibility }}>
+      {children}
+    </div>
   );
 }
 

@@ -8,6 +8,7 @@ export interface CarSale extends Sale {
 /** Every piece that was sold, the latest first. */
 export function salesOf(cars: readonly OwnCar[]): CarSale[] {
   return cars
+    .filter((car) => car.sales.length > 0)
     .flatMap((car) => car.sales.map((sale) => ({ ...sale, car })).reverse())
     .sort((a, b) => (a.soldOn > b.soldOn ? -1 : Number(a.soldOn < b.soldOn)));
 }

@@ -4,15 +4,15 @@ import { Card } from "../../../components/Card";
 import { Chip, ChipRow } from "../../../components/Chip";
 import { ScaleField } from "../../../components/fields/ScaleField";
 import { spacing } from "../../../constants/theme";
-import { useShelf } from "../../../services/collection/hooks";
 import { CarField, CarText } from "../CarField";
 import { useFormApi, useFormValue } from "../formContext";
 import { knownMakes, suggestMakes } from "../makeSuggestions";
+import { useDeferredCars } from "../useDeferredCars";
 import { ManufacturerChoice } from "./ManufacturerChoice";
 
 function MakeSuggestions({ onChosen }: { onChosen(): void }): ReactElement | null {
   const form = useFormApi();
-  const { cars } = useShelf();
+  const cars = useDeferredCars();
   const makes = useMemo(() => knownMakes(cars), [cars]);
   const suggestions = suggestMakes(makes, useFormValue("make"));
   if (suggestions.length === 0) return null;
@@ -25,8 +25,8 @@ function MakeSuggestions({ onChosen }: { onChosen(): void }): ReactElement | nul
   return (
     <View role="group" aria-label="Suggested makes" style={styles.suggestions}>
       <ChipRow>
-        {suggestions.map((make) => (
-          <Chip key={make} label={make} onPress={() => choose(make)} />
+        {suggestions.map((make, place) => (
+          <Chip key={place} label={make} onPress={() => choose(make)} />
         ))}
       </ChipRow>
     </View>

@@ -55,6 +55,12 @@ test("a word that was edited away counts as a typo again", () => {
   expect(index.search([corrected], "camero")).toEqual({ cars: [corrected], areNear: true });
 });
 
+test("a typo finds a car that was added since it was last typed", () => {
+  const index = new CarIndex();
+  expect(index.search([], "muira")?.cars).toEqual([]);
+  expect(index.search(cars, "muira")?.cars).toMatchObject([{ model: "Miura" }]);
+});
+
 test("exact hits are those of Explore's matching rule", () => {
   const text = fc.string({ unit: fc.constantFrom(..."abÉé1 -'車"), maxLength: 8 });
   const car = fc.record(Object.fromEntries(SEARCHED_FIELDS.map((field) => [field, text])));

@@ -5,6 +5,7 @@ import { beginsNearly, typosAllowed } from "./nearMatch";
 export class Vocabulary {
   private readonly idsOfText = new Map<string | null, number[]>();
   private readonly wordsByInitial = new Map<string, Map<string, number>>();
+  private readonly nearIds = new Map<string, number[]>();
   private size = 0;
 
   idsOf(text: string | null): number[] {
@@ -21,7 +22,14 @@ export class Vocabulary {
     return ids;
   }
 
+  /** Remembered, as a misspelled word is looked up again with each key of the words after it. */
   near(term: string): number[] {
+    const ids = this.nearIds.get(term) ?? this.findNear(term);
+    this.nearIds.set(term, ids);
+    return ids;
+  }
+
+  private findNear(term: string): number[] {
     const typos = typosAllowed(term);
     const ids: number[] = [];
     if (typos === 0) return ids;
@@ -36,6 +44,7 @@ export class Vocabulary {
   private idOf(word: string): number {
     const initial = word.charAt(0);
     const words = this.wordsByInitial.get(initial) ?? new Map<string, number>();
+    if (!words.has(word)) this.nearIds.clear();
     const id = words.get(word) ?? this.size++;
     this.wordsByInitial.set(initial, words.set(word, id));
     return id;

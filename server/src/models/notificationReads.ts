@@ -22,6 +22,7 @@ function readSeqOf(userId: string): RawBuilder<number> {
 
 /** Filtered when read, so that an actor or a car that has been hidden since is gone at once. */
 function fromVisibleNotifications(userId: string): RawBuilder<unknown> {
+  // The `case` keeps the planner from guessing that no row passes, and then sorting them all.
   return sql`
     from notifications
     cross join lateral ${userOf("actorId")} as actor
@@ -31,7 +32,8 @@ function fromVisibleNotifications(userId: string): RawBuilder<unknown> {
     left join comments on comments.id = notifications."commentId" and not comments.removed
     left join replies on replies.id = notifications."commentId" and not replies.removed
     where notifications."userId" = ${userId} and ${userVisibleTo(userId, "actor")}
-      and (cars.id is not null and (cars.removed or not ${carVisibleTo(userId)})) is not true`;
+      and case when cars.id is null then true
+        else not cars.removed and ${carVisibleTo(userId)} end`;
 }
 
 function visibleNotifications(userId: string): RawBuilder<unknown> {

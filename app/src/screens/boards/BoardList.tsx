@@ -2,6 +2,7 @@ import type { Board } from "@shelfpark/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useBoards } from "../../api/boards";
+import { useRefetchOnFocus } from "../../api/useRefetchOnFocus";
 import { cardLook } from "../../components/Card";
 import { EmptyState } from "../../components/EmptyState";
 import { Icon, type IconName } from "../../components/Icon";
@@ -12,7 +13,6 @@ import { Touchable } from "../../components/Touchable";
 import { colors, spacing } from "../../constants/theme";
 import { useAppNavigation } from "../../navigation/types";
 import { formatAge } from "../../utils/format";
-import { useRefetchOnFocus } from "../chat/useRefetchOnFocus";
 
 const ICONS: Record<string, IconName> = {
   Finds: "sparkles-outline",

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, type ReactElement } from "react";
 import { useChat } from "../../api/chat";
 import { ApiError } from "../../api/errors";
+import { useRefetchOnFocus } from "../../api/useRefetchOnFocus";
 import { ErrorState } from "../../components/ErrorState";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
@@ -17,7 +18,6 @@ import { MessageList } from "./MessageList";
 import { OpenedCar, PinnedCar } from "./PinnedCar";
 import { useMessageReport } from "./useMessageReport";
 import { useReadReceipts } from "./useReadReceipts";
-import { useRefetchOnFocus } from "./useRefetchOnFocus";
 
 const OFFLINE = "Offline. Your messages will be sent when you reconnect.";
 

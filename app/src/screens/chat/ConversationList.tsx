@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useConversations } from "../../api/conversations";
+import { useRefetchOnFocus } from "../../api/useRefetchOnFocus";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
 import { QueryList } from "../../components/QueryList";
 import { useAppNavigation } from "../../navigation/types";
 import { ConversationRow } from "./ConversationRow";
-import { useRefetchOnFocus } from "./useRefetchOnFocus";
 
 export function ConversationList(): ReactElement {
   const navigation = useAppNavigation();

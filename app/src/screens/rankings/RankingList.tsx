@@ -3,13 +3,13 @@ import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useRanking } from "../../api/rankings";
+import { useRefetchOnFocus } from "../../api/useRefetchOnFocus";
 import { EmptyState } from "../../components/EmptyState";
 import { QueryView } from "../../components/QueryView";
 import { Text } from "../../components/Text";
 import { usePullToRefresh } from "../../components/usePullToRefresh";
 import { spacing } from "../../constants/theme";
 import { formatAge, formatCount, plural } from "../../utils/format";
-import { useRefetchOnFocus } from "../chat/useRefetchOnFocus";
 import { RankingRow } from "./RankingRow";
 
 const WORDS: Record<RankingType, { unit: string; wayIn: string }> = {

@@ -24,10 +24,13 @@ export function tally(
 
 /** By the worth of one piece, among the cars in one currency. */
 export function mostValuable(counted: readonly OwnCar[], currency: string): OwnCar[] {
-  return counted
-    .map((car) => ({ car, worth: Number(pieceWorth(car)) }))
-    .filter(({ car, worth }) => car.currency === currency && worth > 0)
-    .sort((a, b) => b.worth - a.worth)
-    .slice(0, MOST_VALUABLE_COUNT)
-    .map(({ car }) => car);
+  const best: { car: OwnCar; worth: number }[] = [];
+  for (const car of counted) {
+    const worth = Number(pieceWorth(car));
+    const toBeat = best[MOST_VALUABLE_COUNT - 1]?.worth ?? 0;
+    if (car.currency !== currency || worth <= toBeat) continue;
+    best.push({ car, worth });
+    best.sort((a, b) => b.worth - a.worth).splice(MOST_VALUABLE_COUNT);
+  }
+  return best.map(({ car }) => car);
 }

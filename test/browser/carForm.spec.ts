@@ -71,7 +71,7 @@ test("a first car: errors block the save, and a camera's photo is upright and ba
   await button(page, "Close").click();
   await button(page, "Back").click();
   await expectUpright(button(page, /^Porsche 911 GT3/).locator("img"));
-  await expect(button(page, /^Cars owned: 1\./)).toBeVisible();
+  await expect(button(page, /^Car owned: 1\./)).toBeVisible();
   await button(page, /^Total value: \$12\.50/).click();
   await expect(page.getByRole("heading", { name: "Stats" })).toBeVisible();
   await expect(page.getByText("$12.50").filter({ visible: true }).first()).toBeVisible();

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
 import { Card } from "../Card";
 import { Bone, Skeleton } from "../Skeleton";
-import { gridStyles, PHOTO_HEIGHT, useColumnCount } from "./gridLayout";
+import { gridStyles, PHOTO_ASPECT, useColumnCount } from "./gridLayout";
 
 export function CarGridSkeleton(): ReactElement {
   const columns = useColumnCount();
@@ -12,7 +12,7 @@ export function CarGridSkeleton(): ReactElement {
       <View style={styles.row}>
         {Array.from({ length: columns }, (_, column) => (
           <Card key={column} flush style={[gridStyles.cell, styles.card]}>
-            <Bone height={PHOTO_HEIGHT} borderRadius={0} />
+            <Bone aspectRatio={PHOTO_ASPECT} borderRadius={0} />
             <View style={styles.lines}>
               <Bone width="60%" height={10} />
               <Bone width="90%" height={14} />

@@ -2,7 +2,7 @@ import { createContext, memo, use, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/theme";
 import { CarPhoto } from "../CarPhoto";
-import { PHOTO_HEIGHT } from "./gridLayout";
+import { PHOTO_ASPECT } from "./gridLayout";
 
 /** While true, a photo that is showing stays, but no other is loaded. */
 export const PhotosPaused = createContext(false);
@@ -20,5 +20,5 @@ export function CardPhoto({ photoKey }: { photoKey: string | undefined }): React
 }
 
 const styles = StyleSheet.create({
-  photo: { height: PHOTO_HEIGHT, backgroundColor: colors.hairline },
+  photo: { aspectRatio: PHOTO_ASPECT, backgroundColor: colors.hairline },
 });

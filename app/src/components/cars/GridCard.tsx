@@ -2,7 +2,7 @@ import { carState, carTitle, STATE_LABELS, type Money } from "@shelfpark/contrac
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Catalog } from "../../api/catalog";
-import { colors, radii, spacing } from "../../constants/theme";
+import { colors, radii, spacing, typography } from "../../constants/theme";
 import { formatMoney } from "../../utils/format";
 import { cardLook } from "../Card";
 import { Icon } from "../Icon";
@@ -11,7 +11,7 @@ import { Ribbons } from "../Ribbons";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
 import { CardPhoto } from "./CardPhoto";
-import { CARD_HEIGHT, gridStyles, PHOTO_HEIGHT } from "./gridLayout";
+import { gridStyles } from "./gridLayout";
 import { makerLine } from "./makerLine";
 import { ribbonsOf, type ShownCar } from "./ribbonsOf";
 import { Tick } from "./Tick";
@@ -70,6 +70,11 @@ export function GridCard<Item extends ShownCar>({
       style={[gridStyles.cell, styles.card]}
     >
       <CardPhoto photoKey={car.photoKeys[0]} />
+      {car.pending?.state === "uploading" && (
+        <View style={styles.progress}>
+          <ProgressBar label="Uploading" fraction={car.pending.progress} />
+        </View>
+      )}
       <Text variant="caption" color="secondary" numberOfLines={1} style={styles.maker}>
         {maker}
       </Text>
@@ -86,16 +91,16 @@ export function GridCard<Item extends ShownCar>({
         >
           {headline}
         </Text>
-        <Text variant="caption" color="secondary" numberOfLines={1} style={styles.detail}>
+        <Text
+          variant="caption"
+          color="secondary"
+          numberOfLines={1}
+          style={showsState ? styles.color : styles.year}
+        >
           {detail}
         </Text>
       </View>
       <Ribbons ribbons={ribbons} />
-      {car.pending?.state === "uploading" && (
-        <View style={styles.progress}>
-          <ProgressBar label="Uploading" fraction={car.pending.progress} />
-        </View>
-      )}
       {selected && <View style={styles.chosen} />}
       {selected !== undefined && <Tick on={selected} style={styles.tick} />}
     </Touchable>
@@ -103,19 +108,27 @@ export function GridCard<Item extends ShownCar>({
 }
 
 const styles = StyleSheet.create({
-  card: { ...cardLook, minHeight: CARD_HEIGHT, overflow: "hidden" },
+  card: { ...cardLook, overflow: "hidden" },
   maker: { marginTop: INSET, marginHorizontal: INSET },
-  title: { marginVertical: 2, marginHorizontal: INSET },
+  // With room for two lines every card is as tall, and a new order needs no new layout.
+  title: {
+    minHeight: 2 * typography.smallStrong.lineHeight,
+    marginVertical: 2,
+    marginHorizontal: INSET,
+  },
   foot: {
+    minHeight: typography.strong.lineHeight,
     margin: INSET,
     marginTop: "auto",
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.xs,
+    columnGap: spacing.xs,
   },
   headline: { flexShrink: 1, fontWeight: "700" },
-  detail: { flex: 1, textAlign: "right" },
-  progress: { position: "absolute", top: PHOTO_HEIGHT - spacing.lg, left: INSET, right: INSET },
+  color: { flex: 1, textAlign: "right" },
+  year: { marginLeft: "auto" },
+  progress: { height: spacing.lg, marginTop: -spacing.lg, marginHorizontal: INSET },
   chosen: {
     position: "absolute",
     inset: 0,

@@ -1,10 +1,9 @@
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { spacing, WIDE_COLUMN_WIDTH } from "../../constants/theme";
 
-export const PHOTO_HEIGHT = 140;
-/** With room for two lines of title every card is as tall, and a new order needs no new layout. */
-export const CARD_HEIGHT = PHOTO_HEIGHT + 102;
+export const PHOTO_ASPECT = 5 / 4;
 
+const WORDS_HEIGHT = 102;
 const MIN_CELL_WIDTH = 190;
 const CELL_MARGIN = spacing.md / 2;
 const GRID_MARGIN = spacing.lg - CELL_MARGIN;
@@ -16,8 +15,10 @@ export function useColumnCount(): number {
 
 /** Enough to fill what the header and bars leave of the window. */
 export function useCardsPerScreen(): number {
-  const rows = useWindowDimensions().height / (CARD_HEIGHT + 2 * CELL_MARGIN);
-  return Math.round(rows) * useColumnCount();
+  const { width, height } = useWindowDimensions();
+  const columns = useColumnCount();
+  const photoHeight = Math.min(width, WIDE_COLUMN_WIDTH) / columns / PHOTO_ASPECT;
+  return Math.max(1, Math.round(height / (photoHeight + WORDS_HEIGHT))) * columns;
 }
 
 export const gridStyles = StyleSheet.create({

@@ -5,8 +5,8 @@ import { useCar } from "../../api/cars";
 import { useComments } from "../../api/comments";
 import { isNotFound } from "../../api/errors";
 import { useBlockingError } from "../../api/useBlockingError";
-import { EmptyState } from "../../components/EmptyState";
 import { ErrorState } from "../../components/ErrorState";
+import { GoneState } from "../../components/GoneState";
 import { Screen } from "../../components/Screen";
 import { Bone, Skeleton } from "../../components/Skeleton";
 import { radii, spacing } from "../../constants/theme";
@@ -34,7 +34,7 @@ function NotOnShelf(): ReactElement {
   const sync = useQuery(collectionQuery(useAccount().collection));
   if (sync.isFetching) return <CarSkeleton />;
   if (sync.error) return <ErrorState error={sync.error} onRetry={sync.refetch} />;
-  return <EmptyState icon="eye-off-outline" title="This car is no longer in your collection." />;
+  return <GoneState title="This car is no longer in your collection." />;
 }
 
 function FromServer({ id }: { id: string }): ReactElement {

@@ -44,7 +44,9 @@ export function SaleCard({ sale, onUndo }: { sale: CarSale; onUndo(): void }): R
         onPress={onUndo}
         style={styles.undo}
       >
-        <Text variant="smallStrong">Undo</Text>
+        <Text variant="smallStrong" color="accent">
+          Undo
+        </Text>
       </Touchable>
     </Card>
   );

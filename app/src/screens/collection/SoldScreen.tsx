@@ -1,15 +1,17 @@
 import { carTitle } from "@shelfpark/contract";
 import { useMemo, useState, type ReactElement } from "react";
+import { Button } from "../../components/Button";
 import { Dialog } from "../../components/Dialog";
 import { EmptyState } from "../../components/EmptyState";
 import { Screen } from "../../components/Screen";
+import type { ScreenProps } from "../../navigation/types";
 import { useCollection, useShelf } from "../../services/collection/hooks";
 import { salesOf, type CarSale } from "../../services/stats/sales";
 import { SalesSummary } from "../stats/SalesSummary";
 import { SaleCard } from "./SaleCard";
 import { ShelfList } from "./ShelfList";
 
-export function SoldScreen(): ReactElement {
+export function SoldScreen({ navigation }: ScreenProps<"Sold">): ReactElement {
   const collection = useCollection();
   const { cars } = useShelf();
   const sales = useMemo(() => salesOf(cars), [cars]);
@@ -31,7 +33,12 @@ export function SoldScreen(): ReactElement {
             icon="pricetag-outline"
             title="No sales yet"
             hint="Open a car and choose Mark as sold. Only you see your sales."
-          />
+          >
+            <Button
+              label="See your cars"
+              onPress={() => navigation.popTo("Tabs", { screen: "Collection" })}
+            />
+          </EmptyState>
         }
       />
       {undoing && (

@@ -39,7 +39,7 @@ export function StatTiles(): ReactElement {
     <View style={styles.tiles}>
       <Tile
         figure={isComplete && formatCount(carCount)}
-        label={cars.some(isToPhotograph) ? "Cars posted" : "Cars owned"}
+        label={`${carCount === 1 ? "Car" : "Cars"} ${cars.some(isToPhotograph) ? "posted" : "owned"}`}
       />
       <Tile
         figure={isComplete && formatMoney(totalValue, currency)}

@@ -4,13 +4,14 @@ import { StyleSheet, View } from "react-native";
 import { AlbumSheet } from "../../../components/cars/AlbumSheet";
 import { Dialog } from "../../../components/Dialog";
 import { useToast } from "../../../components/Toast";
+import { useBackButton } from "../../../components/useBackButton";
 import { spacing } from "../../../constants/theme";
 import { useCollection } from "../../../services/collection/hooks";
 import { plural } from "../../../utils/format";
 import { intoAlbums, outOfAlbum } from "./albumPatches";
 import { BarAction } from "./BarAction";
 import { BulkEditSheet } from "./BulkEditSheet";
-import { useBackToStop, type Selection } from "./useSelection";
+import type { Selection } from "./useSelection";
 
 interface SelectionBarProps {
   selection: Selection;
@@ -25,7 +26,7 @@ export function SelectionBar({ selection, shown, album }: SelectionBarProps): Re
   const collection = useCollection();
   const toast = useToast();
   const [task, setTask] = useState<"album" | "change" | "delete">();
-  useBackToStop(selection);
+  useBackButton(selection.stop);
   const ids = [...(selection.ids ?? [])];
   const cars = plural(ids.length, "car");
   const disabled = ids.length === 0;

@@ -1,6 +1,4 @@
-import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { BackHandler, Platform } from "react-native";
 
 export interface Selection {
   /** Undefined while no cars are being selected. */
@@ -31,18 +29,4 @@ export function useSelection(): Selection {
     start,
     stop,
   };
-}
-
-/** Android's back button ends the selecting before it leaves the screen. */
-export function useBackToStop({ stop }: Selection): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== "android") return;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        stop();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [stop]),
-  );
 }

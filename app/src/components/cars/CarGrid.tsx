@@ -13,6 +13,8 @@ import { gridStyles, useCardsPerScreen, useColumnCount } from "./gridLayout";
 import type { ShownCar } from "./ribbonsOf";
 
 const PAUSE_MS = 350;
+/** As on a phone. A browser's default is twice that, which a key or a sort would pay for. */
+const DRAW_DISTANCE = 250;
 
 /** Keep the handlers stable: a new one redraws every card. */
 interface GridProps<Item> extends Pick<
@@ -98,7 +100,7 @@ export function CarGrid<Item extends ShownCar>({
         {...look}
         ref={list}
         data={shown}
-
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={(car) => car.id}
         renderItem={renderItem}
         ListEmptyComponent={grid.empty}

@@ -276,6 +276,7 @@ describe("refusals say why", async () => {
 
   test.each([
     ["CSV UTF-8", upload(Buffer.from("Name\nCitroën DS", "latin1"))],
+    ["CSV UTF-8", upload(Buffer.from("Name\nDeora", "utf16le"))],
     ["no cars", upload(" \n")],
     ["50,000 rows", upload(`Name\n${"Deora\n".repeat(50_001)}`)],
     ["200 columns", upload("a,".repeat(201))],

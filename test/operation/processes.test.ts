@@ -92,3 +92,25 @@ test("the operator's commands need only the database's address", async () => {
     subscriptionRenewsAt: "2999-01-31T23:59:59.000Z",
   });
 });
+
+test("a connection lost just as a job is marked done doesn't end the process", async () => {
+  const site = await clusterForTest();
+  const server = await site.start({ LOG_LEVEL: "warn" });
+  await sql`
+    create sequence tries;
+    create function drop_first() returns trigger language plpgsql as 'begin
+      if nextval(''tries'') = 1 then perform pg_terminate_backend(pg_backend_pid()); end if;
+      return old;
+    end';
+    create trigger drop_first before delete on graphile_worker._private_jobs
+      for each row execute function drop_first();
+    select graphile_worker.add_job('sweepUploads');
+  `.execute(site.db);
+
+  await expect.poll(() => server.log.join()).toContain("Runner stopping");
+  await sql`select graphile_worker.add_job('sweepUploads', job_key := 'next')`.execute(site.db);
+  await expect
+    .poll(() => valueOf(site.db, sql`select count(*) from graphile_worker.jobs where key = 'next'`))
+    .toBe(0);
+  expect(await server.stop()).toBe(0);
+});

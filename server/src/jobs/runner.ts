@@ -25,6 +25,8 @@ function startRunner(ctx: Context, pgPool: pg.Pool): Promise<Runner> {
     parsedCronItems: parseCronItems(cronItems),
     concurrency: 2,
     noHandleSignals: true,
+    // Unbatched, the runner doesn't await marking a job done, and a failure there ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: workerLogger(ctx.log),
   });
 }

@@ -1,13 +1,13 @@
 import type { Car } from "@shelfpark/contract";
 import type { Context } from "@shelfpark/server/context";
-import { createComment } from "@shelfpark/server/services/comments";
-import { startConversation } from "@shelfpark/server/services/conversations";
-import { followUser } from "@shelfpark/server/services/follows";
-import { likeCar } from "@shelfpark/server/services/likes";
-import { requestManufacturer } from "@shelfpark/server/services/manufacturerRequests";
-import { sendMessage } from "@shelfpark/server/services/messages";
-import { createReport } from "@shelfpark/server/services/reports";
-import type { Random } from "../../bench/support/random";
+import { createComment } from "@shelfpark/server/services/social/comments";
+import { startConversation } from "@shelfpark/server/services/chat/conversations";
+import { followUser } from "@shelfpark/server/services/social/follows";
+import { likeCar } from "@shelfpark/server/services/social/likes";
+import { requestManufacturer } from "@shelfpark/server/services/catalog/manufacturerRequests";
+import { sendMessage } from "@shelfpark/server/services/chat/messages";
+import { createReport } from "@shelfpark/server/services/moderation/reports";
+import type { Random } from "./random";
 
 const COMMENTS = [
   "That color suits it so well.",

@@ -1,12 +1,12 @@
 import type { Car } from "@shelfpark/contract";
 import type { Context } from "@shelfpark/server/context";
-import { listAlbums } from "@shelfpark/server/services/albums";
-import { createCar } from "@shelfpark/server/services/cars";
-import { listManufacturers, listScales } from "@shelfpark/server/services/catalog";
-import { storeUpload } from "@shelfpark/server/services/media";
+import { listAlbums } from "@shelfpark/server/services/cars/albums";
+import { createCar } from "@shelfpark/server/services/cars/cars";
+import { listManufacturers, listScales } from "@shelfpark/server/services/catalog/catalog";
+import { storeUpload } from "@shelfpark/server/services/media/media";
 import { sql } from "kysely";
 import pLimit from "p-limit";
-import type { Random } from "../../bench/support/random";
+import type { Random } from "./random";
 import type { SampleCollector } from "./collectors";
 import { photograph, type Scene } from "./pictures/scenes";
 import { sampleCar } from "./sampleCar";

@@ -1,8 +1,8 @@
 import type { Context } from "@shelfpark/server/context";
-import { promoteToAdmin } from "@shelfpark/server/services/admins";
-import { createProfile } from "@shelfpark/server/services/profile";
-import { createAccount } from "@shelfpark/server/services/signIn";
-import { grantSubscription } from "@shelfpark/server/services/subscriptions";
+import { promoteToAdmin } from "@shelfpark/server/services/moderation/admins";
+import { createProfile } from "@shelfpark/server/services/accounts/profile";
+import { createAccount } from "@shelfpark/server/services/accounts/signIn";
+import { grantSubscription } from "@shelfpark/server/services/billing/subscriptions";
 import { FREE_POSTS } from "@shelfpark/contract";
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;

@@ -1,6 +1,6 @@
 import type { Context } from "@shelfpark/server/context";
-import { recomputeRankings } from "@shelfpark/server/services/rankings";
-import { seededRandom } from "../../bench/support/random";
+import { recomputeRankings } from "@shelfpark/server/services/community/rankings";
+import { seededRandom } from "./random";
 import { addActivity } from "./activity";
 import { addCollections } from "./collections";
 import { addCollectors, COLLECTORS } from "./collectors";

@@ -1,5 +1,5 @@
 import type { CarPatch } from "@shelfpark/contract";
-import type { Random } from "../../bench/support/random";
+import type { Random } from "./random";
 import { NOTES, PAINTS, RANGES, VEHICLES, type Range } from "./garage";
 import { BODIES } from "./pictures/bodies";
 import { drawCar } from "./pictures/car";

@@ -1,9 +1,9 @@
 import type { Context } from "@shelfpark/server/context";
-import { listBoards } from "@shelfpark/server/services/boards";
-import { storeUpload } from "@shelfpark/server/services/media";
-import { createReply } from "@shelfpark/server/services/replies";
-import { createThread } from "@shelfpark/server/services/threads";
-import type { Random } from "../../bench/support/random";
+import { listBoards } from "@shelfpark/server/services/community/boards";
+import { storeUpload } from "@shelfpark/server/services/media/media";
+import { createReply } from "@shelfpark/server/services/community/replies";
+import { createThread } from "@shelfpark/server/services/community/threads";
+import type { Random } from "./random";
 import { photograph } from "./pictures/scenes";
 import { sampleCar } from "./sampleCar";
 

@@ -1,4 +1,4 @@
-import type { BillingProvider } from "@shelfpark/server/services/billingProvider";
+import type { BillingProvider } from "@shelfpark/server/services/billing/billingProvider";
 
 const PERIOD_MS = 30 * 24 * 60 * 60_000;
 

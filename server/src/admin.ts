@@ -6,8 +6,8 @@ import { migrate } from "./db/migrate";
 import { SetupError } from "./errors";
 import { createLog } from "./log";
 import { runProgram } from "./runProgram";
-import { promoteToAdmin } from "./services/admins";
-import { grantSubscription } from "./services/subscriptions";
+import { promoteToAdmin } from "./services/moderation/admins";
+import { grantSubscription } from "./services/billing/subscriptions";
 import { readDatabaseUrl } from "./settings";
 
 const USAGE = `Usage:

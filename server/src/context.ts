@@ -2,7 +2,7 @@ import type { KeyObject } from "node:crypto";
 import type { Logger } from "pino";
 import type { Database } from "./db/database";
 import type { Mailer } from "./mail/mailer";
-import type { BillingProvider } from "./services/billingProvider";
+import type { BillingProvider } from "./services/billing/billingProvider";
 import type { Settings } from "./settings";
 import type { PhotoStore } from "./storage/photoStore";
 

@@ -11,7 +11,7 @@ import { startJobs } from "./jobs/runner";
 import { createLog } from "./log";
 import { createMailer } from "./mail/mailer";
 import { startRealtime } from "./realtime/start";
-import type { BillingProvider } from "./services/billingProvider";
+import type { BillingProvider } from "./services/billing/billingProvider";
 import type { Settings } from "./settings";
 import { openPhotoStore } from "./storage/openPhotoStore";
 

@@ -2,7 +2,7 @@ import { routes } from "@shelfpark/contract";
 import { createDatabase, createPool } from "@shelfpark/server/db/database";
 import { createLog } from "@shelfpark/server/log";
 import { BATCH_ROWS, takePurgeTurn } from "@shelfpark/server/models/purge/batches";
-import { keyedHash } from "@shelfpark/server/services/tokens";
+import { keyedHash } from "@shelfpark/server/services/accounts/tokens";
 import { sql } from "kysely";
 import { expect, onTestFinished, test } from "vitest";
 import { signUpAdmin } from "../support/admins";

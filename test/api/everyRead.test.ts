@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { CAR_SORTS, routes } from "@shelfpark/contract";
-import { recomputeRankings } from "@shelfpark/server/services/rankings";
-import { alertWishersJob } from "@shelfpark/server/services/wishes";
+import { recomputeRankings } from "@shelfpark/server/services/community/rankings";
+import { alertWishersJob } from "@shelfpark/server/services/search/wishes";
 import { DefaultQueryExecutor } from "kysely";
 import { expect, test, vi } from "vitest";
 import { replyTo, startThread } from "../support/boards";

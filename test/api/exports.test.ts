@@ -1,6 +1,6 @@
 import { get as httpGet, type IncomingMessage } from "node:http";
 import { EXPORT_FORMATS, EXPORT_MEDIA_TYPES, routes } from "@shelfpark/contract";
-import { updateUser } from "@shelfpark/server/models/users";
+import { updateUser } from "@shelfpark/server/models/accounts/users";
 import { EXPORTS_PER_ACCOUNT, withExport } from "@shelfpark/server/services/exporting/exports";
 import { StoreError } from "@shelfpark/server/storage/photoStore";
 import { strFromU8, unzipSync } from "fflate";

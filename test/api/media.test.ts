@@ -1,7 +1,7 @@
 import { PHOTO_FILES, photoAt, routes } from "@shelfpark/contract";
 import { ago } from "@shelfpark/server/db/expressions";
-import { sweepUploads } from "@shelfpark/server/services/media";
-import { signedPhoto } from "@shelfpark/server/services/photoAccess";
+import { sweepUploads } from "@shelfpark/server/services/media/media";
+import { signedPhoto } from "@shelfpark/server/services/media/photoAccess";
 import sharp from "sharp";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { signUp } from "../support/collectors";

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { photoAt, routes, type ReportTargetType } from "@shelfpark/contract";
-import { promoteToAdmin } from "@shelfpark/server/services/admins";
+import { promoteToAdmin } from "@shelfpark/server/services/moderation/admins";
 import { describe, expect, test } from "vitest";
 import { signUpAdmin } from "../support/admins";
 import { messagesAfter, signUpOnline } from "../support/chat";

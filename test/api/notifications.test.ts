@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { routes, type NotificationType } from "@shelfpark/contract";
-import { notify } from "@shelfpark/server/services/notifications";
+import { notify } from "@shelfpark/server/services/social/notifications";
 import { expect, test } from "vitest";
 import { signUp, type Collector } from "../support/collectors";
 import { siteForTests } from "../support/siteForTests";

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { RANKING_SIZE, routes } from "@shelfpark/contract";
 import { jobs } from "@shelfpark/server/jobs/index";
-import { recomputeRankings } from "@shelfpark/server/services/rankings";
+import { recomputeRankings } from "@shelfpark/server/services/community/rankings";
 import { sql } from "kysely";
 import { beforeEach, expect, test, vi } from "vitest";
 import { signUpAdmin } from "../support/admins";

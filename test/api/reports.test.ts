@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { MAX_REPORTS_PER_DAY, routes } from "@shelfpark/contract";
-import { sweepUploads } from "@shelfpark/server/services/media";
+import { sweepUploads } from "@shelfpark/server/services/media/media";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { signUpAdmin } from "../support/admins";

@@ -1,6 +1,6 @@
 import { routes } from "@shelfpark/contract";
 import { createLog } from "@shelfpark/server/log";
-import { requestCode } from "@shelfpark/server/services/signIn";
+import { requestCode } from "@shelfpark/server/services/accounts/signIn";
 import jwt from "jsonwebtoken";
 import { sql } from "kysely";
 import { describe, expect, test } from "vitest";

@@ -1,5 +1,5 @@
 import { routes } from "@shelfpark/contract";
-import { snapshotEveryCollection } from "@shelfpark/server/services/stats";
+import { snapshotEveryCollection } from "@shelfpark/server/services/cars/stats";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { signUp } from "../support/collectors";

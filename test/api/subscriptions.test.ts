@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { routes } from "@shelfpark/contract";
-import type { Purchase } from "@shelfpark/server/services/billingProvider";
+import type { Purchase } from "@shelfpark/server/services/billing/billingProvider";
 import {
   claimPurchase,
   grantSubscription,
   renewSubscriptions,
-} from "@shelfpark/server/services/subscriptions";
+} from "@shelfpark/server/services/billing/subscriptions";
 import { describe, expect, test } from "vitest";
 import { addUnpostedCars, setPostCount } from "../support/collections";
 import { signUp, type Collector } from "../support/collectors";

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { routes } from "@shelfpark/contract";
-import { updateUser } from "@shelfpark/server/models/users";
-import { newCarRecord } from "@shelfpark/server/services/cars";
-import { writeCars } from "@shelfpark/server/services/carWrites";
-import { changeCollection } from "@shelfpark/server/services/collection";
+import { updateUser } from "@shelfpark/server/models/accounts/users";
+import { newCarRecord } from "@shelfpark/server/services/cars/cars";
+import { writeCars } from "@shelfpark/server/services/cars/carWrites";
+import { changeCollection } from "@shelfpark/server/services/cars/collection";
 import { expect, test } from "vitest";
 import { addUnpostedCars } from "../support/collections";
 import { signUp, type Collector } from "../support/collectors";

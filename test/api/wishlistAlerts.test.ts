@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { routes } from "@shelfpark/contract";
-import { newCarRecord } from "@shelfpark/server/services/cars";
-import { writeCars } from "@shelfpark/server/services/carWrites";
-import { changeCollection } from "@shelfpark/server/services/collection";
-import { alertWishersJob } from "@shelfpark/server/services/wishes";
+import { newCarRecord } from "@shelfpark/server/services/cars/cars";
+import { writeCars } from "@shelfpark/server/services/cars/carWrites";
+import { changeCollection } from "@shelfpark/server/services/cars/collection";
+import { alertWishersJob } from "@shelfpark/server/services/search/wishes";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { signUp, type Collector } from "../support/collectors";

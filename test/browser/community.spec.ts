@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { routes } from "@shelfpark/contract";
-import { recomputeRankings } from "@shelfpark/server/services/rankings";
+import { recomputeRankings } from "@shelfpark/server/services/community/rankings";
 import { signUpAdmin } from "../support/admins";
 import { addReplies, replyTo, startThread } from "../support/boards";
 import { signUp } from "../support/collectors";

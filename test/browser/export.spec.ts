@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
-import { updateUser } from "@shelfpark/server/models/users";
+import { updateUser } from "@shelfpark/server/models/accounts/users";
 import { signUp } from "../support/collectors";
 import { cutNetwork, restoreNetwork } from "./support/device";
 import { button, expect, openTab, test } from "./support/fixtures";

@@ -1,7 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 import { routes } from "@shelfpark/contract";
-import { updateUser } from "@shelfpark/server/models/users";
-import { endSessions } from "@shelfpark/server/services/sessions";
+import { updateUser } from "@shelfpark/server/models/accounts/users";
+import { endSessions } from "@shelfpark/server/services/accounts/sessions";
 import { signUpAdmin } from "../support/admins";
 import { signUp, type Collector } from "../support/collectors";
 import { addCarOnScreen, fillCarForm } from "./support/carForm";

@@ -1,6 +1,6 @@
 import { routes } from "@shelfpark/contract";
-import { updateUser } from "@shelfpark/server/models/users";
-import { grantSubscription } from "@shelfpark/server/services/subscriptions";
+import { updateUser } from "@shelfpark/server/models/accounts/users";
+import { grantSubscription } from "@shelfpark/server/services/billing/subscriptions";
 import { describe, expect, test } from "vitest";
 import { OfflineError } from "../../app/src/api/errors";
 import { addUnpostedCars, setPostCount } from "../support/collections";

@@ -1,4 +1,4 @@
-import { promoteToAdmin } from "@shelfpark/server/services/admins";
+import { promoteToAdmin } from "@shelfpark/server/services/moderation/admins";
 import { signUp } from "./collectors";
 import type { Site } from "./site";
 

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { routes, type ExportFormat, type OwnCar } from "@shelfpark/contract";
-import { newCarRecord } from "@shelfpark/server/services/cars";
-import { writeCars } from "@shelfpark/server/services/carWrites";
-import { changeCollection } from "@shelfpark/server/services/collection";
+import { newCarRecord } from "@shelfpark/server/services/cars/cars";
+import { writeCars } from "@shelfpark/server/services/cars/carWrites";
+import { changeCollection } from "@shelfpark/server/services/cars/collection";
 import type { ApiClient } from "./client";
 import type { Site } from "./site";
 

@@ -1,14 +1,14 @@
 import type { Context } from "../context";
-import { forgetDeletedPosts } from "../models/deletedPosts";
-import { deleteIdleSessions } from "../models/sessions";
-import { deleteOldCodes } from "../models/signInCodes";
-import { purgeAccountsJob } from "../services/accountPurge";
-import { deletePhotoFilesJob, sweepUploads } from "../services/media";
-import { recomputeRankings } from "../services/rankings";
-import { snapshotEveryCollection } from "../services/stats";
-import { renewSubscriptions } from "../services/subscriptions";
-import { moveWaitingCarsJob } from "../services/waitingCars";
-import { alertWishersJob } from "../services/wishes";
+import { forgetDeletedPosts } from "../models/social/deletedPosts";
+import { deleteIdleSessions } from "../models/accounts/sessions";
+import { deleteOldCodes } from "../models/accounts/signInCodes";
+import { purgeAccountsJob } from "../services/accounts/accountPurge";
+import { deletePhotoFilesJob, sweepUploads } from "../services/media/media";
+import { recomputeRankings } from "../services/community/rankings";
+import { snapshotEveryCollection } from "../services/cars/stats";
+import { renewSubscriptions } from "../services/billing/subscriptions";
+import { moveWaitingCarsJob } from "../services/catalog/waitingCars";
+import { alertWishersJob } from "../services/search/wishes";
 import type { Job } from "./job";
 
 async function sweepExpiredRows({ db }: Context): Promise<void> {

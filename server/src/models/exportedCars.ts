@@ -1,6 +1,6 @@
 import { inBatches } from "../db/batches";
 import type { Database } from "../db/database";
-import type { CarRow } from "./cars";
+import type { CarRow } from "./cars/cars";
 
 export async function selectLastCarSeq(db: Database, ownerId: string): Promise<number> {
   const { seq } = await db

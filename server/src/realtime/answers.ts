@@ -7,7 +7,7 @@ import {
 import type { Context } from "../context";
 import { ApiError } from "../errors";
 import { parseInput } from "../middleware/validation";
-import { markRead, sendMessage } from "../services/messages";
+import { markRead, sendMessage } from "../services/chat/messages";
 import { toRefusal } from "./refusals";
 
 function parseJson(text: string): unknown {

@@ -1,9 +1,9 @@
 import type { Notification, ServerFrame } from "@shelfpark/contract";
 import DataLoader from "dataloader";
 import type { Context } from "../context";
-import { toMessage } from "../services/chatViews";
-import { getMessage } from "../services/messages";
-import { loadNotifications } from "../services/notifications";
+import { toMessage } from "../services/chat/chatViews";
+import { getMessage } from "../services/chat/messages";
+import { loadNotifications } from "../services/social/notifications";
 import type { DueFrame } from "./connection";
 import type { Connections } from "./connections";
 import type { ServerEvent } from "./events";

@@ -1,7 +1,7 @@
 import type { ServerFrame } from "@shelfpark/contract";
 import { sql, type Expression, type RawBuilder } from "kysely";
 import type { Database } from "../db/database";
-import type { MessageRow } from "../models/messages";
+import type { MessageRow } from "../models/chat/messages";
 
 export const EVENT_CHANNEL = "shelfpark_events";
 

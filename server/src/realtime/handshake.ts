@@ -3,8 +3,8 @@ import type { Duplex } from "node:stream";
 import { BEARER_PROTOCOL, SOCKET_PATH, type ErrorReply } from "@shelfpark/contract";
 import type { Context, Viewer } from "../context";
 import { ApiError, TooManyRequestsError } from "../errors";
-import { authorize } from "../services/sessions";
-import { bearerToken, verifyToken } from "../services/tokens";
+import { authorize } from "../services/accounts/sessions";
+import { bearerToken, verifyToken } from "../services/accounts/tokens";
 
 /** Never from the URL, which proxies write to their logs. */
 function accessTokenOf({ headers }: IncomingMessage): string | undefined {

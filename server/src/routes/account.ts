@@ -1,7 +1,7 @@
 import { routes } from "@shelfpark/contract";
-import { deleteAccount } from "../services/accountDeletion";
-import { listDevices } from "../services/devices";
-import { endSessions } from "../services/sessions";
+import { deleteAccount } from "../services/accounts/accountDeletion";
+import { listDevices } from "../services/accounts/devices";
+import { endSessions } from "../services/accounts/sessions";
 import { handle, type Handler } from "./handle";
 
 export const accountHandlers: Handler[] = [

@@ -1,5 +1,5 @@
 import { routes } from "@shelfpark/contract";
-import { createAlbum, deleteAlbum, listAlbums, renameAlbum } from "../services/albums";
+import { createAlbum, deleteAlbum, listAlbums, renameAlbum } from "../services/cars/albums";
 import { handle, type Handler } from "./handle";
 
 export const albumHandlers: Handler[] = [

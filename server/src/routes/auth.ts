@@ -1,6 +1,6 @@
 import { routes } from "@shelfpark/contract";
-import { endSessions, refreshSession } from "../services/sessions";
-import { requestCode, signIn } from "../services/signIn";
+import { endSessions, refreshSession } from "../services/accounts/sessions";
+import { requestCode, signIn } from "../services/accounts/signIn";
 import { handle, type Handler } from "./handle";
 
 export const authHandlers: Handler[] = [

@@ -1,7 +1,12 @@
 import { routes } from "@shelfpark/contract";
-import { listBoards } from "../services/boards";
-import { createReply, deleteReply, listReplies } from "../services/replies";
-import { createThread, deleteThread, listThreads, requireThread } from "../services/threads";
+import { listBoards } from "../services/community/boards";
+import { createReply, deleteReply, listReplies } from "../services/community/replies";
+import {
+  createThread,
+  deleteThread,
+  listThreads,
+  requireThread,
+} from "../services/community/threads";
 import { handle, type Handler } from "./handle";
 
 export const boardHandlers: Handler[] = [

@@ -1,6 +1,6 @@
 import { routes } from "@shelfpark/contract";
-import { createCar, deleteCar, getCar, listUserCars, updateCar } from "../services/cars";
-import { recordSale, takeSaleBack } from "../services/sales";
+import { createCar, deleteCar, getCar, listUserCars, updateCar } from "../services/cars/cars";
+import { recordSale, takeSaleBack } from "../services/cars/sales";
 import { handle, type Handler } from "./handle";
 
 export const carHandlers: Handler[] = [

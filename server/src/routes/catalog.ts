@@ -1,5 +1,5 @@
 import { routes } from "@shelfpark/contract";
-import { listManufacturers, listScales } from "../services/catalog";
+import { listManufacturers, listScales } from "../services/catalog/catalog";
 import { handle, type Handler } from "./handle";
 
 export const catalogHandlers: Handler[] = [

@@ -5,7 +5,7 @@ import {
   listMessages,
   openConversation,
   startConversation,
-} from "../services/conversations";
+} from "../services/chat/conversations";
 import { handle, type Handler } from "./handle";
 
 export const chatHandlers: Handler[] = [

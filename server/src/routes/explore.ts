@@ -1,5 +1,5 @@
 import { routes } from "@shelfpark/contract";
-import { searchCars, searchUsers } from "../services/explore";
+import { searchCars, searchUsers } from "../services/search/explore";
 import { handle, type Handler } from "./handle";
 
 export const exploreHandlers: Handler[] = [

@@ -4,7 +4,7 @@ import { ipKeyGenerator } from "express-rate-limit";
 import type { Context, Viewer } from "../context";
 import { bodyReaderFor } from "../middleware/bodies";
 import { parseInput } from "../middleware/validation";
-import { authorize } from "../services/sessions";
+import { authorize } from "../services/accounts/sessions";
 
 /** What a handler gets: the validated input, and only the extras that its route declares. */
 type Call<R extends Route> = ParsedRequest<R> &

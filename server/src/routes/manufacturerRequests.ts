@@ -5,12 +5,12 @@ import {
   approveRequest,
   rejectRequest,
   setManufacturerActive,
-} from "../services/catalogAdmin";
+} from "../services/catalog/catalogAdmin";
 import {
   listOwnRequests,
   listRequestQueue,
   requestManufacturer,
-} from "../services/manufacturerRequests";
+} from "../services/catalog/manufacturerRequests";
 import { handle, type Handler } from "./handle";
 
 export const manufacturerRequestHandlers: Handler[] = [

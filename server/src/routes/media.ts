@@ -1,6 +1,6 @@
 import { routes } from "@shelfpark/contract";
-import { deleteUpload, storeUpload } from "../services/media";
-import { openPhoto } from "../services/photoAccess";
+import { deleteUpload, storeUpload } from "../services/media/media";
+import { openPhoto } from "../services/media/photoAccess";
 import { handle, type Handler } from "./handle";
 
 export const mediaHandlers: Handler[] = [

@@ -1,8 +1,8 @@
 import { routes } from "@shelfpark/contract";
-import { getQueueCounts, listAdminLog } from "../services/admins";
-import { dismissReport, removeReported } from "../services/reportDecisions";
-import { createReport, listReports } from "../services/reports";
-import { liftSuspension, listSuspensions } from "../services/suspensions";
+import { getQueueCounts, listAdminLog } from "../services/moderation/admins";
+import { dismissReport, removeReported } from "../services/moderation/reportDecisions";
+import { createReport, listReports } from "../services/moderation/reports";
+import { liftSuspension, listSuspensions } from "../services/moderation/suspensions";
 import { handle, type Handler } from "./handle";
 
 export const moderationHandlers: Handler[] = [

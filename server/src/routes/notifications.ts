@@ -4,7 +4,7 @@ import {
   listNotifications,
   readAllNotifications,
   readNotification,
-} from "../services/notifications";
+} from "../services/social/notifications";
 import { handle, type Handler } from "./handle";
 
 export const notificationHandlers: Handler[] = [

@@ -1,5 +1,5 @@
 import { routes } from "@shelfpark/contract";
-import { createProfile, getMe, updateProfile } from "../services/profile";
+import { createProfile, getMe, updateProfile } from "../services/accounts/profile";
 import { handle, type Handler } from "./handle";
 
 export const profileHandlers: Handler[] = [

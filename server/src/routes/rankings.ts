@@ -1,5 +1,5 @@
 import { routes } from "@shelfpark/contract";
-import { getRanking } from "../services/rankings";
+import { getRanking } from "../services/community/rankings";
 import { handle, type Handler } from "./handle";
 
 export const rankingHandlers: Handler[] = [

@@ -1,8 +1,8 @@
 import { routes } from "@shelfpark/contract";
-import { blockUser, listBlocks, unblockUser } from "../services/blocks";
-import { createComment, deleteComment, listComments } from "../services/comments";
-import { followUser, getCollector, listFollows, unfollowUser } from "../services/follows";
-import { likeCar, unlikeCar } from "../services/likes";
+import { blockUser, listBlocks, unblockUser } from "../services/social/blocks";
+import { createComment, deleteComment, listComments } from "../services/social/comments";
+import { followUser, getCollector, listFollows, unfollowUser } from "../services/social/follows";
+import { likeCar, unlikeCar } from "../services/social/likes";
 import { handle, type Handler } from "./handle";
 
 export const socialHandlers: Handler[] = [

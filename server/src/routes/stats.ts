@@ -1,5 +1,5 @@
 import { routes } from "@shelfpark/contract";
-import { getStats } from "../services/stats";
+import { getStats } from "../services/cars/stats";
 import { handle, type Handler } from "./handle";
 
 export const statsHandlers: Handler[] = [

@@ -1,5 +1,5 @@
 import { routes } from "@shelfpark/contract";
-import { claimPurchase } from "../services/subscriptions";
+import { claimPurchase } from "../services/billing/subscriptions";
 import { handle, type Handler } from "./handle";
 
 export const subscriptionHandlers: Handler[] = [

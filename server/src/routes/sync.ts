@@ -1,5 +1,5 @@
 import { routes } from "@shelfpark/contract";
-import { syncCollection } from "../services/sync";
+import { syncCollection } from "../services/cars/sync";
 import { handle, type Handler } from "./handle";
 
 export const syncHandlers: Handler[] = [

@@ -1,5 +1,5 @@
 import { routes } from "@shelfpark/contract";
-import { recomputeRankings } from "@shelfpark/server/services/rankings";
+import { recomputeRankings } from "@shelfpark/server/services/community/rankings";
 import { signUpAdmin } from "../../support/admins";
 import { signUp } from "../../support/collectors";
 import { haggle, report, threadWithReply } from "../../support/reportable";

@@ -42,17 +42,15 @@ beforeEach(() => {
     return file;
   });
   const tokens = { accessToken: "stale", refreshToken: "first" };
-  jest
-    .mocked(useApi)
-    .mockReturnValue(
-      createApiClient({
-        serverUrl: "https://shelfpark.test",
-        tokens,
-        loadTokens: async () => tokens,
-        saveTokens: jest.fn(),
-        onRefused: jest.fn(),
-      }),
-    );
+  jest.mocked(useApi).mockReturnValue(
+    createApiClient({
+      serverUrl: "https://shelfpark.test",
+      tokens,
+      loadTokens: async () => tokens,
+      saveTokens: jest.fn(),
+      onRefused: jest.fn(),
+    }),
+  );
   render(<ExportScreen />, { wrapper: ToastProvider });
 });
 

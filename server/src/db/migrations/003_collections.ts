@@ -76,7 +76,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on cars ("ownerId", revision, id);
     create index on cars ("awaitedKey", "ownerId") where "awaitedKey" is not null;
 
-    -- An index for each sort and direction, with the expressions of models/carSorts.ts.
+    -- An index for each sort and direction, with the expressions of models/cars/carSorts.ts.
     create index on cars ("ownerId", seq);
     create index on cars ("ownerId", seq) where listed;
     create index on cars ("ownerId", coalesce("manufacturerKey", chr(1114111)), (-seq));

@@ -11,7 +11,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       tokens tsvector not null
     );
     create index on listings ("ownerId", seq) include ("carId");
-    -- A bucket holds 65,536 posts, as in models/carSearch.ts.
+    -- A bucket holds 65,536 posts, as in models/search/carSearch.ts.
     create index listings_tokens on listings using gin ((seq >> 16), tokens) with (fastupdate = off);
 
     create table wishes (

@@ -1,9 +1,9 @@
 import { carTitle, foldText } from "@shelfpark/contract";
 import { makeZip } from "client-zip";
-import { ACCOUNT_RECORDS, streamOtherPhotos } from "../../models/accountRecords";
-import type { CarRow } from "../../models/cars";
-import { toOwnCar } from "../carViews";
-import { toMe } from "../userViews";
+import { ACCOUNT_RECORDS, streamOtherPhotos } from "../../models/accounts/accountRecords";
+import type { CarRow } from "../../models/cars/cars";
+import { toOwnCar } from "../cars/carViews";
+import { toMe } from "../accounts/userViews";
 import { writeCsv } from "./csv";
 import type { Content, ExportSource } from "./source";
 

@@ -1,12 +1,12 @@
 import type { Context } from "../../context";
-import { selectAlbums } from "../../models/albums";
-import type { CarRow } from "../../models/cars";
-import { selectManufacturers, selectScales } from "../../models/catalog";
+import { selectAlbums } from "../../models/cars/albums";
+import type { CarRow } from "../../models/cars/cars";
+import { selectManufacturers, selectScales } from "../../models/catalog/catalog";
 import { selectLastCarSeq, streamCars } from "../../models/exportedCars";
-import type { UserRow } from "../../models/users";
-import { toScale } from "../catalog";
+import type { UserRow } from "../../models/accounts/users";
+import { toScale } from "../catalog/catalog";
 import type { NamesById } from "../ownSheet";
-import { requireAccount } from "../profile";
+import { requireAccount } from "../accounts/profile";
 
 /** What every format is made from. */
 export interface ExportSource {

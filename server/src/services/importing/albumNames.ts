@@ -1,5 +1,5 @@
 import { foldText, MAX_ALBUMS } from "@shelfpark/contract";
-import type { AlbumRow } from "../../models/albums";
+import type { AlbumRow } from "../../models/cars/albums";
 import { forEachPaced } from "./batches";
 import type { SheetReading } from "./readSheet";
 

@@ -1,5 +1,5 @@
 import { nameKey, type Manufacturer } from "@shelfpark/contract";
-import type { ScaleRow } from "../../models/catalog";
+import type { ScaleRow } from "../../models/catalog/catalog";
 import { readScaleRatio } from "./cells/scales";
 
 /** Our lists of manufacturers and scales, as a sheet's text finds them. */

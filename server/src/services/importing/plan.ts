@@ -7,9 +7,9 @@ import {
 import pLimit from "p-limit";
 import type { Database } from "../../db/database";
 import { RuleError } from "../../errors";
-import type { AlbumRow } from "../../models/albums";
-import { selectManufacturers, selectScales } from "../../models/catalog";
-import type { UserRow } from "../../models/users";
+import type { AlbumRow } from "../../models/cars/albums";
+import { selectManufacturers, selectScales } from "../../models/catalog/catalog";
+import type { UserRow } from "../../models/accounts/users";
 import { planAlbums } from "./albumNames";
 import { forEachPaced } from "./batches";
 import { indexCatalog } from "./catalog";

@@ -6,9 +6,9 @@ import {
   type ImportPreview,
 } from "@shelfpark/contract";
 import type { Context } from "../../context";
-import { selectAlbums } from "../../models/albums";
-import { addToTotal, type TotalsByCurrency } from "../currencyTotals";
-import { requireAccount } from "../profile";
+import { selectAlbums } from "../../models/cars/albums";
+import { addToTotal, type TotalsByCurrency } from "../cars/currencyTotals";
+import { requireAccount } from "../accounts/profile";
 import type { Column } from "./columns/matchColumns";
 import { readSheetFile } from "./files/readSheetFile";
 import type { Sheet } from "./files/sheet";

@@ -1,7 +1,7 @@
 import type { Page, PastImport, UndoResult } from "@shelfpark/contract";
 import type { Context } from "../../context";
 import { NotFoundError } from "../../errors";
-import { findOwnCars } from "../../models/cars";
+import { findOwnCars } from "../../models/cars/cars";
 import {
   deleteEmptyAlbums,
   findOwnImport,
@@ -9,9 +9,9 @@ import {
   selectImportedCars,
   selectUndoableImports,
 } from "../../models/imports";
-import { markAlbumsChanged } from "../albums";
-import { writeCars } from "../carWrites";
-import { changeCollection, type OpenCollection } from "../collection";
+import { markAlbumsChanged } from "../cars/albums";
+import { writeCars } from "../cars/carWrites";
+import { changeCollection, type OpenCollection } from "../cars/collection";
 import { batchesOf } from "./batches";
 import { inTurn } from "./plan";
 

@@ -7,7 +7,7 @@ import {
   pieceWorth,
   worthInCents,
 } from "@shelfpark/contract";
-import type { CarRow } from "../../../models/cars";
+import type { CarRow } from "../../../models/cars/cars";
 import type { NamesById } from "../../ownSheet";
 import { COLORS, figures, HEIGHTS, TEXT } from "./layout";
 import type { Pages } from "./pages";

@@ -1,5 +1,5 @@
 import { fromCents } from "@shelfpark/contract";
-import { countOf, type Total, type TotalsByCurrency } from "../../currencyTotals";
+import { countOf, type Total, type TotalsByCurrency } from "../../cars/currencyTotals";
 import type { ExportSource } from "../source";
 import { COLORS, figures, HEIGHTS, PAGE, PAGE_RIGHT, TEXT } from "./layout";
 import type { Pages } from "./pages";

@@ -1,0 +1,72 @@
+import { RANKING_SIZE } from "@shelfpark/contract";
+import { sql, type Expression } from "kysely";
+import type { Database, Transaction } from "../../db/database";
+import { preparedQuery } from "../../db/prepared";
+import { selectVisibleCars, type ViewedCarRow } from "../cars/carReads";
+import { currentRun } from "./rankingRuns";
+import type { UserSummaryRow } from "../accounts/users";
+import { userVisibleTo } from "../visibility";
+
+export interface WantedRanking {
+  viewerId: string;
+  list: string;
+}
+
+export interface Placing {
+  /** The head of the list, in order, or the viewer's own best entry. */
+  part: "top" | "own";
+  place: number;
+  score: number;
+}
+
+type RankingRead<Row> = (db: Database, wanted: WantedRanking) => Promise<(Row & Placing)[]>;
+
+/** `shown` selects what the viewer may see of a row of `rankings`, which may be nothing. */
+function rankingRead<Row>(
+  shown: (db: Database, viewerId: string) => Expression<Row>,
+): RankingRead<Row> {
+  return preparedQuery((db, { viewerId, list }: WantedRanking) => {
+    const entries = sql`place, score, shown.* from rankings, lateral ${shown(db, viewerId)} as shown
+      where run = ${currentRun} and list = ${list} and score > 0`;
+    return sql<Row & Placing>`
+      (select 'top' as part, ${entries} and top order by place limit ${sql.lit(RANKING_SIZE)})
+      union all
+      (select 'own', ${entries} and "userId" = ${viewerId} order by place limit 1)
+      order by place`;
+  });
+}
+
+// The limits keep each a look-up by key, which costs the same on a site of any size.
+export const selectRankedUsers = rankingRead<UserSummaryRow>((db, viewerId) =>
+  db
+    .selectFrom("users")
+    .select(["id", "handle", "avatarKey", "country"])
+    .where("id", "=", sql.ref<string>("rankings.userId"))
+    .where(userVisibleTo(viewerId, "users"))
+    .limit(sql.lit(1)),
+);
+
+export const selectRankedCars = rankingRead<ViewedCarRow>((db, viewerId) =>
+  selectVisibleCars(db, viewerId)
+    .where(sql<boolean>`cars.id = rankings."carId" and cars.listed`)
+    .limit(sql.lit(1)),
+);
+
+export async function findComputedAt(db: Database): Promise<Date | undefined> {
+  const run = db.selectFrom("rankingRuns").select("computedAt").where("id", "=", currentRun);
+  return (await run.executeTakeFirst())?.computedAt;
+}
+
+export async function addToScore(
+  tx: Transaction,
+  userId: string,
+  list: string,
+  change: number,
+): Promise<void> {
+  await tx
+    .updateTable("rankings")
+    .set("score", (score) => score("score", "+", change))
+    .where((where) => where.and({ userId, list }))
+    .where("run", ">=", currentRun)
+    .execute();
+}

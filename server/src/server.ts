@@ -74,8 +74,9 @@ export async function startServer({
   // Longer than a proxy keeps an idle connection, so that it never reuses one that we closed.
   const http = createServer({ keepAliveTimeout: 125_000 }, createHttpApp(ctx, browserBuild));
   const realtime = await startRealtime(ctx, http);
-  const port = await listen(http, settings);
   const jobs = await startJobs({ ...ctx, db: createDatabase(jobPool) }, jobPool);
+  // Last, so that a process which answers is one that has started.
+  const port = await listen(http, settings);
 
   return {
     ctx,

@@ -114,3 +114,22 @@ test("a connection lost just as a job is marked done doesn't end the process", a
     .toBe(0);
   expect(await server.stop()).toBe(0);
 });
+
+test("jobs run again after every connection has been dropped over and over from the start", async () => {
+  const site = await clusterForTest();
+  const server = await site.start();
+  for (let round = 0; round < 400; round++) {
+    await sql`
+      select graphile_worker.add_job('sweepUploads', job_key := 'during');
+      select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = current_database() and usename = current_user and pid <> pg_backend_pid()
+        and (state = 'active' or ${sql.lit(round % 100 === 0)})
+    `.execute(site.db);
+  }
+
+  await sql`select graphile_worker.add_job('sweepUploads', job_key := 'next')`.execute(site.db);
+  await expect
+    .poll(() => valueOf(site.db, sql`select count(*) from graphile_worker.jobs where key = 'next'`))
+    .toBe(0);
+  expect(await server.stop()).toBe(0);
+});

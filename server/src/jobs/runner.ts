@@ -41,16 +41,19 @@ export async function startJobs(ctx: Context, pool: pg.Pool): Promise<{ stop(): 
   const stopAsked = once(stopping.signal, "abort");
   const report = (err: unknown): undefined => void ctx.log.error({ err }, "The job runner failed");
 
-  // The runner shuts itself down when it loses the database at the wrong moment.
+  // A runner that loses the database at the wrong moment shuts down, or never gets a job again.
+  async function runUntilTrouble(runner: Runner): Promise<void> {
+    const failed = new Promise((resolve) => runner.events.once("worker:getJob:error", resolve));
+    const hasEnded = await Promise.race([runner.promise.then(() => true), failed, stopAsked]);
+    if (hasEnded !== true) await runner.stop();
+  }
+
   async function keepRunning(): Promise<void> {
-    let runner: Runner | undefined = first;
+    await runUntilTrouble(first).catch(report);
     while (!stopping.signal.aborted) {
-      await Promise.race([runner?.promise.catch(report), stopAsked]);
-      if (stopping.signal.aborted) break;
       await sleep(RESTART_DELAY_MS);
-      runner = await startRunner(ctx, pool).catch(report);
+      await startRunner(ctx, pool).then(runUntilTrouble).catch(report);
     }
-    await runner?.stop().catch(report);
   }
 
   const stopped = keepRunning();

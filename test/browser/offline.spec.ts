@@ -48,6 +48,7 @@ test("with no signal the collection opens and takes cars from two tabs, then sen
     [page, "Silvia"],
     [otherTab, "Patrol"],
   ] as const) {
+    await tab.bringToFront();
     await addCarOnScreen(tab, { model });
     await expect(tab.getByRole("heading", { name: `Nissan ${model}` })).toBeVisible();
   }

@@ -1,5 +1,5 @@
 import { cp, readFile } from "node:fs/promises";
-import { routes } from "@shelfpark/contract";
+import { photoUrl, routes } from "@shelfpark/contract";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { clusterForTest } from "../support/cluster";
@@ -71,6 +71,8 @@ test("a database and photos in the first format open whole", async () => {
   for (const photo of [car.photos[0], thread.photos[0], message.image]) {
     expect((await fetch(photo.url)).status).toBe(200);
   }
+  const medium = await fetch(photoUrl(site.url, car.photos[0].key, "medium.webp"));
+  expect([medium.status, medium.headers.get("content-type")]).toEqual([200, "image/jpeg"]);
   expect(await driftedCounters(site.db)).toEqual([]);
 });
 

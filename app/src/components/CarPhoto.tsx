@@ -26,8 +26,8 @@ export function CarPhoto({
   style,
 }: CarPhotoProps): ReactElement {
   const uri = usePhotoUri(photoKey, size);
-  // Under a full photo, which is slow on a weak signal and may never come.
-  const standIn = usePhotoUri(size === "full" ? photoKey : undefined, "thumb");
+  // Under a larger photo, which is slow on a weak signal and may never come.
+  const standIn = usePhotoUri(size === "thumb" ? undefined : photoKey, "thumb");
   // A photo that failed is asked for again when the connection changes.
   const attempt = `${uri} ${useIsOnline()}`;
   const [failedAttempt, setFailedAttempt] = useState<string>();

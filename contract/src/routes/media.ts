@@ -8,7 +8,7 @@ export const PHOTO_EDGE = 1600;
 const mediaPurposeSchema = z.enum(["car", "avatar", "chat", "board"]);
 export type MediaPurpose = z.output<typeof mediaPurposeSchema>;
 
-export const PHOTO_FILES = ["full.jpg", "thumb.webp"] as const;
+export const PHOTO_FILES = ["full.jpg", "medium.webp", "thumb.webp"] as const;
 export type PhotoFile = (typeof PHOTO_FILES)[number];
 
 export const mediaKeySchema = z.string().regex(/^[0-9a-f]{32}$/, "That isn't a photo's key.");
@@ -16,9 +16,16 @@ export const mediaKeySchema = z.string().regex(/^[0-9a-f]{32}$/, "That isn't a p
 export const photoSchema = z.object({ key: z.string(), url: z.string(), thumbUrl: z.string() });
 export type Photo = z.output<typeof photoSchema>;
 
+export function photoUrl(serverUrl: string, key: string, file: PhotoFile): string {
+  return `${serverUrl}/media/${key}/${file}`;
+}
+
 export function photoAt(serverUrl: string, key: string): Photo {
-  const folder = `${serverUrl}/media/${key}`;
-  return { key, url: `${folder}/full.jpg`, thumbUrl: `${folder}/thumb.webp` };
+  return {
+    key,
+    url: photoUrl(serverUrl, key, "full.jpg"),
+    thumbUrl: photoUrl(serverUrl, key, "thumb.webp"),
+  };
 }
 
 export const mediaRoutes = {

@@ -8,9 +8,11 @@ export const mediaHandlers: Handler[] = [
     storeUpload(ctx, viewer.id, body.purpose, file.buffer),
   ),
   handle(routes.getMedia, async (ctx, { params, query, response }) => {
-    const { bytes, isPublic } = await openPhoto(ctx, params.key, params.file, query.signature);
-    const caching = isPublic ? "public, max-age=31536000, immutable" : "private, max-age=3600";
-    response.set("Cache-Control", caching).type(params.file).send(bytes);
+    const photo = await openPhoto(ctx, params.key, params.file, query.signature);
+    const caching = photo.isPublic
+      ? "public, max-age=31536000, immutable"
+      : "private, max-age=3600";
+    response.set("Cache-Control", caching).type(photo.file).send(photo.bytes);
   }),
   handle(routes.deleteMedia, (ctx, { viewer, params }) => deleteUpload(ctx, viewer.id, params.key)),
 ];

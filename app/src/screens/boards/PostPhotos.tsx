@@ -29,7 +29,7 @@ export function PostPhotos({ photos }: { photos: Photo[] }): ReactElement | null
           >
             <CarPhoto
               photoKey={photo.key}
-              size={line.length === 1 ? "full" : "thumb"}
+              size={line.length === 1 ? "medium" : "thumb"}
               style={styles.photo}
             />
           </Touchable>

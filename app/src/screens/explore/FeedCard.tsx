@@ -46,7 +46,7 @@ export const FeedCard = memo(function FeedCard({
   return (
     <Card flush role="article" style={styles.grows}>
       <Touchable onPress={() => openCar(car)} style={styles.grows}>
-        <CarPhoto photoKey={car.photoKeys[0]} size="thumb" style={styles.photo} />
+        <CarPhoto photoKey={car.photoKeys[0]} size="medium" style={styles.photo} />
         <View style={styles.words}>
           <View style={styles.heading}>
             <Text variant="strong" color="heading" numberOfLines={2} style={styles.title}>

@@ -6,7 +6,7 @@ const MIN_CARD_WIDTH = 300;
 /** Twelve cars fill whole rows of one, two or three, so an ad never splits a row. */
 const MAX_COLUMNS = 3;
 
-/** One on a phone. A tablet gains columns, as a wider card would outgrow its thumbnail. */
+/** One on a phone. A tablet gains columns, or one card would fill its display. */
 export function useFeedColumns(): number {
   const fitting = Math.floor(useWindowDimensions().width / MIN_CARD_WIDTH);
   return Math.max(1, Math.min(fitting, MAX_COLUMNS));

@@ -4,6 +4,8 @@ import sharp, { type Metadata } from "sharp";
 import { ApiError, InputError } from "../../errors";
 
 const THUMB_EDGE = 480;
+/** Fills a phone's width at three pixels to the point. */
+const MEDIUM_WIDTH = 1080;
 const FORMATS = new Set(["jpeg", "png", "webp"]);
 
 // A camera's JPEG is shrunk as it is decoded, in strips. Anything else takes far more memory, and
@@ -36,11 +38,13 @@ async function resize(upload: Buffer): Promise<Record<PhotoFile, Buffer>> {
     .jpeg({ quality: 85 })
     .toBuffer()
     .catch(refuseAsUnreadable);
-  const thumb = await sharp(full)
-    .resize(THUMB_EDGE, THUMB_EDGE, within)
-    .webp({ quality: 75, effort: 2 })
-    .toBuffer();
-  return { "full.jpg": full, "thumb.webp": thumb };
+  const shrink = (width: number, height: number): Promise<Buffer> =>
+    sharp(full).resize(width, height, within).webp({ quality: 75, effort: 2 }).toBuffer();
+  return {
+    "full.jpg": full,
+    "medium.webp": await shrink(MEDIUM_WIDTH, PHOTO_EDGE),
+    "thumb.webp": await shrink(THUMB_EDGE, THUMB_EDGE),
+  };
 }
 
 /** Turns an upload into upright files with no metadata: sharp writes none unless asked. */

@@ -36,16 +36,28 @@ function isSigned({ secret }: Context, key: string, signature = ""): boolean {
   }
 }
 
+interface StoredFile {
+  file: PhotoFile;
+  bytes: Buffer;
+}
+
+async function readStored(ctx: Context, key: string, file: PhotoFile): Promise<StoredFile> {
+  const bytes = await ctx.photos.get(key, file);
+  if (bytes) return { file, bytes };
+  // A photo in the first format has no medium size, and nor has a report's copy.
+  if (file === "medium.webp") return readStored(ctx, key, "full.jpg");
+  throw new NotFoundError("photo");
+}
+
 export async function openPhoto(
   ctx: Context,
   key: string,
   file: PhotoFile,
   signature: string | undefined,
-): Promise<{ bytes: Buffer; isPublic: boolean }> {
+): Promise<StoredFile & { isPublic: boolean }> {
   const media = await findMedia(ctx.db, key);
   if (!media) throw new NotFoundError("photo");
   const isPublic = media.purpose !== "chat" && !media.hidden;
-  const bytes = (isPublic || isSigned(ctx, key, signature)) && (await ctx.photos.get(key, file));
-  if (!bytes) throw new NotFoundError("photo");
-  return { bytes, isPublic };
+  if (!isPublic && !isSigned(ctx, key, signature)) throw new NotFoundError("photo");
+  return { ...(await readStored(ctx, key, file)), isPublic };
 }

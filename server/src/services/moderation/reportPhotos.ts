@@ -1,8 +1,10 @@
-import { PHOTO_FILES } from "@shelfpark/contract";
+import type { PhotoFile } from "@shelfpark/contract";
 import type { Context } from "../../context";
 import { upsertHiddenCopy } from "../../models/media/hiddenMedia";
 import { selectHeldPhotoKeys } from "../../models/moderation/reports";
 import { keyedHash } from "../accounts/tokens";
+
+const SHOWN_TO_ADMINS: PhotoFile[] = ["full.jpg", "thumb.webp"];
 
 /** The same for every report on a photo, and nothing that its owner could work out. */
 function copyKeyOf({ secret }: Context, key: string): string {
@@ -12,7 +14,7 @@ function copyKeyOf({ secret }: Context, key: string): string {
 /** False if the photo was deleted meanwhile. */
 async function copyPhoto({ db, photos }: Context, key: string, copyKey: string): Promise<boolean> {
   if (!(await upsertHiddenCopy(db, key, copyKey))) return false;
-  for (const file of PHOTO_FILES) {
+  for (const file of SHOWN_TO_ADMINS) {
     const bytes = await photos.get(key, file);
     if (!bytes) return false;
     await photos.put(copyKey, file, bytes);

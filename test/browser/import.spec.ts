@@ -33,7 +33,7 @@ test("a collector checks a sheet's preview, imports it and finds the cars", asyn
   await page.getByRole("searchbox").fill("storage");
   await button(page, "Storage place").click();
   await expect(button(page, "Import")).toBeDisabled();
-  await page.getByRole("radio", { name: "The day" }).click();
+  await page.getByRole("radio", { name: "Apr 3, 2024" }).click();
   await button(page, /^Scale/).click();
   await button(page, "1:43").click();
   await expect(page.getByText("Line 5: Schuco, Opel")).toBeVisible();

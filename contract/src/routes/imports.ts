@@ -136,6 +136,7 @@ const importPreviewSchema = z.object({
   lacking: z.record(defaultsSchema.keyof(), z.int()).describe("How many rows take each default."),
   unlistedManufacturers: z.array(z.string()),
   unreadableRows: z.int().describe("How many rows `keepUnreadable` decides on."),
+  forSaleRows: z.int().describe("How many new cars are marked for sale, and come in unlisted."),
   newAlbums: z.array(z.string()),
   totals: z.array(z.object({ currency: z.string(), paid: moneySchema, worth: moneySchema })),
 });

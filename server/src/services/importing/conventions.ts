@@ -1,37 +1,54 @@
-import type { ColumnUse, ImportOptions, ImportQuestion } from "@shelfpark/contract";
+import type { ColumnUse, ImportOptions } from "@shelfpark/contract";
 import { forEachPaced } from "./batches";
 import { currenciesSigned, decimalMarkOf, signInTitle, splitAmount } from "./cells/amounts";
-import { orderShownBy, type DateOrder } from "./cells/dates";
+import { readDate, type DateOrder, type DateReading } from "./cells/dates";
 import type { Column } from "./columns/matchColumns";
 import type { SheetRow } from "./files/sheet";
+import { excerpt } from "./lineNotes";
+import type { Ask } from "./questions";
 
 /** How a sheet's clear cells are written, which settles its ambiguous ones. */
 interface Habits {
   decimalMarks: Set<string | undefined>;
-  dateOrders: Set<DateOrder | undefined>;
+  /** By separator, the orders that fit every date written with it. */
+  dateOrders: Map<string, DateOrder[]>;
   signs: Set<string | undefined>;
 }
 
 /** Settles what a cell leaves open: by the sheet's habits if they agree, or else by asking. */
 export interface Conventions {
   markMeaning(number: string, mark: string): "thousands" | "decimals" | undefined;
-  dateOrder(date: string): DateOrder | undefined;
+  dayOf(date: string, readings: DateReading[]): string | undefined;
   currencyOf(sign: string): string | undefined;
   /** The one currency sign in the sheet, if it has only one. */
   soleSign: string | undefined;
-  /** What had to be asked so far. */
-  questions(): ImportQuestion[];
 }
 
 const MONEY_USES: ColumnUse[] = ["purchasePrice", "currentValue", "askingPrice"];
+
+const days = new Intl.DateTimeFormat("en-US", { dateStyle: "medium", timeZone: "UTC" });
+
+function separatorOf(date: string): string {
+  return /[-/.]/.exec(date)?.[0] ?? "";
+}
+
+function narrowOrders({ dateOrders }: Habits, date: string): void {
+  const possible = readDate(date).flatMap(({ order }) => order ?? []);
+  if (possible.length === 0) return;
+  const soFar = dateOrders.get(separatorOf(date)) ?? possible;
+  dateOrders.set(
+    separatorOf(date),
+    soFar.filter((order) => possible.includes(order)),
+  );
+}
 
 export async function studyHabits(rows: SheetRow[], columns: Column[]): Promise<Habits> {
   const amounts = columns.filter(({ use }) => MONEY_USES.includes(use));
   const dates = columns.filter(({ use }) => use === "purchaseDate");
   const signs = new Set(amounts.map(({ title }) => signInTitle(title)));
-  const habits: Habits = { decimalMarks: new Set(), dateOrders: new Set(), signs };
+  const habits: Habits = { decimalMarks: new Set(), dateOrders: new Map(), signs };
   await forEachPaced(rows, ({ cells }) => {
-    for (const { index } of dates) habits.dateOrders.add(orderShownBy(cells[index] ?? ""));
+    for (const { index } of dates) narrowOrders(habits, cells[index] ?? "");
     for (const { index } of amounts) {
       const amount = splitAmount(cells[index] ?? "");
       habits.decimalMarks.add(amount && decimalMarkOf(amount.number));
@@ -46,50 +63,48 @@ function sole<Value>(seen: Set<Value | undefined>): Value | undefined {
   return values.length === 1 ? values[0] : undefined;
 }
 
+/** Those that fit the rest of the column, or all where the column has no one order. */
+function likelyReadings({ dateOrders }: Habits, date: string, all: DateReading[]): DateReading[] {
+  const orders = dateOrders.get(separatorOf(date)) ?? [];
+  // Where dates are written with points, the month comes first only if the day can't.
+  const unlikely = separatorOf(date) === "." && orders.includes("dayFirst") && "monthFirst";
+  const fitting = all.filter(({ order }) => order && order !== unlikely && orders.includes(order));
+  return fitting.length > 0 ? fitting : all;
+}
+
 export function conventionsOf(
   habits: Habits,
+  ask: Ask,
   answers: ImportOptions["answers"] = {},
   usualCurrency: string,
 ): Conventions {
-  const asked = new Map<string, ImportQuestion>();
-
-  function ask<Choice extends string>(
-    id: string,
-    prompt: string,
-    choices: Record<Choice, string>,
-    suggested?: Choice,
-  ): Choice | undefined {
-    const answer =
-      (Object.keys(choices) as Choice[]).find((one) => one === answers[id]) ?? suggested;
-    if (!asked.has(id)) asked.set(id, { id, prompt, choices, answer: answer ?? null });
-    return answer;
-  }
-
   return {
     markMeaning(number, mark) {
       const decimalMark = sole(habits.decimalMarks);
       if (decimalMark && decimalMark !== mark) return "thousands";
-      return ask(mark === "." ? "point" : "comma", `How much is ${number}?`, {
-        thousands: number.replace(mark, ""),
-        decimals: Number(number.replace(mark, ".")).toFixed(2),
-      });
+      return ask(mark === "." ? "point" : "comma", `How much is ${number}?`, [
+        ["thousands", number.replace(mark, "")],
+        ["decimals", Number(number.replace(mark, ".")).toFixed(2)],
+      ]);
     },
-    dateOrder: (date) =>
-      sole(habits.dateOrders) ??
-      // Where dates are written with points, the day comes first.
-      (/^\d+\./.test(date) && !habits.dateOrders.has("monthFirst") ? "dayFirst" : undefined) ??
-      ask("dateOrder", `What comes first in ${date}?`, {
-        dayFirst: "The day",
-        monthFirst: "The month",
-      }),
+    dayOf(date, readings) {
+      const likely = likelyReadings(habits, date, readings);
+      const agreed = sole(new Set(likely.map(({ day }) => day)));
+      if (agreed) return agreed;
+      const answer = ask(
+        likely.some(({ order }) => order === "yearFirst") ? "shortDateOrder" : "dateOrder",
+        `Which day is ${excerpt(date)}?`,
+        likely.map(({ order = "", day }) => [order, days.format(new Date(day))]),
+      );
+      return likely.find(({ order }) => order === answer)?.day;
+    },
     currencyOf(sign) {
       const codes = currenciesSigned(sign);
       if (codes.length === 1) return codes[0];
       if (codes.includes(usualCurrency) && !answers[sign]) return usualCurrency;
-      const choices = Object.fromEntries(codes.map((code) => [code, code]));
+      const choices = codes.map((code): [string, string] => [code, code]);
       return ask(sign, `Which currency is ${sign.toLowerCase()}?`, choices, codes[0]);
     },
     soleSign: sole(habits.signs),
-    questions: () => [...asked.values()],
   };
 }

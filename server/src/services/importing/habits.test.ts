@@ -7,6 +7,7 @@ describe("rows between the cars", () => {
     "Subtotal Hot Wheels,,2.50",
     "Total (3 cars),,2.50",
     "Collection value:,,2.50",
+    "Total,3,without the loose ones",
     "Average,,1.25",
     "Insgesamt,3 Modelle,",
     "Valor total,,R$ 2.50",
@@ -73,6 +74,16 @@ test.each([
     "a summary is no header",
     "Value,9,Paid,8\nMake,Model,Paid,Value\nFord,GT,8,9",
     [{ model: "GT" }],
+  ],
+  [
+    "an untitled model may stand before its make",
+    "Workshop,red,NSX,Acura\nCity,blue,Riviera,Buick",
+    [{ model: "NSX" }, { model: "Riviera" }],
+  ],
+  [
+    "a model may start like a year",
+    "Make,Name,Year\nBMW,2002 Turbo,1973",
+    [{ model: "2002 Turbo", year: 1973, releaseYear: null }],
   ],
   ["a checklist owns what is ticked", "Name,Have\nA,x\nB,", [{ owned: true }, { owned: false }]],
   [

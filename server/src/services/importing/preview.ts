@@ -72,6 +72,7 @@ function toPreview(plan: Plan, sheets: Sheet[]): ImportPreview {
     lacking: countLacking(rows.filter(({ outcome }) => outcome !== "problem")),
     unlistedManufacturers: [...unlisted].slice(0, MAX_UNLISTED_SHOWN),
     unreadableRows: rows.filter((row) => row.isUnreadable).length,
+    forSaleRows: newRows.filter((row) => row.wasForSale).length,
     newAlbums: plan.newAlbums,
     totals: totalsOf(newRows),
   };

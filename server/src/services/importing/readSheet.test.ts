@@ -181,6 +181,49 @@ describe("what is ambiguous", () => {
     expect(cars[0]).toMatchObject({ purchasePrice: "1250.00", purchaseDate: "2024-04-03" });
   });
 
+  test("a two-digit year may stand first", async () => {
+    const short = "Name,Bought\nDeora,24-03-25\nMini,23-11-02";
+    const days = async (...sheet: Parameters<typeof read>) =>
+      (await read(...sheet)).cars.slice(0, 2).map((car) => car.purchaseDate);
+    expect((await read(short)).questions).toEqual([
+      {
+        id: "shortDateOrder",
+        prompt: "Which day is 24-03-25?",
+        choices: { dayFirst: "Mar 24, 2025", yearFirst: "Mar 25, 2024" },
+        answer: null,
+      },
+    ]);
+    const yearFirst = ["2024-03-25", "2023-11-02"];
+    expect(await days(short, { answers: { shortDateOrder: "yearFirst" } })).toEqual(yearFirst);
+    expect(await days(`${short}\nGT,99-12-24`)).toEqual(yearFirst);
+    expect(await days(`${short}\nGT,24-12-99`)).toEqual(["2025-03-24", "2002-11-23"]);
+    expect(await days(`${short}\nGT,24/12/1999`)).toEqual([null, null]);
+  });
+
+  test.each([
+    ["BMW,2002,red\nRover,2000,blue", "model", { model: "2002", year: null }],
+    ["BMW,2002,1972\nRover,2000,1966", "model", { model: "2002", year: 1972 }],
+    ["BMW,2002,Attic\nRover,2000,Hall", "model", { model: "2002", privateNote: "Attic" }],
+    ["Ford,1967,Mustang\nAudi,2002,TT", "year", { model: "Mustang", year: 1967 }],
+    ["2002,BMW,Attic\n2000,Rover,Hall", null, { model: "" }],
+    ["Ford,1920,5\nFord,1910,7", null, { model: "" }],
+  ])("untitled years may be models: %j", async (text, answer, car) => {
+    const { questions, cars } = await read(text);
+    expect(questions).toMatchObject([{ id: "yearOrModel", answer }]);
+    expect(cars[0]).toMatchObject(car);
+    const answered = await read(text, { answers: { yearOrModel: "model" } });
+    expect(answered.cars[0]!.model).toBe(/\d{4}/.exec(text)![0]);
+    expect((await read(text, { columns: { 2: "model" } })).questions).toEqual([]);
+  });
+
+  test("so is the column of names, where several untitled ones could be it", async () => {
+    const untitled = "NSX,Acura,Workshop\nRiviera,Buick,City";
+    expect((await read(untitled)).questions).toMatchObject([
+      { id: "nameColumn", choices: { 0: "NSX", 2: "Workshop" } },
+    ]);
+    expect((await read(untitled, { answers: { nameColumn: "0" } })).cars[0]!.model).toBe("NSX");
+  });
+
   test("a dollar is the collector's own, or else a question with USD suggested", async () => {
     const dollars = "Name,Price\nDeora,$5\nMini,6";
     expect((await read(dollars, {}, "CAD")).cars.map((car) => car.currency)).toEqual([

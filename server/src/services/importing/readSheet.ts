@@ -16,6 +16,7 @@ import { isOwnSheet, matchColumns, type Column } from "./columns/matchColumns";
 import { countKnownTitles, fieldsTitled, NAME_FIELDS } from "./columns/titles";
 import { conventionsOf, studyHabits } from "./conventions";
 import { FileError, type Sheet } from "./files/sheet";
+import { startQuestions } from "./questions";
 import { rowReader, type PlannedRow, type RowContext } from "./rows/readRow";
 
 export interface SheetReading {
@@ -88,10 +89,11 @@ export async function readSheet(
   const table = await findTable(sheet.rows, recognize, options.hasHeader);
   if (table.rows.length > MAX_IMPORT_ROWS) throw new FileError("too_many_rows");
 
-  const columns = await matchColumns(table, recognize, options.columns);
+  const { ask, asked } = startQuestions(options.answers);
+  const columns = await matchColumns(table, recognize, options, ask);
   const usualCurrency = options.defaults?.currency ?? owner.defaultCurrency;
   const habits = await studyHabits(table.rows, columns);
-  const conventions = conventionsOf(habits, options.answers, usualCurrency);
+  const conventions = conventionsOf(habits, ask, options.answers, usualCurrency);
   const { manufacturerId, scaleId, condition, packaging } = CAR_DEFAULTS;
   const sign = columns.some(({ use }) => use === "currency") ? undefined : conventions.soleSign;
   const currency = (sign && conventions.currencyOf(sign)) ?? usualCurrency;
@@ -128,6 +130,6 @@ export async function readSheet(
     defaults,
     rows,
     ignored: table.ignored,
-    questions: conventions.questions(),
+    questions: asked,
   };
 }

@@ -1,7 +1,16 @@
 import { foldText } from "@shelfpark/contract";
+import { isExists } from "date-fns/isExists";
 import { fullYear, plainDigits } from "./numbers";
 
-export type DateOrder = "dayFirst" | "monthFirst";
+export type DateOrder = "dayFirst" | "monthFirst" | "yearFirst";
+
+/** One way to read a date. */
+export interface DateReading {
+  /** As year-month-day. */
+  day: string;
+  /** Given where the date's form leaves it open. */
+  order?: DateOrder;
+}
 
 const LANGUAGES = ["en", "de", "fr", "es", "pt", "it", "nl"];
 const MONTH_NAMES = Array.from({ length: 12 }, (_, month) => [
@@ -13,8 +22,11 @@ const MONTH_NAMES = Array.from({ length: 12 }, (_, month) => [
 ]);
 
 const TIME = /(?:t|,? )\d\d?:\d\d.*$|(?<=\d{4}) \d\d?\.\d\d(?:\.\d\d)?$/;
-const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$|^(\d{4})(\d\d)(\d\d)$/;
-const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)$/;
+const YEAR_FIRST = /^(\d{4})[-/.年] ?(\d\d?)[-/.月] ?(\d\d?)[.日]?$|^(\d{4})(\d\d)(\d\d)$/;
+/** 03/04/2024, 24-03-25 and 24-Mar-25. */
+const OPEN_ORDER = /^(\d\d?)([-/.]) ?(\d\d?|\p{L}{3,})\2 ?(\d{4}|\d\d?)$/u;
+/** Nobody's list goes back to 1931, so a 29, 30 or 31 that would mean those years is a day. */
+const EARLIEST_SHORT_YEAR = 1932;
 const SERIAL = /^[1-5]\d{4}(?:\.\d+)?$/;
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
 const DAY_MS = 86_400_000;
@@ -23,9 +35,18 @@ function withoutTime(text: string): string {
   return foldText(plainDigits(text)).replace(TIME, "");
 }
 
-function isoDay(year = "", month: string | number = "", day = ""): string {
+/** Nothing, if the calendar has no such day. */
+function reading(
+  year = "",
+  month: string | number = "",
+  day = "",
+  order?: DateOrder,
+): DateReading[] {
+  const full = year.length === 2 ? fullYear(Number(year)) : Number(year);
+  if (year.length < 4 && full < EARLIEST_SHORT_YEAR) return [];
+  if (!isExists(full, Number(month) - 1, Number(day))) return [];
   const padded = [month, day].map((part) => String(part).padStart(2, "0"));
-  return [year.length === 2 ? fullYear(Number(year)) : year, ...padded].join("-");
+  return [{ day: [full, ...padded].join("-"), order }];
 }
 
 /** From 1 to 12, or 0 for none. The last name counts, as a weekday's may look like one. */
@@ -36,13 +57,6 @@ function monthIn(text: string): number {
   return months.findLast(Boolean) ?? 0;
 }
 
-/** The order that a date such as 25/03/2024 shows its column to have. */
-export function orderShownBy(text: string): DateOrder | undefined {
-  const [, first, , second] = YEAR_LAST.exec(withoutTime(text)) ?? [];
-  if (Number(second) > 12) return "monthFirst";
-  return Number(first) > 12 ? "dayFirst" : undefined;
-}
-
 /** Without a day or without a year: `2019`, `03/2019`, `March 2019`, `Mar-19`, `3 Mar`. */
 export function isPartialDate(text: string): boolean {
   const date = foldText(text);
@@ -50,24 +64,26 @@ export function isPartialDate(text: string): boolean {
   return isOfMonth || /^(?:\d\d?[-/.]|\p{L}+\.?(?: de |[ /-]))?\d{4}(?:-\d\d)?$/u.test(date);
 }
 
-/** Gives year-month-day, not yet checked against the calendar. `orderOf` settles 03/04/2024. */
-export function readDay(text: string, orderOf: () => DateOrder | undefined): string | undefined {
+/** Every day that a date can stand for. */
+export function readDate(text: string): DateReading[] {
   const date = withoutTime(text);
   if (SERIAL.test(date)) {
-    return new Date(SERIAL_EPOCH + Number(date) * DAY_MS).toISOString().slice(0, 10);
+    return [{ day: new Date(SERIAL_EPOCH + Number(date) * DAY_MS).toISOString().slice(0, 10) }];
   }
-  const yearFirst = YEAR_FIRST.exec(date);
-  if (yearFirst) return isoDay(...yearFirst.slice(1).filter(Boolean));
+  const [year, month, day] = YEAR_FIRST.exec(date)?.slice(1).filter(Boolean) ?? [];
+  if (year) return reading(year, month, day);
 
-  const [yearLast, first, , second, year] = YEAR_LAST.exec(date) ?? [];
-  if (yearLast) {
-    const order = Number(first) === Number(second) ? "dayFirst" : (orderShownBy(date) ?? orderOf());
-    if (!order) return undefined;
-    return order === "dayFirst" ? isoDay(year, second, first) : isoDay(year, first, second);
+  const named = monthIn(date);
+  const [isOpen, first, , middle, last] = OPEN_ORDER.exec(date) ?? [];
+  if (isOpen) {
+    return [
+      ...reading(last, named || middle, first, "dayFirst"),
+      ...reading(last, first, middle, "monthFirst"),
+      ...reading(first, named || middle, last, "yearFirst"),
+    ];
   }
 
-  const month = monthIn(date);
   const [one = "", other, third] = date.match(/\d+/g) ?? [];
-  if (!month || !other || third) return undefined;
-  return one.length === 4 ? isoDay(one, month, other) : isoDay(other, month, one);
+  if (!other || third) return [];
+  return one.length === 4 ? reading(one, named, other) : reading(other, named, one);
 }

@@ -36,6 +36,11 @@ export function takeLeading<Found>(
   return [undefined, text];
 }
 
+/** Years that are also the names of well-known models: Alfa Romeo 1900, BMW 2002, Peugeot 2008. */
+export function isModelNumber(text: string): boolean {
+  return /^(?:1900|200[028])\b/.test(text);
+}
+
 const YEAR_BEFORE = /^(?<year>\d{4}|['’‘`´]\d\d) (?<rest>.+)$/;
 // A bare number at the end is as likely a model: BMW 2002, Peugeot 2008.
 const YEAR_AFTER = /^(?<rest>.+) (?<year>\(\d{4}\)|['’‘`´]\d\d)$/;
@@ -58,5 +63,6 @@ export function splitName(name: string): NameParts {
   const lostApostrophe = /^\d\d /.test(name) && takeLeading(name.slice(3), makeNamed)[0];
   const [year, undated] = takeYear(lostApostrophe ? `'${name}` : name);
   const [make, model] = takeLeading(undated, makeNamed);
-  return { make, model, year };
+  // With no make after it, the 2002 of "2002 Turbo" is as likely the model.
+  return !make && isModelNumber(name) ? { model: name } : { make, model, year };
 }

@@ -13,10 +13,10 @@ import {
 import { z } from "zod";
 import { readList } from "../../ownSheet";
 import { ambiguousMarkOf, readRounded, readSign, signInTitle, splitAmount } from "./amounts";
-import { isPartialDate, readDay } from "./dates";
+import { isPartialDate, readDate } from "./dates";
 import { takeLeading } from "./names";
 import { isRoughYear, readWholeNumber, readYear } from "./numbers";
-import { checked, type Facts, type Reader } from "./reading";
+import { checked, type Facts, type Reader, type Reading } from "./reading";
 import { readChase, readCondition, readPackaging, readState, yesNoReader } from "./wordReaders";
 import { giftNamed } from "./words";
 
@@ -26,6 +26,7 @@ const manufacturerSchema = textSchema("Manufacturer", 1, MAX_NAME_LENGTH);
 const albumsSchema = z.array(albumNameSchema.shape.name).max(MAX_ALBUMS);
 const salesSchema = z.array(saleSchema.omit({ id: true })).max(MAX_QUANTITY);
 const CENTLESS = /^(?:[¥円₩₫]|JPY|KRW)$/;
+const UNANSWERED: Reading = { problem: "It can be read more than one way. Say which is meant." };
 
 function reader(field: keyof CarFields & keyof Facts): Reader {
   return (text) => checked(field, rules[field], text);
@@ -45,7 +46,7 @@ function amountReader(field: "purchasePrice" | "currentValue" | "askingPrice"): 
     const mark = ambiguousMarkOf(number);
     const meaning =
       mark && (CENTLESS.test(sign ?? "") ? "thousands" : conventions.markMeaning(number, mark));
-    if (mark && !meaning) return { problem: "It can be read two ways. Say which is meant." };
+    if (mark && !meaning) return UNANSWERED;
 
     const reading = readRounded(meaning === "thousands" ? number.replace(/\D/, "") : number);
     if ("problem" in reading) return { problem: reading.problem };
@@ -56,12 +57,10 @@ function amountReader(field: "purchasePrice" | "currentValue" | "askingPrice"): 
 
 const readPurchaseDate: Reader = (text, { conventions }) => {
   if (isPartialDate(text)) return { remark: "It names no day." };
-  let problem = "Write it as year-month-day, such as 2026-03-31.";
-  const day = readDay(text, () => {
-    problem = "It can be read two ways. Say whether the day or the month comes first.";
-    return conventions.dateOrder(text);
-  });
-  return day ? checked("purchaseDate", rules.purchaseDate, day) : { problem };
+  const readings = readDate(text);
+  if (!readings[0]) return { problem: "Write a real day as year-month-day, such as 2026-03-31." };
+  const day = conventions.dayOf(text, readings);
+  return day ? checked("purchaseDate", rules.purchaseDate, day) : UNANSWERED;
 };
 
 const readManufacturer: Reader = (text, { catalog }) => {

@@ -1,7 +1,7 @@
 import { yearSchema, type SheetField } from "@shelfpark/contract";
 import type { Catalog } from "../catalog";
 import { decimalMarkOf, readSign, splitAmount } from "../cells/amounts";
-import { readDay } from "../cells/dates";
+import { readDate } from "../cells/dates";
 import { makeNamed } from "../cells/names";
 import { readWholeNumber } from "../cells/numbers";
 import { readScaleRatio } from "../cells/scales";
@@ -13,6 +13,10 @@ const LONGEST_SERIES = 15;
 function isAmount(text: string): boolean {
   const amount = splitAmount(text);
   return Boolean(amount && (amount.sign ?? decimalMarkOf(amount.number)));
+}
+
+export function isYear(text: string): boolean {
+  return /^.{4,9}$/.test(text) && yearSchema.safeParse(readWholeNumber(text)).success;
 }
 
 /** A bare number or a date can be read as a scale, but is no sign of one. */
@@ -28,14 +32,14 @@ const TESTS = {
   make: makeNamed,
   manufacturer: (text, catalog) => catalog.manufacturerNamed(text),
   scale: (text, catalog) => isScale(text) && catalog.scaleIdOf(text),
-  year: (text) => /^.{4,9}$/.test(text) && yearSchema.safeParse(readWholeNumber(text)).success,
+  year: isYear,
   color: isColor,
   condition: conditionNamed,
   packaging: packagingNamed,
   chaseKind: chaseNamed,
   state: stateNamed,
   currency: readSign,
-  purchaseDate: (text) => /\D/.test(text) && readDay(text, () => "dayFirst"),
+  purchaseDate: (text) => /\D/.test(text) && readDate(text)[0],
   purchasePrice: isAmount,
   currentValue: isAmount,
 } satisfies Partial<Record<SheetField, (text: string, catalog: Catalog) => unknown>>;

@@ -7,11 +7,10 @@ import {
 import { InputError } from "../../../errors";
 import { OWN_COLUMNS } from "../../ownSheet";
 import { forEachPaced } from "../batches";
-import { makeNamed, splitName } from "../cells/names";
-import { readYear } from "../cells/numbers";
-import type { SheetRow } from "../files/sheet";
-import { shareOf, type Recognize } from "./contents";
+import { startQuestions, type Ask } from "../questions";
+import type { Recognize } from "./contents";
 import type { Table } from "./layout";
+import { settleNames } from "./nameColumn";
 import { scoreColumn } from "./scores";
 import { countKnownTitles, fieldsTitled, NAME_FIELDS } from "./titles";
 
@@ -65,47 +64,8 @@ async function assignByScore(table: Table, columns: Column[], recognize: Recogni
   for (const { column, field } of claims) assign(columns, column, field);
 }
 
-/** Every car needs a name. With no title to go by, it follows the make or holds the most makes. */
-function ensureName(columns: Column[]): void {
-  if (columns.some(({ use }) => NAME_FIELDS.includes(use))) return;
-  const free = columns.filter(({ use }) => use === "extra");
-  const make = columns.find(({ use }) => use === "make");
-  const afterMake = make && free.find(({ index }) => index === make.index + 1);
-  const likeness = ({ sample }: Column): number =>
-    shareOf(sample, (cell) => splitName(cell).make) +
-    Math.round(shareOf(sample, (cell) => /\p{L}{2}/u.test(cell)));
-  const likeliest = afterMake ?? free.toSorted((a, b) => likeness(b) - likeness(a))[0];
-  if (likeliest) likeliest.use = make ? "model" : "name";
-  else if (columns.length === 1 && columns[0]) columns[0].use = "name";
-}
-
-function using(columns: Column[], use: ColumnUse): Column | undefined {
-  return columns.find((column) => column.use === use);
-}
-
-/** Beside "Model", a "Car" of Ford is the make. */
-function checkName(columns: Column[]): void {
-  const name = using(columns, "name");
-  if (!name || !using(columns, "model") || using(columns, "make")) return;
-  if (shareOf(name.sample, makeNamed) > 0.5) name.use = "make";
-}
-
-/** Beside "'67 Camaro", a "Year" of 2019 is when the toy came out. */
-function checkYear(columns: Column[], rows: SheetRow[]): void {
-  const year = using(columns, "year");
-  const name = using(columns, "name") ?? using(columns, "castingName") ?? using(columns, "model");
-  if (!year || !name || using(columns, "releaseYear")) return;
-  const dated = spread(rows)
-    .map(({ cells }) => [
-      splitName(cells[name.index] ?? "").year,
-      readYear(cells[year.index] ?? ""),
-    ])
-    .filter((years) => years.every(Boolean));
-  if (shareOf(dated, ([named, given]) => named !== given) > 0.5) year.use = "releaseYear";
-}
-
 /** A field that the collector gives to one column is taken from the column that had it. */
-function applyChoices(columns: Column[], choices: ImportOptions["columns"] = {}): void {
+function applyChoices(columns: Column[], choices: Record<string, ColumnUse>): void {
   const taken = Object.values(choices).filter((use) => !isSharedUse(use));
   if (new Set(taken).size < taken.length) {
     throw new InputError({ options: "Two columns can't fill the same field." });
@@ -119,7 +79,8 @@ function applyChoices(columns: Column[], choices: ImportOptions["columns"] = {})
 export async function matchColumns(
   table: Table,
   recognize: Recognize,
-  choices: ImportOptions["columns"],
+  { columns: choices = {}, answers }: ImportOptions,
+  ask: Ask,
 ): Promise<Column[]> {
   const columns = await listColumns(table);
   if (isOwnSheet(table)) {
@@ -129,9 +90,9 @@ export async function matchColumns(
     }
   } else {
     await assignByScore(table, columns, recognize);
-    ensureName(columns);
-    checkName(columns);
-    checkYear(columns, table.rows);
+    // A collector who has chosen the column of names needn't be asked which it is.
+    const isChosen = Object.values(choices).some((use) => NAME_FIELDS.includes(use));
+    settleNames(columns, spread(table.rows), isChosen ? startQuestions(answers).ask : ask);
   }
   applyChoices(columns, choices);
   return columns;

@@ -1,4 +1,5 @@
 import { foldText } from "@shelfpark/contract";
+import { splitName } from "../cells/names";
 import type { SheetRow } from "../files/sheet";
 import type { Recognize } from "./contents";
 
@@ -32,8 +33,15 @@ export function whyNoCar({ cells }: SheetRow, recognize: Recognize): string | un
   const isWords = (cell: string): boolean => !FIGURE.test(cell);
   const at = cells.findIndex(isWords);
   const label = cells[at];
-  if (!label || label.length > MAX_LABEL_LENGTH || cells.findLastIndex(isWords) > at)
-    return undefined;
+  if (!label || label.length > MAX_LABEL_LENGTH) return undefined;
+  const next = cells.findIndex((cell, index) => index > at && isWords(cell));
+  if (next >= 0) {
+    // Totals may end in a remark: "Total, 46.40, without postage".
+    const isRemark = next === cells.length - 1 && cells.slice(at + 1, next).some(Boolean);
+    const isTotals =
+      isRemark && isTotalsLabel(label, recognize) && !splitName(cells[next] ?? "").make;
+    return isTotals ? "A row of totals." : undefined;
+  }
   if (isTotalsLabel(label, recognize)) return "A row of totals.";
   if (cells.filter(Boolean).length > 1) return label.endsWith(":") ? "A row of totals." : undefined;
   return isHeading(label, recognize) ? "A heading." : undefined;

@@ -24,6 +24,8 @@ export interface PlannedRow extends PreviewRow {
   lacks: (keyof ImportDefaults)[];
   /** Nothing is wrong with it but cells that can't be read. */
   isUnreadable: boolean;
+  /** The sheet has it for sale, which a car with no photo can't be. */
+  wasForSale: boolean;
 }
 
 export interface RowContext extends SheetContext {
@@ -119,6 +121,7 @@ export function rowReader(context: RowContext): (source: SheetRow) => PlannedRow
     const typedName = [facts.make, facts.model ?? facts.name ?? facts.castingName].join(" ");
     const currencies = currenciesOf(row.signs, context.conventions);
     if (currencies[0]) facts.currency = currencies[0];
+    const wasForSale = facts.forSale === true;
     settle(row, context);
 
     const unreadable = unreadableParts(source, row, context);
@@ -138,6 +141,7 @@ export function rowReader(context: RowContext): (source: SheetRow) => PlannedRow
       unlistedManufacturer: facts.unlistedManufacturer,
       lacks: DEFAULTED.filter((field) => facts[field] === undefined),
       isUnreadable: unreadable.length > 0 && faults.length === 0,
+      wasForSale,
     };
   };
 }

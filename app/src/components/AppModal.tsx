@@ -1,6 +1,14 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { NavigationContext } from "@react-navigation/native";
-import { use, useCallback, useSyncExternalStore, type ReactElement } from "react";
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+} from "react";
 import { Modal, Platform, type ModalProps } from "react-native";
 import { ToastHost } from "./Toast";
 
@@ -17,15 +25,36 @@ function useIsScreenCovered(): boolean {
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() === false);
 }
 
+/** Tells a modal that another, from within it, lies on top. */
+const CoverContext = createContext<((isCovered: boolean) => void) | undefined>(undefined);
+
 /** A modal over the whole display, system bars and tab bar included. */
-export function AppModal({ visible = true, children, ...modal }: ModalProps): ReactElement {
+export function AppModal({
+  visible = true,
+  children,
+  ...modal
+}: Omit<ModalProps, "onShow">): ReactElement {
   // A link, a push or the Paywall can open a screen under a modal, which then waits for the return.
   // On iOS it stays up, as it may hold another, and two that close at once freeze the app.
   const isWaiting = useIsScreenCovered() && Platform.OS !== "ios";
   const isShown = visible && !isWaiting;
+
+  const [isCovered, setCovered] = useState(false);
+  const coverOuter = use(CoverContext);
+  useEffect(() => (isShown ? () => coverOuter?.(false) : undefined), [isShown, coverOuter]);
+
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent visible={isShown} {...modal}>
-      <BottomTabBarHeightContext value={undefined}>{children}</BottomTabBarHeightContext>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={isShown}
+      aria-hidden={isCovered}
+      onShow={() => coverOuter?.(true)}
+      {...modal}
+    >
+      <BottomTabBarHeightContext value={undefined}>
+        <CoverContext value={setCovered}>{children}</CoverContext>
+      </BottomTabBarHeightContext>
       {isShown && <ToastHost />}
     </Modal>
   );

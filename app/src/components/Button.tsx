@@ -1,17 +1,30 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { colors, radii, spacing } from "../constants/theme";
+import { colors, radii, spacing, TOUCH_TARGET } from "../constants/theme";
 import { useSingleRun } from "../utils/useSingleRun";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { useToast } from "./Toast";
 import { Touchable } from "./Touchable";
 
+const INKS = {
+  filled: "onAccent",
+  danger: "onAccent",
+  outlined: "accent",
+  /** Grey, for backing out. */
+  neutral: "text",
+  text: "accent",
+  /** Small and unpadded, beside other content. */
+  link: "accent",
+} as const;
+
 interface ButtonProps {
   label: string;
+  /** For a screen reader, where many buttons share one label. */
+  spokenLabel?: string;
   /** While a returned promise is pending the button is busy. If it rejects, a toast says why. */
   onPress(): unknown;
-  variant?: "filled" | "outlined" | "text" | "danger";
+  variant?: keyof typeof INKS;
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
@@ -20,6 +33,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  spokenLabel = label,
   onPress,
   variant = "filled",
   icon,
@@ -30,11 +44,11 @@ export function Button({
   const toast = useToast();
   const [press, pending] = useSingleRun(() => busy || onPress(), toast.showError);
   const isBusy = busy || pending;
-  const color = variant === "filled" || variant === "danger" ? "onAccent" : "accent";
+  const color = INKS[variant];
 
   return (
     <Touchable
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-busy={isBusy}
       disabled={disabled}
       onPress={press}
@@ -45,7 +59,12 @@ export function Button({
       ) : (
         <>
           {icon && <Icon name={icon} size={20} color={color} />}
-          <Text variant="strong" color={color} centered style={styles.label}>
+          <Text
+            variant={variant === "link" ? "smallStrong" : "strong"}
+            color={color}
+            centered
+            style={styles.label}
+          >
             {label}
           </Text>
         </>
@@ -68,7 +87,9 @@ const styles = StyleSheet.create({
   filled: { backgroundColor: colors.accent },
   danger: { backgroundColor: colors.danger },
   outlined: { borderWidth: 1, borderColor: colors.accent, backgroundColor: colors.card },
+  neutral: { backgroundColor: colors.hairline },
   text: {},
+  link: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, paddingHorizontal: 0 },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 });

@@ -45,7 +45,7 @@ export function Dialog({
           {children}
           <View style={styles.buttons}>
             <Button
-              variant="outlined"
+              variant="neutral"
               label={cancelLabel}
               onPress={onCancel}
               style={styles.button}

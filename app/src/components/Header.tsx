@@ -24,7 +24,7 @@ export const Header = memo(function Header({
   const color = red ? "onAccent" : "heading";
   return (
     <View style={[styles.header, red && styles.red, { paddingTop: top + spacing.xs }]}>
-      <View style={styles.side}>
+      <View style={[styles.side, styles.yielding]}>
         {onBack && <IconButton icon="arrow-back" label="Back" color={color} onPress={onBack} />}
       </View>
       <Text
@@ -37,7 +37,7 @@ export const Header = memo(function Header({
       >
         {title}
       </Text>
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={[styles.side, actions ? styles.actions : styles.yielding]}>{actions}</View>
     </View>
   );
 });
@@ -54,5 +54,7 @@ const styles = StyleSheet.create({
   red: { backgroundColor: colors.accent, borderBottomColor: colors.accent },
   side: { width: TOUCH_TARGET * 2, minHeight: TOUCH_TARGET, flexDirection: "row" },
   actions: { justifyContent: "flex-end" },
-  title: { flex: 1, textAlign: "center" },
+  // The empty room that centres a short title goes to a long one before that is cut.
+  yielding: { flexShrink: 10_000, minWidth: TOUCH_TARGET },
+  title: { flexGrow: 1, flexShrink: 1, textAlign: "center" },
 });

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { colors, shadow, TOUCH_TARGET, type ColorName } from "../constants/theme";
+import { centered, colors, shadow, TOUCH_TARGET, type ColorName } from "../constants/theme";
 import { Badge, withUnread } from "./Badge";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -39,8 +39,6 @@ export const IconButton = memo(function IconButton({
     </Touchable>
   );
 });
-
-const centered = { alignItems: "center", justifyContent: "center" } as const;
 
 const styles = StyleSheet.create({
   target: { ...centered, width: TOUCH_TARGET, height: TOUCH_TARGET },

@@ -9,6 +9,8 @@ interface NoticeProps {
   icon?: IconName;
   /** A thin bar from edge to edge, under a header. */
   slim?: boolean;
+  /** A link at the end of the line. */
+  action?: ReactNode;
   children?: ReactNode;
 }
 
@@ -16,11 +18,12 @@ export function Notice({
   message,
   icon = "information-circle-outline",
   slim,
+  action,
   children,
 }: NoticeProps): ReactElement {
   return (
     <View style={[styles.notice, slim && styles.slim]}>
-      <View style={styles.line}>
+      <View style={[styles.line, Boolean(action) && styles.withAction]}>
         <Icon name={icon} size={slim ? 16 : 20} color="noticeText" />
         <Text
           aria-live="polite"
@@ -30,6 +33,7 @@ export function Notice({
         >
           {message}
         </Text>
+        {action}
       </View>
       {children}
     </View>
@@ -47,5 +51,6 @@ const styles = StyleSheet.create({
   },
   slim: { paddingVertical: spacing.sm, borderRadius: 0 },
   line: { flexDirection: "row", gap: spacing.sm },
+  withAction: { alignItems: "center" },
   message: { flex: 1 },
 });

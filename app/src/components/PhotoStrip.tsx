@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { useEffect, useState, type ReactElement } from "react";
 import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
-import { colors, radii, spacing } from "../constants/theme";
+import { centered, colors, radii, spacing } from "../constants/theme";
 import { rotatePhoto } from "../services/photoPicker";
 import { ActionSheet, type SheetAction } from "./ActionSheet";
 import { Icon } from "./Icon";
@@ -137,8 +137,6 @@ export function PhotoStrip({
     </View>
   );
 }
-
-const centered = { alignItems: "center", justifyContent: "center" } as const;
 
 const styles = StyleSheet.create({
   // It runs into the margins, where a cut-off tile shows that there are more.

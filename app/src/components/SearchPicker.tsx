@@ -1,12 +1,12 @@
-import { FlashList } from "@shopify/flash-list";
 import Fuse from "fuse.js";
+import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../constants/theme";
 import { EmptyState } from "./EmptyState";
 import { Icon } from "./Icon";
-import { Row } from "./Row";
 import { PageModal } from "./PageModal";
+import { Row } from "./Row";
 import { SearchBar } from "./SearchBar";
 import { Text } from "./Text";
 
@@ -20,7 +20,7 @@ export interface SearchPickerProps {
   title: string;
   /** Everything that a search can find. */
   options: PickerOption[];
-  /** What is listed before anything is typed. By default, every option. */
+  /** What is listed before anything is typed. By default, every option, the chosen one first. */
   sections?: { title: string; options: PickerOption[] }[];
   /** In place of the search that forgives typos. */
   find?(typed: string): PickerOption[];
@@ -31,6 +31,13 @@ export interface SearchPickerProps {
 }
 
 const FUZZY = { keys: ["label", "detail"], threshold: 0.35, ignoreDiacritics: true };
+
+function chosenFirst(options: PickerOption[], chosen: string | null): PickerOption[] {
+  return [
+    ...options.filter(({ value }) => value === chosen),
+    ...options.filter(({ value }) => value !== chosen),
+  ];
+}
 
 /** The full-page picker, whose search forgives typos. */
 export function SearchPicker({
@@ -51,7 +58,7 @@ export function SearchPicker({
   );
   const rows = typed
     ? (find?.(typed) ?? fuse.search(typed, { limit: 50 }).map(({ item }) => item))
-    : (unsearched ?? options);
+    : (unsearched ?? chosenFirst(options, selected));
 
   function renderRow({ item }: { item: string | PickerOption }): ReactElement {
     if (typeof item === "string") {

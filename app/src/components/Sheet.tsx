@@ -14,6 +14,8 @@ interface SheetProps {
   visible?: boolean;
   onClose(): void;
   onDismiss?(): void;
+  /** For a second step: an arrow takes the place of the cross. */
+  onBack?(): void;
   onReset?(): void;
   /** The main button, fixed at the foot. */
   footer?: ReactNode;
@@ -29,6 +31,7 @@ export function Sheet({
   visible = true,
   onClose,
   onDismiss,
+  onBack,
   onReset,
   footer,
   flush,
@@ -54,14 +57,18 @@ export function Sheet({
       <Animated.View style={[styles.sheet, { paddingBottom: bottom, transform: [{ translateY }] }]}>
         <View style={styles.top}>
           <View style={styles.side}>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            {onBack ? (
+              <IconButton icon="arrow-back" label="Back" onPress={onBack} />
+            ) : (
+              <IconButton icon="close" label="Close" onPress={onClose} />
+            )}
           </View>
           <Text
             role="heading"
             variant="title"
             color="heading"
             centered
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.title}
           >
             {title}
@@ -101,7 +108,7 @@ const styles = StyleSheet.create({
   side: { width: 64 },
   title: { flex: 1 },
   reset: { minHeight: TOUCH_TARGET, alignItems: "center", justifyContent: "center" },
-  flush: { padding: 0, gap: 0 },
+  flush: { padding: 0, paddingBottom: spacing.sm, gap: 0 },
   footer: {
     padding: spacing.lg,
     gap: spacing.sm,

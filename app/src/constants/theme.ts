@@ -47,6 +47,8 @@ export const typography = {
 
 export const shadow = { boxShadow: "0 2px 4px rgba(0, 0, 0, 0.1)" } as const;
 
+export const centered = { alignItems: "center", justifyContent: "center" } as const;
+
 export const pressedLook = { opacity: 0.6 } as const;
 
 export const TOUCH_TARGET = 44;

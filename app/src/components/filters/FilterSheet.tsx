@@ -27,6 +27,14 @@ export interface FilterSheetProps {
 
 type Draft = Omit<CarFilters, keyof TypedYears> & TypedYears;
 
+/** The filters that can be wrong. The foot names one, as it may be scrolled out of sight. */
+const FALLIBLE = {
+  manufacturer: "Manufacturer",
+  yearFrom: "Year from",
+  yearTo: "Year to",
+  color: "Color",
+};
+
 /** Shown while it is mounted. Nothing takes effect before Apply, which also closes it. */
 export function FilterSheet({
   filters,
@@ -38,6 +46,7 @@ export function FilterSheet({
   const [wasRefused, setWasRefused] = useState(false);
   const checked = carFiltersSchema.safeParse(draft);
   const errors: FieldErrors = wasRefused && checked.error ? fieldErrorsOf(checked.error) : {};
+  const refused = (Object.keys(FALLIBLE) as (keyof typeof FALLIBLE)[]).find((name) => errors[name]);
   const change = (part: Draft): void => setDraft((current) => ({ ...current, ...part }));
 
   function apply(): void {
@@ -53,7 +62,7 @@ export function FilterSheet({
       onReset={() => setDraft({})}
       footer={
         <>
-          {Object.keys(errors).length > 0 && <FieldNote error="Check the filter marked in red." />}
+          {refused && <FieldNote error={`Check “${FALLIBLE[refused]}” above.`} />}
           <Button label="Apply" onPress={apply} />
         </>
       }

@@ -3,13 +3,12 @@ import type { Context } from "@shelfpark/server/context";
 import { listAlbums } from "@shelfpark/server/services/cars/albums";
 import { createCar } from "@shelfpark/server/services/cars/cars";
 import { listManufacturers, listScales } from "@shelfpark/server/services/catalog/catalog";
-import { storeUpload } from "@shelfpark/server/services/media/media";
 import { sql } from "kysely";
 import pLimit from "p-limit";
 import type { Random } from "./random";
 import type { SampleCollector } from "./collectors";
-import { photograph, type Scene } from "./pictures/scenes";
 import { sampleCar } from "./sampleCar";
+import { uploadScene } from "./uploadScene";
 
 /** Spreads the cars over the last year and a half, and writes the snapshots that they would have left. */
 async function backdate({ db }: Context): Promise<void> {
@@ -42,11 +41,9 @@ export async function addCollections(
     )
     .sort((a, b) => a.turn - b.turn);
   const inTurn = pLimit(4);
-  const upload = async (ownerId: string, scene: Scene): Promise<string> =>
-    (await storeUpload(ctx, ownerId, "car", await photograph(scene))).key;
   const photoKeys = await Promise.all(
     drawn.map(({ ownerId, scenes }) =>
-      Promise.all(scenes.map((scene) => inTurn(upload, ownerId, scene))),
+      Promise.all(scenes.map((scene) => inTurn(uploadScene, ctx, ownerId, "car", scene))),
     ),
   );
 

@@ -1,11 +1,10 @@
 import type { Context } from "@shelfpark/server/context";
 import { listBoards } from "@shelfpark/server/services/community/boards";
-import { storeUpload } from "@shelfpark/server/services/media/media";
 import { createReply } from "@shelfpark/server/services/community/replies";
 import { createThread } from "@shelfpark/server/services/community/threads";
 import type { Random } from "./random";
-import { photograph } from "./pictures/scenes";
 import { sampleCar } from "./sampleCar";
+import { uploadScene } from "./uploadScene";
 
 const THREADS = [
   {
@@ -55,7 +54,7 @@ export async function addThreads(ctx: Context, random: Random, userIds: string[]
       for (const scene of Array.from({ length: cars }).flatMap(() =>
         sampleCar(random).scenes.slice(-1),
       )) {
-        photoKeys.push((await storeUpload(ctx, authorId, "board", await photograph(scene))).key);
+        photoKeys.push(await uploadScene(ctx, authorId, "board", scene));
       }
       const thread = await createThread(ctx, authorId, board.id, { title, body, photoKeys });
       for (const reply of replies) {

@@ -3,7 +3,7 @@ import { ago } from "@shelfpark/server/db/expressions";
 import { sweepUploads } from "@shelfpark/server/services/media/media";
 import { signedPhoto } from "@shelfpark/server/services/media/photoAccess";
 import sharp from "sharp";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
 import { signUp } from "../support/collectors";
 import { cameraPhoto, smallPhoto, topAndBottom } from "../support/photos";
 import { startSite } from "../support/site";
@@ -121,6 +121,20 @@ for (const store of ["a folder", "S3"]) {
       await expect
         .poll(() => Promise.all([attached, old, fresh].map(storedFiles)))
         .toEqual([3, 0, 3]);
+    });
+
+    test("uploads that the store leaves hanging hold up no other", async () => {
+      const giveUps = [];
+      const put = vi
+        .spyOn(site.ctx.photos, "put")
+        .mockImplementation(() => new Promise((resolve) => giveUps.push(resolve)));
+      const hanging = [ann.upload(), ann.upload()];
+      await expect.poll(() => giveUps).toHaveLength(2 * PHOTO_FILES.length);
+      put.mockRestore();
+
+      expect(await storedFiles(await ann.upload())).toBe(3);
+      giveUps.forEach((giveUp) => giveUp());
+      await Promise.all(hanging);
     });
 
     test("a chat image opens only with its own signature", async () => {

@@ -11,8 +11,18 @@ const PART_LIMITS = { files: 1, fields: 5, fieldSize: 100 * 1024, fieldNestingDe
 const MAX_BYTES_BESIDE_FILE = 1024 * 1024;
 const UPLOADS_AT_ONCE = 2;
 
+export interface Upload {
+  name: string;
+  /** Waits for the file's turn in memory, which lasts until `work` has settled. */
+  withBytes<Result>(work: (bytes: Buffer) => Promise<Result>): Promise<Result>;
+}
+
 /** Reads a request's body, then runs the work that needs it. */
-type BodyReader = (request: Request, response: Response, work: () => unknown) => unknown;
+type BodyReader = (
+  request: Request,
+  response: Response,
+  work: (file?: Upload) => unknown,
+) => unknown;
 
 /** Both parsers read an oversized body to its end before they say so. */
 function announcesMoreThan(request: Request, bytes: number): boolean {
@@ -59,10 +69,14 @@ function uploadReader(maxBytes: number): BodyReader {
     const { file } = request;
     if (!file) throw new InputError({ file: "Attach a file." });
 
-    return inTurn(async () => {
-      file.buffer = await readFile(file.path).finally(() => rm(file.path, { force: true }));
-      return work();
-    });
+    try {
+      return await work({
+        name: file.originalname,
+        withBytes: (read) => inTurn(() => readFile(file.path).then(read)),
+      });
+    } finally {
+      await rm(file.path, { force: true });
+    }
   };
 }
 

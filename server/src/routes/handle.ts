@@ -2,14 +2,14 @@ import type { ParsedRequest, Route, RouteReply } from "@shelfpark/contract";
 import type { IRouter, Request, Response } from "express";
 import { ipKeyGenerator } from "express-rate-limit";
 import type { Context, Viewer } from "../context";
-import { bodyReaderFor } from "../middleware/bodies";
+import { bodyReaderFor, type Upload } from "../middleware/bodies";
 import { parseInput } from "../middleware/validation";
 import { authorize } from "../services/accounts/sessions";
 
 /** What a handler gets: the validated input, and only the extras that its route declares. */
 type Call<R extends Route> = ParsedRequest<R> &
   (R["access"] extends "public" ? { client: string } : { viewer: Viewer }) &
-  (R extends { upload: object } ? { file: Express.Multer.File } : unknown) &
+  (R extends { upload: object } ? { file: Upload } : unknown) &
   (R extends { download: true } ? { response: Response } : unknown);
 
 type Result<R extends Route> = R extends { response: object } ? RouteReply<R> : unknown;
@@ -41,13 +41,13 @@ export function mount(router: IRouter, ctx: Context, { route, run }: Handler): v
       route.access === "public"
         ? { client: ipKeyGenerator(request.ip ?? "") }
         : { viewer: await authorize(ctx, response.locals.session, route.access) };
-    const result = await withBody(request, response, () =>
+    const result = await withBody(request, response, (file) =>
       run(ctx, {
         ...caller,
         params: route.params && parseInput(route.params, request.params),
         query: route.query && parseInput(route.query, givenQuery(request)),
         body: route.body && parseInput(route.body, request.body),
-        file: request.file,
+        file,
         response,
       }),
     );

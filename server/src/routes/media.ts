@@ -1,11 +1,12 @@
 import { routes } from "@shelfpark/contract";
+import { renderPhoto } from "../services/media/images";
 import { deleteUpload, storeUpload } from "../services/media/media";
 import { openPhoto } from "../services/media/photoAccess";
 import { handle, type Handler } from "./handle";
 
 export const mediaHandlers: Handler[] = [
   handle(routes.uploadMedia, (ctx, { viewer, body, file }) =>
-    storeUpload(ctx, viewer.id, body.purpose, file.buffer),
+    storeUpload(ctx, viewer.id, body.purpose, () => file.withBytes(renderPhoto)),
   ),
   handle(routes.getMedia, async (ctx, { params, query, response }) => {
     const photo = await openPhoto(ctx, params.key, params.file, query.signature);

@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { SetupError } from "../errors";
 import type { Settings } from "../settings";
+import { boundedPut } from "./boundedPut";
 import { createFolderStore } from "./folderStore";
 import { StoreError, type PhotoStore } from "./photoStore";
 
@@ -25,7 +26,7 @@ export async function openPhotoStore(settings: Settings): Promise<PhotoStore> {
   }
 
   return {
-    put: (key, file, bytes) => store.put(key, file, bytes).catch(fail),
+    put: boundedPut((key, file, bytes) => store.put(key, file, bytes).catch(fail)),
     get: (key, file) => store.get(key, file).catch(fail),
     remove: (key) => store.remove(key).catch(fail),
   };

@@ -3,6 +3,8 @@ import pLimit from "p-limit";
 import sharp, { type Metadata } from "sharp";
 import { ApiError, InputError } from "../../errors";
 
+export type PhotoFiles = Record<PhotoFile, Buffer>;
+
 const THUMB_EDGE = 480;
 /** Fills a phone's width at three pixels to the point. */
 const MEDIUM_WIDTH = 1080;
@@ -30,7 +32,7 @@ function refuseAsTooLarge(message: string): never {
   throw new ApiError(413, "too_large", message, { file: message });
 }
 
-async function resize(upload: Buffer): Promise<Record<PhotoFile, Buffer>> {
+async function resize(upload: Buffer): Promise<PhotoFiles> {
   const within = { fit: "inside", withoutEnlargement: true } as const;
   const full = await sharp(upload, { autoOrient: true, failOn: "error" })
     .resize(PHOTO_EDGE, PHOTO_EDGE, within)
@@ -48,7 +50,7 @@ async function resize(upload: Buffer): Promise<Record<PhotoFile, Buffer>> {
 }
 
 /** Turns an upload into upright files with no metadata: sharp writes none unless asked. */
-export async function renderPhoto(upload: Buffer): Promise<Record<PhotoFile, Buffer>> {
+export async function renderPhoto(upload: Buffer): Promise<PhotoFiles> {
   if (upload.length === 0) refuseAsUnreadable();
   // Reads the header alone, so a huge image is refused before any pixel is decoded.
   const header = await sharp(upload, { limitInputPixels: false })

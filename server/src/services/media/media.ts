@@ -13,7 +13,7 @@ import {
   lockStaleUploads,
   type MediaHolder,
 } from "../../models/media/media";
-import { renderPhoto } from "./images";
+import type { PhotoFiles } from "./images";
 
 // Room for the photos of 500 cars, all sent before the first car.
 const MAX_UNATTACHED = 3000;
@@ -30,12 +30,12 @@ export async function storeUpload(
   ctx: Context,
   ownerId: string,
   purpose: MediaPurpose,
-  upload: Buffer,
+  render: () => Promise<PhotoFiles>,
 ): Promise<{ key: string }> {
   if ((await countUnattached(ctx.db, ownerId)) >= MAX_UNATTACHED) {
     throw new TooManyRequestsError("Too many of your photos are unused. Try again later.", 3600);
   }
-  const files = await renderPhoto(upload);
+  const files = await render();
   const key = randomBytes(16).toString("hex");
   // The row comes first, so that the sweep finds the files of an upload that died halfway.
   await insertMedia(ctx.db, { key, ownerId, purpose });

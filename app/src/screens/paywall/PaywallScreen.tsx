@@ -1,4 +1,4 @@
-import { postsLeft, type Me, type SubscriptionStatus } from "@shelfpark/contract";
+import type { Me, SubscriptionStatus } from "@shelfpark/contract";
 import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useMe, useMeQuery } from "../../api/me";
@@ -12,14 +12,14 @@ import { Bone, Skeleton } from "../../components/Skeleton";
 import { Text } from "../../components/Text";
 import { radii } from "../../constants/theme";
 import { useServices, type Plan } from "../../services/appServices";
-import { useQueuedPosts } from "../../services/collection/hooks";
 import { useIsOnline } from "../../services/connectivity";
 import { plural } from "../../utils/format";
+import { PolicyLinks } from "../settings/PolicyLinks";
 import { Checkout } from "./Checkout";
 import { PlanCard } from "./PlanCard";
 import { SubscribedCard } from "./SubscribedCard";
 import { UsageCard } from "./UsageCard";
-import { useNoteOffer } from "./useQuotaPrompt";
+import { useNoteOffer, usePostsOverQuota } from "./useQuotaPrompt";
 
 const STATUS_NOTICES: Partial<Record<SubscriptionStatus, string>> = {
   past_due: "Your last payment failed. Update your payment method in the store, then tap Restore.",
@@ -27,7 +27,7 @@ const STATUS_NOTICES: Partial<Record<SubscriptionStatus, string>> = {
 };
 
 function Usage({ me }: { me: Me }): ReactElement {
-  const waiting = useQueuedPosts() - postsLeft(me);
+  const waiting = usePostsOverQuota();
   const subject = waiting === 1 ? "Your new car is" : `${plural(waiting, "new car")} are`;
   const statusNotice = STATUS_NOTICES[me.subscriptionStatus];
   return (
@@ -54,7 +54,7 @@ function Offer({ plan }: { plan: UseQueryResult<Plan> }): ReactElement {
       <EmptyState
         icon="card-outline"
         title="Subscribing is unavailable"
-        hint="Ask whoever runs your Shelfpark for a subscription."
+        hint="Subscriptions can't be bought in the app right now. Contact support to get one."
       />
     );
   }
@@ -96,6 +96,7 @@ export function PaywallScreen(): ReactElement {
             <Offer plan={plan} />
           </>
         )}
+        <PolicyLinks />
       </ScrollBody>
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Card } from "../../components/Card";
 import { Icon } from "../../components/Icon";
+import { IconDisc } from "../../components/IconDisc";
 import { Text } from "../../components/Text";
 import { colors, spacing } from "../../constants/theme";
 import { useServices, type Plan } from "../../services/appServices";
@@ -30,9 +31,7 @@ export function PlanCard({ plan }: { plan: Plan }): ReactElement {
             <Text variant="label" color="secondary">{` a ${plan.period}`}</Text>
           </Text>
         </View>
-        <View style={styles.disc}>
-          <Icon name="infinite" size={28} color="onAccent" />
-        </View>
+        <IconDisc solid icon="infinite" size={48} />
       </View>
       <View style={styles.benefits}>
         <Benefit text="Post as many cars as you own" />
@@ -53,14 +52,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     backgroundColor: colors.accentTint,
   },
-  disc: {
-    width: 48,
-    height: 48,
-    borderRadius: 24,
-    alignItems: "center",
-    justifyContent: "center",
-    backgroundColor: colors.accent,
-  },
+
   benefits: { padding: spacing.lg, gap: spacing.md },
   benefit: { flexDirection: "row", gap: spacing.sm },
 });

@@ -17,7 +17,8 @@ export function SubscribedCard({ me }: { me: Me }): ReactElement {
       <Text centered>{plural(me.postCount, "post")} so far, and no limit.</Text>
       {me.subscriptionRenewsAt ? (
         <Text variant="small" color="secondary" centered>
-          This period runs until {formatDate(me.subscriptionRenewsAt)}.
+          This period runs until {formatDate(me.subscriptionRenewsAt)}. Change or cancel it where
+          you bought it.
         </Text>
       ) : null}
     </Card>

@@ -1,8 +1,12 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Avatar } from "../../components/Avatar";
 import { Button } from "../../components/Button";
+import { Icon } from "../../components/Icon";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
 import { usePhotoChooser } from "../../components/usePhotoChooser";
+import { centered, colors, shadow, spacing } from "../../constants/theme";
 
 interface AvatarFieldProps {
   uri: string | null;
@@ -13,18 +17,31 @@ interface AvatarFieldProps {
 
 export function AvatarField({ uri, handle, onChange }: AvatarFieldProps): ReactElement {
   const chooser = usePhotoChooser({ limit: 1, onPicked: ([picked = null]) => onChange(picked) });
+  const label = uri ? "Change photo" : "Add a photo";
   return (
     <View style={styles.field}>
-      <Avatar user={{ handle, avatarUrl: uri }} size={96} />
-      <View style={styles.buttons}>
-        <Button
-          variant="text"
-          label={uri ? "Change photo" : "Add a photo"}
-          busy={chooser.busy}
-          onPress={chooser.open}
-        />
-        {uri !== null && <Button variant="text" label="Remove" onPress={() => onChange(null)} />}
-      </View>
+      <Touchable
+        aria-label={label}
+        aria-busy={chooser.busy}
+        disabled={chooser.busy}
+        onPress={chooser.open}
+        style={styles.chooser}
+      >
+        <View>
+          <Avatar solid user={{ handle, avatarUrl: uri }} size={96} />
+          <View style={styles.camera}>
+            {chooser.busy ? (
+              <ActivityIndicator color={colors.accent} aria-hidden />
+            ) : (
+              <Icon name="camera-outline" size={18} />
+            )}
+          </View>
+        </View>
+        <Text variant="smallStrong" color="accent">
+          {label}
+        </Text>
+      </Touchable>
+      {uri !== null && <Button variant="link" label="Remove" onPress={() => onChange(null)} />}
       {chooser.sheets}
     </View>
   );
@@ -32,5 +49,16 @@ export function AvatarField({ uri, handle, onChange }: AvatarFieldProps): ReactE
 
 const styles = StyleSheet.create({
   field: { alignItems: "center" },
-  buttons: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
+  chooser: { alignItems: "center", gap: spacing.sm },
+  camera: {
+    ...centered,
+    ...shadow,
+    position: "absolute",
+    right: -2,
+    bottom: -2,
+    width: 32,
+    height: 32,
+    borderRadius: 16,
+    backgroundColor: colors.card,
+  },
 });

@@ -21,7 +21,7 @@ export function ProfileCard({ me }: { me: Me }): ReactElement {
         onPress={() => navigation.navigate("Collector", { id: me.id })}
         style={styles.identity}
       >
-        <Avatar user={me} size={70} />
+        <Avatar solid user={me} size={70} />
         <View style={styles.words}>
           <Text variant="title" color="heading" numberOfLines={1}>
             {me.handle}

@@ -14,6 +14,7 @@ import { ScrollBody } from "../../components/ScrollBody";
 import { usePullToRefresh } from "../../components/usePullToRefresh";
 import { useAppNavigation } from "../../navigation/types";
 import { SignOutRow } from "../settings/SignOutRow";
+import { SubscriptionRow } from "../settings/SubscriptionRow";
 import { TransferRows } from "../settings/TransferRows";
 import { ProfileCard } from "./ProfileCard";
 import { Shortcuts } from "./Shortcuts";
@@ -30,6 +31,7 @@ function AccountRows(): ReactElement {
         trailing={unread > 0 ? <Badge count={unread} /> : undefined}
         onPress={() => navigate("Notifications")}
       />
+      <SubscriptionRow />
       <Row icon="settings-outline" title="Settings" onPress={() => navigate("Settings")} />
       {role === "admin" && (
         <Row icon="shield-checkmark-outline" title="Admin" onPress={() => navigate("Admin")} />
@@ -45,7 +47,7 @@ function CollectionRows(): ReactElement {
       <Row icon="cash-outline" title="Sold" onPress={() => navigate("Sold")} />
       <TransferRows />
       <Row
-        icon="construct-outline"
+        icon="business-outline"
         title="Manufacturer requests"
         onPress={() => navigate("ManufacturerRequests")}
       />

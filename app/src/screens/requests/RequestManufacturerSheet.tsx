@@ -76,7 +76,11 @@ export function RequestManufacturerSheet({
           <>
             <field.Text
               label="Manufacturer name"
-              hint="No need to wait: a car saved under Other with this request moves once it's approved."
+              hint={
+                onChosen
+                  ? "Save your car right away. It gets this name once a moderator approves it."
+                  : "It joins the list once a moderator approves it."
+              }
               autoCapitalize="words"
               autoCorrect={false}
             />

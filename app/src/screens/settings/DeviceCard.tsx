@@ -1,6 +1,5 @@
 import type { SignedInDevice } from "@shelfpark/contract";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Row } from "../../components/Row";
@@ -20,14 +19,8 @@ export function DeviceCard({ device, onSignOut }: DeviceCardProps): ReactElement
         icon={deviceName?.startsWith("Browser") ? "globe-outline" : "phone-portrait-outline"}
         title={deviceName ?? "Unknown device"}
         detail={`${activity}\nSince ${formatDate(createdAt)}`}
-        trailing={
-          !current && (
-            <Button variant="text" label="Sign out" onPress={onSignOut} style={styles.signOut} />
-          )
-        }
+        trailing={!current && <Button variant="link" label="Sign out" onPress={onSignOut} />}
       />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ signOut: { paddingHorizontal: 0 } });

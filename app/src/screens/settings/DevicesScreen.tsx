@@ -4,7 +4,7 @@ import { useDevices, useSignOutDevice, useSignOutEverywhere } from "../../api/ac
 import { Button } from "../../components/Button";
 import { Dialog } from "../../components/Dialog";
 import { EmptyState } from "../../components/EmptyState";
-import { QueryList } from "../../components/QueryList";
+import { QueryRows } from "../../components/QueryList";
 import { Screen } from "../../components/Screen";
 import { RowsSkeleton } from "../../components/Skeleton";
 import { DeviceCard } from "./DeviceCard";
@@ -36,9 +36,10 @@ export function DevicesScreen(): ReactElement {
   const [chosen, setChosen] = useState<SignedInDevice>();
   const close = (): void => setChosen(undefined);
   return (
-    <Screen title="Devices" footer={<SignOutEverywhere />}>
-      <QueryList
+    <Screen title="Signed-in devices" footer={<SignOutEverywhere />}>
+      <QueryRows
         query={devices}
+        rows={devices.data?.slice().sort((a, b) => Number(b.current) - Number(a.current))}
         skeleton={<RowsSkeleton count={2} />}
         renderItem={(device) => <DeviceCard device={device} onSignOut={() => setChosen(device)} />}
         empty={<EmptyState icon="phone-portrait-outline" title="No device is signed in" />}

@@ -1,9 +1,10 @@
 import { NOTIFICATION_TYPES, type NotificationType } from "@shelfpark/contract";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { CurrencyField } from "../../components/fields/RegionFields";
 import { SwitchField } from "../../components/fields/SwitchField";
 import { RowGroup } from "../../components/RowGroup";
+import { colors, spacing } from "../../constants/theme";
 import { useSettings } from "./useSettings";
 
 const NOTIFICATION_LABELS: Record<NotificationType, string> = {
@@ -39,18 +40,26 @@ export function Preferences(): ReactElement {
           onChange={(isOn) => change({ hideValues: isOn })}
         />
       </RowGroup>
-      <RowGroup title="Notifications" padded>
-        <View>
-          {NOTIFICATION_TYPES.map((type) => (
+      <RowGroup title="Notifications">
+        {NOTIFICATION_TYPES.map((type) => (
+          <View key={type} style={styles.row}>
             <SwitchField
-              key={type}
               label={NOTIFICATION_LABELS[type]}
               value={!mutedNotifications.includes(type)}
               onChange={(isOn) => setNotified(type, isOn)}
             />
-          ))}
-        </View>
+          </View>
+        ))}
       </RowGroup>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+});

@@ -1,4 +1,3 @@
-import { FREE_POSTS, type Me } from "@shelfpark/contract";
 import type { ReactElement } from "react";
 import { useMe } from "../../api/me";
 import { Notice } from "../../components/Notice";
@@ -7,30 +6,18 @@ import { RowGroup } from "../../components/RowGroup";
 import { Screen } from "../../components/Screen";
 import { ScrollBody } from "../../components/ScrollBody";
 import { useAppNavigation } from "../../navigation/types";
-import { usePostsLeft } from "../../services/collection/hooks";
 import { useIsOnline } from "../../services/connectivity";
-import { formatDate } from "../../utils/format";
 import { LeavingRows } from "./LeavingRows";
 import { MinimumAge } from "./MinimumAge";
 import { PolicyRows } from "./PolicyRows";
 import { Preferences } from "./Preferences";
+import { SubscriptionRow } from "./SubscriptionRow";
 import { TransferRows } from "./TransferRows";
-
-function subscriptionLine(me: Me, postsLeft: number): string {
-  const usage = `${FREE_POSTS - postsLeft} of ${FREE_POSTS} posts used`;
-  const until = me.subscriptionRenewsAt && formatDate(me.subscriptionRenewsAt);
-  return {
-    none: `Free · ${usage}`,
-    active: until ? `Active until ${until}` : "Active",
-    past_due: "Your last payment failed",
-    canceled: `Ended · ${usage}`,
-  }[me.subscriptionStatus];
-}
 
 function AccountRows(): ReactElement {
   const { navigate } = useAppNavigation();
   const me = useMe();
-  const postsLeft = usePostsLeft();
+
   return (
     <RowGroup title="Account">
       <Row
@@ -40,12 +27,7 @@ function AccountRows(): ReactElement {
         onPress={() => navigate("EditProfile")}
       />
       <Row icon="mail-outline" title="E-mail" detail={me.email} />
-      <Row
-        icon="card-outline"
-        title="Subscription"
-        detail={subscriptionLine(me, postsLeft)}
-        onPress={() => navigate("Paywall")}
-      />
+      <SubscriptionRow />
       <Row icon="ban-outline" title="Blocked collectors" onPress={() => navigate("Blocked")} />
       <Row
         icon="phone-portrait-outline"

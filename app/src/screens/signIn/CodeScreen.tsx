@@ -1,14 +1,15 @@
 import { CODE_DIGITS, CODE_MINUTES, signInSchema, type SignIn } from "@shelfpark/contract";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { messageOf } from "../../api/errors";
 import { Button } from "../../components/Button";
 import { errorOf, problemsIn, useAppForm } from "../../components/fields/form";
-import { Screen } from "../../components/Screen";
-import { ScrollBody } from "../../components/ScrollBody";
 import { Text } from "../../components/Text";
+import { typography } from "../../constants/theme";
 import { deviceName } from "../../services/device";
 import { ResendButton } from "./ResendButton";
+import { SignInStep } from "./SignInStep";
 
 interface CodeScreenProps {
   email: string;
@@ -29,32 +30,41 @@ export function CodeScreen({ email, signIn }: CodeScreenProps): ReactElement {
   const failure = attempt.error ? messageOf(attempt.error) : undefined;
 
   return (
-    <Screen title="Sign in" background="card">
-      <ScrollBody>
-        <Text variant="display" color="heading">
-          Check your e-mail
-        </Text>
-        <Text color="secondary">
+    <SignInStep
+      headline="Check your e-mail"
+      lead={
+        <>
           We sent {CODE_DIGITS} digits to <Text variant="strong">{email}</Text>. They work for{" "}
           {CODE_MINUTES} minutes.
-        </Text>
-        <form.AppField name="code">
-          {(field) => (
-            <field.Text
-              label="Code"
-              error={
-                errorOf(field) ?? (field.state.value === attempt.variables ? failure : undefined)
-              }
-              inputMode="numeric"
-              autoComplete="one-time-code"
-              autoFocus
-              onSubmitEditing={() => form.handleSubmit()}
-            />
-          )}
-        </form.AppField>
-        <Button label="Continue" busy={attempt.isPending} onPress={form.handleSubmit} />
-        <ResendButton email={email} />
-      </ScrollBody>
-    </Screen>
+        </>
+      }
+    >
+      <form.AppField name="code">
+        {(field) => (
+          <field.Text
+            label="Code"
+            error={
+              errorOf(field) ?? (field.state.value === attempt.variables ? failure : undefined)
+            }
+            inputMode="numeric"
+            autoComplete="one-time-code"
+            autoFocus
+            style={styles.code}
+            onSubmitEditing={() => form.handleSubmit()}
+          />
+        )}
+      </form.AppField>
+      <Button label="Continue" busy={attempt.isPending} onPress={form.handleSubmit} />
+      <ResendButton email={email} />
+    </SignInStep>
   );
 }
+
+const styles = StyleSheet.create({
+  code: {
+    fontSize: typography.headline.fontSize,
+    fontWeight: "600",
+    letterSpacing: 6,
+    textAlign: "center",
+  },
+});

@@ -5,9 +5,10 @@ import { Button } from "../../components/Button";
 import { Logo } from "../../components/Logo";
 import { Notice } from "../../components/Notice";
 import { Text } from "../../components/Text";
-import { colors, column, spacing } from "../../constants/theme";
+import { colors, column, spacing, TOUCH_TARGET, typography } from "../../constants/theme";
 import type { Departure } from "../../services/account";
-import { SmallPrint } from "./SmallPrint";
+import { MinimumAge } from "../settings/MinimumAge";
+import { PolicyLinks } from "../settings/PolicyLinks";
 
 const FAREWELLS: Partial<Record<Departure, string>> = {
   refused: "You were signed out. Sign in again, and any cars still waiting will upload.",
@@ -42,7 +43,10 @@ export function WelcomeScreen({ departure, onSignIn }: WelcomeScreenProps): Reac
           Catalog and value your diecast, see what others have found, and trade with them.
         </Text>
         <Button label="Sign in" onPress={onSignIn} style={styles.button} />
-        <SmallPrint />
+        <View style={styles.smallPrint}>
+          <MinimumAge />
+          <PolicyLinks />
+        </View>
       </View>
     </ScrollView>
   );
@@ -61,4 +65,6 @@ const styles = StyleSheet.create({
   },
   words: { ...column, padding: spacing.xxl, paddingBottom: 0, gap: spacing.md },
   button: { marginTop: spacing.md },
+  // Its room is kept from the start, so that the button above doesn't move under a thumb.
+  smallPrint: { minHeight: typography.caption.lineHeight + TOUCH_TARGET },
 });

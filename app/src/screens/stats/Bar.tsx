@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Rect } from "react-native-svg";
 import { colors, radii, spacing, type ColorName } from "../../constants/theme";
 import { Figure } from "./Figure";
+import Svg, { Rect } from "react-native-svg";
 
 const BAR_HEIGHT = 10;
 
-interface BarProps {
+export interface BarProps {
   label: string;
   figure: string;
   /** Its length, as a share of the longest bar's. */

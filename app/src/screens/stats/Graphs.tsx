@@ -29,7 +29,11 @@ export function Graphs({ history, totals, range }: GraphsProps): ReactElement {
     <>
       <LineChart
         title={`Total value in ${currency}`}
-        note={isFirstDay && carCount > 0 ? "The line grows by one point a day." : undefined}
+        note={
+          isFirstDay && carCount > 0
+            ? "Your graph starts today, and gains a point each day."
+            : undefined
+        }
         from={from}
         points={values}
         describe={(value) => formatMoney(value.toFixed(2), currency)}

@@ -39,8 +39,20 @@ function TimeAxis({ from, to }: { from: string; to: string }): ReactElement {
   );
 }
 
+function trendOf(
+  first: ChartPoint,
+  today: ChartPoint,
+  describe: LineChartProps["describe"],
+): string {
+  const change = today.value - first.value;
+  const trend =
+    change === 0 ? "No change" : `${change > 0 ? "Up" : "Down"} ${describe(Math.abs(change))}`;
+  return `${trend} since ${formatDate(first.date)}.`;
+}
+
 interface LineChartProps {
   title: string;
+  /** Shows in place of the trend while today's point is the only one. */
   note?: string;
   from: string;
   /** In order of time. The last one is today's. */
@@ -60,9 +72,10 @@ export function LineChart({
   const [chosenDate, setChosenDate] = useState<string>();
   const plot = useMemo(() => plotOf(points, from, width), [points, from, width]);
 
+  const [first] = points;
   const today = points.at(-1);
   const point = points.find(({ date }) => date === chosenDate) ?? today;
-  if (!today || !point) return null;
+  if (!first || !today || !point) return null;
   const index = points.indexOf(point);
   const spot = plot.spots[index];
   const choose = (next: number): void => setChosenDate(points[next]?.date);
@@ -70,7 +83,7 @@ export function LineChart({
     choose(nearestIndex(plot.spots, nativeEvent.locationX));
 
   return (
-    <StatsCard title={title} note={note}>
+    <StatsCard title={title} note={first === today ? note : trendOf(first, today, describe)}>
       <View style={[styles.row, styles.readout]}>
         <View accessible aria-live="polite" style={styles.fill}>
           <Text variant="headline" color="accent">

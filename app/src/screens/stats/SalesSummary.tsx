@@ -32,7 +32,7 @@ export function SalesSummary({
       {gains.map(({ currency, amount, count }) => (
         <Figure
           key={currency}
-          label={`Gain on ${plural(count, "sale")}`}
+          label={`${Number(amount) < 0 ? "Loss" : "Gain"} on ${plural(count, "sale")}`}
           figure={formatGain(amount, currency)}
         />
       ))}

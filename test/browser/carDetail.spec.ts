@@ -41,11 +41,13 @@ test("an owner lists a car, sells it, takes that back, hides it and deletes it",
   await field(page, "Sale date").fill("2025-06-01");
   await button(page, "Record sale").click();
   await expect(shown(page, "Sold")).toBeVisible();
+  await expect(shown(page, "$35.50")).toBeVisible();
   await expectOffer().toBeUndefined();
   await expectCar(ann, id).toMatchObject({
     sales: [{ price: "40.00" }, { price: "35.50", currency: "USD", soldOn: "2025-06-01" }],
   });
   await button(page, "Undo").first().click();
+  await button(page, "Undo sale").click();
   await expectCar(ann, id).toMatchObject({ quantity: 1, sales: [{ price: "40.00" }] });
 
   for (const ending of ["End listing", "Make private"]) {
@@ -143,6 +145,14 @@ test("one's own cars show fresh likes, a removal, and a queued car that can be d
   await expect(shown(page, "Removed by moderator")).toBeVisible();
   await expect(button(page, "Edit")).toHaveCount(0);
   await button(page, "Back").click();
+
+  for (const name of ["Select cars", "Select all", "Add to album"])
+    await button(page, name).click();
+  await page.getByRole("checkbox", { name: "Display" }).click();
+  await button(page, "Done").click();
+  await expect(page.getByRole("status")).toHaveText(
+    "1 car added to 1 album. Skipped 1 that a moderator removed.",
+  );
 
   await bob.call(routes.likeCar, { params: { id: liked.id } });
   await button(page, /^Nissan Pulsar/).click();

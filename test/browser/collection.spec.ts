@@ -123,7 +123,9 @@ test("many cars are put in an album, changed and deleted at once", async ({ site
   await field(page, "Current value").fill("7,25");
   await button(page, "Apply to 2 cars").click();
   await expect(button(page, /^Total value: \$14.50/)).toBeVisible();
-  await withAll("Change", "Series", "Clear it on 2 cars");
+  await withAll("Change", "Series");
+  await page.getByRole("switch", { name: "Clear the series" }).click();
+  await button(page, "Apply to 2 cars").click();
   const changed = { currentValue: "7.25", series: null, albumIds: [expect.any(String)] };
   await expect
     .poll(onServer)

@@ -28,7 +28,7 @@ export function RefusedChange({ about }: { about: "albums" | "requests" }): Reac
   return (
     <Notice slim icon="alert-circle-outline" message={`${describe(change)} ${reason}`}>
       <ButtonRow>
-        <Button variant="text" label="Discard" onPress={() => discard(change.id)} />
+        <Button variant="link" label="Discard" onPress={() => discard(change.id)} />
         <Button label="Retry" onPress={() => retry(change.id)} />
       </ButtonRow>
     </Notice>

@@ -26,7 +26,7 @@ export function AddToAlbumScreen({ navigation, route }: ScreenProps<"AddToAlbum"
   const { ids = NONE, toggle } = useSelection();
   const [query, setQuery] = useState("");
   const outside = useMemo(
-    () => cars.filter((car) => isOnShelf(car) && !isOnShelf(car, id)),
+    () => cars.filter((car) => isOnShelf(car) && !isOnShelf(car, id) && !car.removed),
     [cars, id],
   );
   const hits = useCarSearch(outside, query);

@@ -4,11 +4,27 @@ import { cardLook } from "../../components/Card";
 import { CarPhoto } from "../../components/CarPhoto";
 import { ALBUM_ICONS } from "../../components/cars/albumIcons";
 import { Icon } from "../../components/Icon";
+import { IconDisc } from "../../components/IconDisc";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
-import { colors, radii, spacing } from "../../constants/theme";
+import { colors, spacing } from "../../constants/theme";
 import { plural } from "../../utils/format";
-import type { AlbumSummary } from "./albumSummaries";
+import { COVER_PHOTOS, type AlbumSummary } from "./albumSummaries";
+
+/** Its newest cars side by side, as on a shelf. */
+function Cover({ photoKeys }: { photoKeys: string[] }): ReactElement {
+  return (
+    <View style={styles.cover}>
+      {Array.from({ length: COVER_PHOTOS }, (_, place) =>
+        photoKeys[place] ? (
+          <CarPhoto key={place} photoKey={photoKeys[place]} size="thumb" style={styles.slot} />
+        ) : (
+          <View key={place} style={styles.slot} />
+        ),
+      )}
+    </View>
+  );
+}
 
 export function AlbumCard({
   album,
@@ -20,35 +36,27 @@ export function AlbumCard({
   const count = plural(album.carCount, "car");
   return (
     <Touchable aria-label={`${album.name}, ${count}`} onPress={onPress} style={styles.card}>
-      {album.coverKey ? (
-        <CarPhoto photoKey={album.coverKey} size="thumb" style={styles.cover} />
-      ) : (
-        <View style={[styles.cover, styles.blank]}>
-          <Icon name={ALBUM_ICONS[album.kind]} size={28} color="accent" />
+      {album.coverKeys.length > 0 && <Cover photoKeys={album.coverKeys} />}
+      <View style={styles.line}>
+        <IconDisc icon={ALBUM_ICONS[album.kind]} />
+        <View style={styles.words}>
+          <Text variant="strong" color="heading" numberOfLines={2}>
+            {album.name}
+          </Text>
+          <Text variant="small" color="secondary">
+            {count}
+          </Text>
         </View>
-      )}
-      <View style={styles.words}>
-        <Text variant="strong" color="heading" numberOfLines={2}>
-          {album.name}
-        </Text>
-        <Text variant="small" color="secondary">
-          {count}
-        </Text>
+        <Icon name="chevron-forward" size={18} color="secondary" />
       </View>
-      <Icon name="chevron-forward" size={18} color="secondary" />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    ...cardLook,
-    padding: spacing.md,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-  },
-  cover: { width: 96, height: 72, borderRadius: radii.control },
-  blank: { alignItems: "center", justifyContent: "center", backgroundColor: colors.accentTint },
-  words: { flex: 1, gap: 2 },
+  card: { ...cardLook, overflow: "hidden" },
+  cover: { flexDirection: "row", gap: 2 },
+  slot: { flex: 1, aspectRatio: 5 / 4, backgroundColor: colors.hairline },
+  line: { padding: spacing.md, flexDirection: "row", alignItems: "center", gap: spacing.md },
+  words: { flex: 1 },
 });

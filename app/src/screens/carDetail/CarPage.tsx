@@ -4,18 +4,16 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ActionSheet, type SheetAction } from "../../components/ActionSheet";
 import type { ShownCar } from "../../components/cars/ribbonsOf";
-import { IconButton } from "../../components/IconButton";
 import { OfflineNotice } from "../../components/OfflineNotice";
 import { Page } from "../../components/Page";
 import { CommentList } from "../../components/social/CommentList";
 import { useShareCar } from "../../components/social/useShareCar";
-import { Text } from "../../components/Text";
-import { colors, shadow, spacing, TOUCH_TARGET } from "../../constants/theme";
-import { useAppNavigation } from "../../navigation/types";
-import { Carousel, CAROUSEL_HEIGHT } from "./Carousel";
+import { colors, spacing, TOUCH_TARGET } from "../../constants/theme";
+import { Carousel, useCarouselHeight } from "./Carousel";
 import { CarSummary } from "./CarSummary";
 import { publicFacts } from "./facts";
 import { FactsCard } from "./FactsCard";
+import { TopBar } from "./TopBar";
 
 interface CarPageProps {
   car: ShownCar;
@@ -40,12 +38,11 @@ export function CarPage({
   bar,
   children,
 }: CarPageProps): ReactElement {
-  const navigation = useAppNavigation();
   const { top } = useSafeAreaInsets();
   const shareCar = useShareCar();
   const [isMenuOpen, setMenuOpen] = useState(false);
   const [isPastPhotos, setPastPhotos] = useState(false);
-  const disc = isPastPhotos ? undefined : "card";
+  const photosHeight = useCarouselHeight(car.photoKeys);
 
   return (
     <Page
@@ -56,38 +53,18 @@ export function CarPage({
         </View>
       }
     >
-      <View style={[styles.topBar, isPastPhotos && styles.solid]}>
-        <IconButton icon="arrow-back" label="Back" disc={disc} onPress={navigation.goBack} />
-        <Text
-          variant="title"
-          color="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}
-        >
-          {isPastPhotos && carTitle(car)}
-        </Text>
-        {canShare && (
-          <IconButton
-            icon="share-outline"
-            label="Share"
-            disc={disc}
-            onPress={() => shareCar(car)}
-          />
-        )}
-        <IconButton
-          icon="ellipsis-horizontal"
-          label="More actions"
-          disc={disc}
-          onPress={() => setMenuOpen(true)}
-        />
-      </View>
+      <TopBar
+        title={carTitle(car)}
+        isOverPhotos={!isPastPhotos}
+        onShare={canShare ? () => shareCar(car) : undefined}
+        onMore={() => setMenuOpen(true)}
+      />
       <CommentList
         carId={car.id}
         ownerId={car.ownerId}
         enabled={hasComments}
         onScroll={({ nativeEvent }) =>
-          setPastPhotos(nativeEvent.contentOffset.y > CAROUSEL_HEIGHT - TOUCH_TARGET)
+          setPastPhotos(nativeEvent.contentOffset.y > photosHeight - TOUCH_TARGET)
         }
         header={
           <>
@@ -117,21 +94,6 @@ export function CarPage({
 
 const styles = StyleSheet.create({
   statusBar: { backgroundColor: colors.card },
-  topBar: {
-    position: "absolute",
-    top: 0,
-    left: 0,
-    right: 0,
-    zIndex: 1,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.sm,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.xs,
-    pointerEvents: "box-none",
-  },
-  solid: { ...shadow, backgroundColor: colors.card, pointerEvents: "auto" },
-  title: { flex: 1, pointerEvents: "none" },
   notice: { padding: spacing.lg, paddingBottom: 0, backgroundColor: colors.card },
   cards: { padding: spacing.lg, gap: spacing.lg },
 });

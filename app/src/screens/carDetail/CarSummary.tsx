@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useCatalogCovering } from "../../api/catalog";
 import { ribbonsOf, type ShownCar } from "../../components/cars/ribbonsOf";
-import { Icon } from "../../components/Icon";
+import { IconDisc } from "../../components/IconDisc";
 import { Ribbons, type RibbonProps } from "../../components/Ribbons";
 import { Text } from "../../components/Text";
-import { colors, radii, spacing } from "../../constants/theme";
+import { colors, spacing } from "../../constants/theme";
 import { keyFacts, leadingPrice } from "./facts";
 
 /** The queue and a removal are left out: each gets a notice that says more. */
@@ -21,9 +21,7 @@ function KeyFacts({ car }: { car: ShownCar }): ReactElement {
     <View style={styles.facts}>
       {keyFacts(car, useCatalogCovering([car])).map(({ icon, label, value }) => (
         <View key={label} accessible style={styles.fact}>
-          <View style={styles.icon}>
-            <Icon name={icon} size={18} color="accent" />
-          </View>
+          <IconDisc icon={icon} size={36} />
           <View style={styles.words}>
             <Text variant="caption" color="secondary">
               {label}
@@ -73,13 +71,6 @@ const styles = StyleSheet.create({
   price: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.sm },
   facts: { marginTop: spacing.sm, flexDirection: "row", flexWrap: "wrap", rowGap: spacing.md },
   fact: { width: "50%", paddingRight: spacing.sm, flexDirection: "row", gap: spacing.sm },
-  icon: {
-    width: 36,
-    height: 36,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radii.control,
-    backgroundColor: colors.accentTint,
-  },
+
   words: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { CarPhoto } from "../../components/CarPhoto";
 import { PhotoPager } from "../../components/PhotoPager";
 import { PhotoViewer } from "../../components/PhotoViewer";
@@ -8,8 +8,16 @@ import { Touchable } from "../../components/Touchable";
 import { colors } from "../../constants/theme";
 import { usePhotoUri } from "../../services/collection/usePhotoUri";
 
-export const CAROUSEL_HEIGHT = 280;
+const CAMERA_ASPECT = 4 / 3;
+const MAX_HEIGHT = 360;
+const NO_PHOTO_HEIGHT = 160;
 const BLUR = 32;
+
+/** On a phone, a camera's landscape photo fills it from edge to edge. */
+export function useCarouselHeight(photoKeys: readonly string[]): number {
+  const { width } = useWindowDimensions();
+  return photoKeys.length > 0 ? Math.min(width / CAMERA_ASPECT, MAX_HEIGHT) : NO_PHOTO_HEIGHT;
+}
 
 function renderFullScreen(photoKey: string): ReactElement {
   return (
@@ -42,12 +50,13 @@ function Slide({ photoKey, isNear }: { photoKey: string; isNear: boolean }): Rea
 export function Carousel({ photoKeys }: { photoKeys: readonly string[] }): ReactElement {
   const [swipedTo, setSwipedTo] = useState(0);
   const [viewedAt, setViewedAt] = useState<number>();
+  const frame = [styles.frame, { height: useCarouselHeight(photoKeys) }];
   const index = Math.min(swipedTo, photoKeys.length - 1);
   if (photoKeys.length === 0) {
-    return <CarPhoto photoKey={undefined} size="full" iconSize={96} style={styles.frame} />;
+    return <CarPhoto photoKey={undefined} size="full" iconSize={72} style={frame} />;
   }
   return (
-    <View style={styles.frame}>
+    <View style={frame}>
       <PhotoPager
         photos={photoKeys}
         index={index}
@@ -75,7 +84,7 @@ export function Carousel({ photoKeys }: { photoKeys: readonly string[] }): React
 }
 
 const styles = StyleSheet.create({
-  frame: { height: CAROUSEL_HEIGHT, backgroundColor: colors.hairline },
+  frame: { backgroundColor: colors.hairline },
   slide: { flex: 1, overflow: "hidden" },
   // Larger than the slide, as a blur fades at its edges.
   backdrop: { position: "absolute", inset: -2 * BLUR, opacity: 0.7 },

@@ -1,4 +1,5 @@
 import {
+  carState,
   CHASE_LABELS,
   CONDITION_LABELS,
   PACKAGING_LABELS,
@@ -27,8 +28,10 @@ function money(amount: Money | null, { currency }: ShownCar): string | null {
   return amount && formatMoney(amount, currency);
 }
 
-/** The figure at the top: what the seller asks, or else what the car is worth. */
+/** The figure at the top: what the last piece sold for, what the seller asks, or its worth. */
 export function leadingPrice(car: ShownCar): Fact | undefined {
+  const sale = carState(car) === "sold" ? car.sales?.at(-1) : undefined;
+  if (sale) return { label: "Sale price", value: formatMoney(sale.price, sale.currency) };
   const each = car.quantity > 1 ? ", each" : "";
   return given({
     [`Asking price${each}`]: car.forSale && money(car.askingPrice, car),

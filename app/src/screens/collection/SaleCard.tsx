@@ -2,6 +2,7 @@ import { carTitle, fromCents } from "@shelfpark/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useOpenCar } from "../../api/cars";
+import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { CarPhoto } from "../../components/CarPhoto";
 import { Text } from "../../components/Text";
@@ -33,21 +34,19 @@ export function SaleCard({ sale, onUndo }: { sale: CarSale; onUndo(): void }): R
             </Text>
             {gain !== null && (
               <Text variant="caption" color="secondary">
-                {formatGain(fromCents(gain), currency)}
+                {formatGain(fromCents(gain), currency)} {gain < 0n ? "loss" : "gain"}
               </Text>
             )}
           </View>
         </View>
       </Touchable>
-      <Touchable
-        aria-label={`Undo the sale of ${carTitle(car)}`}
+      <Button
+        variant="link"
+        label="Undo"
+        spokenLabel={`Undo the sale of ${carTitle(car)}`}
         onPress={onUndo}
         style={styles.undo}
-      >
-        <Text variant="smallStrong" color="accent">
-          Undo
-        </Text>
-      </Touchable>
+      />
     </Card>
   );
 }
@@ -63,7 +62,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   photo: { width: 80, height: 64, borderRadius: radii.control },
-  undo: { alignSelf: "stretch", justifyContent: "center", paddingHorizontal: spacing.lg },
+  undo: { alignSelf: "stretch", paddingHorizontal: spacing.lg },
   words: { flex: 1, gap: 2 },
   amounts: {
     flexDirection: "row",

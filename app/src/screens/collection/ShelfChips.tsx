@@ -10,9 +10,12 @@ export interface ShelfChoice {
   onChoose(shelf: string | undefined): void;
 }
 
-export function ShelfChips({ shelf, onChoose }: ShelfChoice): ReactElement {
+export function ShelfChips({ shelf, onChoose }: ShelfChoice): ReactElement | null {
   const navigation = useAppNavigation();
   const { cars, albums } = useShelf();
+  // Every account has albums, so with none the first download is still to come.
+  if (albums.length === 0) return null;
+
   const offersUnposted = shelf === TO_PHOTOGRAPH || cars.some(isToPhotograph);
   const shelves = [
     { id: undefined, name: "All" },
@@ -31,7 +34,7 @@ export function ShelfChips({ shelf, onChoose }: ShelfChoice): ReactElement {
         />
       ))}
       {cars.some((car) => car.sales.length > 0) && (
-        <Chip icon="pricetag-outline" label="Sold" onPress={() => navigation.navigate("Sold")} />
+        <Chip icon="cash-outline" label="Sold" onPress={() => navigation.navigate("Sold")} />
       )}
     </ChipRow>
   );

@@ -5,11 +5,14 @@ import { cardLook } from "../../components/Card";
 import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
-import { spacing } from "../../constants/theme";
+import { spacing, typography } from "../../constants/theme";
 import { useAppNavigation } from "../../navigation/types";
 import { useShelf } from "../../services/collection/hooks";
 import { useTotals } from "../../services/stats/useTotals";
 import { formatCount, formatMoney } from "../../utils/format";
+
+/** The characters that fit half of a small phone at full size. */
+const LONG_FIGURE = 11;
 
 function Tile({ figure, label }: { figure: string | false; label: string }): ReactElement {
   const navigation = useAppNavigation();
@@ -19,7 +22,11 @@ function Tile({ figure, label }: { figure: string | false; label: string }): Rea
       onPress={() => navigation.navigate("Stats")}
       style={styles.tile}
     >
-      <Text variant="figure" color="accent">
+      <Text
+        variant="figure"
+        color="accent"
+        style={figure && figure.length > LONG_FIGURE ? styles.long : undefined}
+      >
         {figure || "…"}
       </Text>
       <View style={styles.caption}>
@@ -58,6 +65,14 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     gap: spacing.md,
   },
-  tile: { ...cardLook, flexGrow: 1, minWidth: "40%", padding: spacing.md, alignItems: "center" },
+  tile: {
+    ...cardLook,
+    flexGrow: 1,
+    minWidth: "47%",
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.xs,
+    alignItems: "center",
+  },
+  long: { fontSize: typography.strong.fontSize },
   caption: { flexDirection: "row", alignItems: "center", gap: 2 },
 });

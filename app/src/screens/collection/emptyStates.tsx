@@ -12,7 +12,7 @@ export function NoCars(): ReactElement {
     <EmptyState
       icon="car-sport-outline"
       title="No cars yet — tap + to add your first"
-      hint="Already keep a list? Bring it in without retyping."
+      hint="A photo and four details are all it takes."
     >
       <Button icon="add" label="Add" onPress={() => navigation.navigate("AddCar")} />
       <Button
@@ -26,16 +26,20 @@ export function NoCars(): ReactElement {
 
 export function EmptyAlbum({ album }: { album: AlbumInfo }): ReactElement {
   const navigation = useAppNavigation();
-  return (
+  const words = { icon: ALBUM_ICONS[album.kind], title: `${album.name} is empty` };
+  // What one hunts for is not among the cars that one has.
+  return album.kind === "wishlist" ? (
     <EmptyState
-      icon={ALBUM_ICONS[album.kind]}
-      title={`${album.name} is empty`}
-      hint={
-        album.kind === "wishlist"
-          ? "Keep the cars you're hunting for here."
-          : "A car can be in as many albums as you like."
-      }
+      {...words}
+      hint="Add a car you're hunting for, or choose Add to wishlist on any car in Explore."
     >
+      <Button
+        label="Add a car"
+        onPress={() => navigation.navigate("AddCar", { albumId: album.id })}
+      />
+    </EmptyState>
+  ) : (
+    <EmptyState {...words} hint="A car can be in as many albums as you like.">
       <Button
         label="Add cars"
         onPress={() => navigation.navigate("AddToAlbum", { id: album.id })}

@@ -1,20 +1,26 @@
-import { isPosted, type OwnCar } from "@shelfpark/contract";
 import type { ReactElement } from "react";
+import { useMe } from "../../../api/me";
 import { Dialog } from "../../../components/Dialog";
 import { useAppNavigation } from "../../../navigation/types";
 import { useCollection } from "../../../services/collection/hooks";
+import type { ShelfCar } from "../../../services/collection/types";
+import { deletionWarning } from "./deletionWarning";
 
-export function DeleteCarDialog({ car, onClose }: { car: OwnCar; onClose(): void }): ReactElement {
+export function DeleteCarDialog({
+  car,
+  onClose,
+}: {
+  car: ShelfCar;
+  onClose(): void;
+}): ReactElement {
   const navigation = useAppNavigation();
   const { deleteCars } = useCollection();
-  const loss = isPosted(car)
-    ? "Its photos, likes and comments go with it, and you don't get the post back. "
-    : "";
+  const isSubscribed = useMe().subscriptionStatus === "active";
   return (
     <Dialog
       destructive
       title="Delete this car?"
-      message={`${loss}This can't be undone.`}
+      message={deletionWarning(car, isSubscribed)}
       confirmLabel="Delete car"
       onConfirm={() => deleteCars([car.id]).then(navigation.goBack)}
       onCancel={onClose}

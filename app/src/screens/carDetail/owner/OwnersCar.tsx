@@ -46,7 +46,7 @@ export function OwnersCar({ car }: { car: ShelfCar }): ReactElement {
   const isOnline = useIsOnline();
   const { bar, menu, opened } = useOwnerActions(car);
   const isSocial = isPosted(car) && !car.pending?.isNew && !car.removed;
-  const fresh = useCar(car.id, { enabled: isSocial });
+  const liked = useCar(car.id, { enabled: isSocial }).data ?? car;
 
   return (
     <>
@@ -57,7 +57,7 @@ export function OwnersCar({ car }: { car: ShelfCar }): ReactElement {
         menu={menu}
         notice={noticeFor(car, isOnline)}
         bar={
-          <ActionBar likes={isSocial && <LikeButton car={fresh.data ?? car} />}>
+          <ActionBar likes={isSocial && liked.likeCount > 0 && <LikeButton car={liked} />}>
             {bar.map(({ label, onPress }, place) => (
               <Button
                 key={label}

@@ -37,20 +37,26 @@ export function QueueNotice({ carId, pending }: { carId: string; pending: Pendin
     if (isNew) navigation.goBack();
   }
 
+  const discardLink = <Button variant="link" label="Discard" onPress={() => setAsking(true)} />;
+  const remedy = hasFailed ? (
+    <Button label="Retry" onPress={() => retry(carId)} />
+  ) : (
+    state === "needsSubscription" && (
+      <Button label="See plans" onPress={() => navigation.navigate("Paywall")} />
+    )
+  );
+
   return (
     <Notice
       icon={hasFailed ? "alert-circle-outline" : "cloud-upload-outline"}
       message={describe(pending)}
+      action={state === "waiting" && discardLink}
     >
-      {state === "uploading" ? (
-        <ProgressBar label="Upload" fraction={progress} />
-      ) : (
+      {state === "uploading" && <ProgressBar label="Upload" fraction={progress} />}
+      {remedy && (
         <ButtonRow>
-          <Button variant="text" label="Discard" onPress={() => setAsking(true)} />
-          {hasFailed && <Button label="Retry" onPress={() => retry(carId)} />}
-          {state === "needsSubscription" && (
-            <Button label="See plans" onPress={() => navigation.navigate("Paywall")} />
-          )}
+          {discardLink}
+          {remedy}
         </ButtonRow>
       )}
       {asking && (

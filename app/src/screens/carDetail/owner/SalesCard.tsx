@@ -3,14 +3,15 @@ import { useState, type ReactElement } from "react";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Row } from "../../../components/Row";
-import { useCollection } from "../../../services/collection/hooks";
+import type { CarSale } from "../../../services/stats/sales";
 import { formatDate, formatMoney } from "../../../utils/format";
+import { UndoSaleDialog } from "./UndoSaleDialog";
 
 const SHOWN_AT_FIRST = 5;
 
 /** A car's sales, the last recorded first. */
 export function SalesCard({ car }: { car: OwnCar }): ReactElement | null {
-  const { undoSale } = useCollection();
+  const [undoing, setUndoing] = useState<CarSale>();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   if (car.sales.length === 0) return null;
   return (
@@ -18,15 +19,15 @@ export function SalesCard({ car }: { car: OwnCar }): ReactElement | null {
       {car.sales
         .slice(-shown)
         .reverse()
-        .map(({ id, price, currency, soldOn }) => (
+        .map((sale) => (
           <Row
-            key={id}
+            key={sale.id}
             icon="cash-outline"
-            title={`Sold for ${formatMoney(price, currency)}`}
-            detail={formatDate(soldOn)}
+            title={`Sold for ${formatMoney(sale.price, sale.currency)}`}
+            detail={formatDate(sale.soldOn)}
             trailing={
               !car.removed && (
-                <Button variant="text" label="Undo" onPress={() => undoSale(car.id, id)} />
+                <Button variant="link" label="Undo" onPress={() => setUndoing({ ...sale, car })} />
               )
             }
           />
@@ -34,6 +35,7 @@ export function SalesCard({ car }: { car: OwnCar }): ReactElement | null {
       {car.sales.length > shown && (
         <Button variant="text" label="Show earlier sales" onPress={() => setShown(shown * 2)} />
       )}
+      {undoing && <UndoSaleDialog sale={undoing} onClose={() => setUndoing(undefined)} />}
     </Card>
   );
 }

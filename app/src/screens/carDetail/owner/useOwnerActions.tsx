@@ -1,4 +1,4 @@
-import type { CarPatch, OwnCar } from "@shelfpark/contract";
+import type { CarPatch } from "@shelfpark/contract";
 import { useState, type ReactElement } from "react";
 import type { SheetAction } from "../../../components/ActionSheet";
 import { AlbumSheet } from "../../../components/cars/AlbumSheet";
@@ -6,6 +6,7 @@ import type { IconName } from "../../../components/Icon";
 import { useToast } from "../../../components/Toast";
 import { useAppNavigation } from "../../../navigation/types";
 import { useCollection } from "../../../services/collection/hooks";
+import type { ShelfCar } from "../../../services/collection/types";
 import { DeleteCarDialog } from "./DeleteCarDialog";
 import { ListingSheet } from "./ListingSheet";
 import { offeredActions, type ActionName } from "./offeredActions";
@@ -22,7 +23,7 @@ function action(label: string, icon: IconName, onPress: () => unknown): SheetAct
   return { label, icon, onPress };
 }
 
-export function useOwnerActions(car: OwnCar): OwnerActions {
+export function useOwnerActions(car: ShelfCar): OwnerActions {
   const navigation = useAppNavigation();
   const { editCars } = useCollection();
   const toast = useToast();

@@ -1,6 +1,7 @@
 import type { CarPatch } from "@shelfpark/contract";
 import { useState, type ReactElement } from "react";
 import { Button } from "../../../components/Button";
+import { SwitchField } from "../../../components/fields/SwitchField";
 import { Row } from "../../../components/Row";
 import { Sheet } from "../../../components/Sheet";
 import { plural } from "../../../utils/format";
@@ -17,6 +18,7 @@ interface Edit {
   name: BulkFieldName;
   value: string | null;
   error?: string;
+  clears?: boolean;
 }
 
 /** Asks which field to change, and then for its new value. */
@@ -39,8 +41,9 @@ export function BulkEditSheet({ count, onApply, onClose }: BulkEditSheetProps): 
     );
   }
 
-  const { name, value } = edit;
+  const { name, value, error, clears = false } = edit;
   async function apply(): Promise<void> {
+    if (clears) return onApply({ [name]: null });
     const { patch, problem } = readBulkEdit(name, value);
     if (patch) await onApply(patch);
     else setEdit({ name, value, error: problem });
@@ -49,21 +52,25 @@ export function BulkEditSheet({ count, onApply, onClose }: BulkEditSheetProps): 
   return (
     <Sheet
       {...sheet}
-      onReset={() => setEdit(undefined)}
-      footer={
-        <>
-          <Button label={`Apply to ${cars}`} onPress={apply} />
-          {canBeCleared(name) && !value && (
-            <Button
-              variant="text"
-              label={`Clear it on ${cars}`}
-              onPress={() => onApply({ [name]: null })}
-            />
-          )}
-        </>
-      }
+      onBack={() => setEdit(undefined)}
+      footer={<Button label={`Apply to ${cars}`} onPress={apply} />}
     >
-      <BulkField {...edit} onChange={(typed) => setEdit({ name, value: typed })} />
+      {!clears && (
+        <BulkField
+          name={name}
+          value={value}
+          error={error}
+          onChange={(typed) => setEdit({ name, value: typed })}
+        />
+      )}
+      {canBeCleared(name) && (
+        <SwitchField
+          label={`Clear the ${BULK_FIELD_LABELS[name].toLowerCase()}`}
+          hint="Leaves it empty on every selected car."
+          value={clears}
+          onChange={(isOn) => setEdit({ name, value, clears: isOn })}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import type { AlbumInfo, CarPatch } from "@shelfpark/contract";
+import type { AlbumInfo } from "@shelfpark/contract";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AlbumSheet } from "../../../components/cars/AlbumSheet";
@@ -6,8 +6,8 @@ import { Dialog } from "../../../components/Dialog";
 import { useToast } from "../../../components/Toast";
 import { useBackButton } from "../../../components/useBackButton";
 import { spacing } from "../../../constants/theme";
-import { useCollection } from "../../../services/collection/hooks";
-import { plural } from "../../../utils/format";
+import { useCollection, useShelf } from "../../../services/collection/hooks";
+import { formatCount, plural } from "../../../utils/format";
 import { intoAlbums, outOfAlbum } from "./albumPatches";
 import { BarAction } from "./BarAction";
 import { BulkEditSheet } from "./BulkEditSheet";
@@ -24,6 +24,7 @@ interface SelectionBarProps {
 /** What can be done to many cars at once. */
 export function SelectionBar({ selection, shown, album }: SelectionBarProps): ReactElement {
   const collection = useCollection();
+  const shelf = useShelf();
   const toast = useToast();
   const [task, setTask] = useState<"album" | "change" | "delete">();
   useBackButton(selection.stop);
@@ -32,26 +33,33 @@ export function SelectionBar({ selection, shown, album }: SelectionBarProps): Re
   const disabled = ids.length === 0;
   const close = (): void => setTask(undefined);
 
-  async function finish(work: Promise<unknown>, outcome: string): Promise<void> {
-    await work;
-    toast.show(`${cars} ${outcome}`);
+  async function edit(
+    patch: Parameters<typeof collection.editCars>[1],
+    outcome: string,
+  ): Promise<void> {
+    const removed = new Set(shelf.cars.filter((car) => car.removed).map(({ id }) => id));
+    const editable = ids.filter((id) => !removed.has(id));
+    await collection.editCars(editable, patch);
+    const skipped = ids.length - editable.length;
+    const note = skipped > 0 ? ` Skipped ${formatCount(skipped)} that a moderator removed.` : "";
+    toast.show(`${plural(editable.length, "car")} ${outcome}.${note}`);
     selection.stop();
   }
 
   async function addTo(albumIds: string[]): Promise<void> {
     if (albumIds.length === 0) return;
-    await finish(
-      collection.editCars(ids, intoAlbums(albumIds)),
-      `added to ${plural(albumIds.length, "album")}`,
-    );
+    await edit(intoAlbums(albumIds), `added to ${plural(albumIds.length, "album")}`);
   }
 
   function removeFrom({ id, name }: AlbumInfo): void {
-    finish(collection.editCars(ids, outOfAlbum(id)), `removed from ${name}`).catch(toast.showError);
+    edit(outOfAlbum(id), `removed from ${name}`).catch(toast.showError);
   }
 
-  const change = (patch: CarPatch): Promise<void> =>
-    finish(collection.editCars(ids, patch), "changed");
+  async function deleteAll(): Promise<void> {
+    await collection.deleteCars(ids);
+    toast.show(`${cars} deleted.`);
+    selection.stop();
+  }
 
   return (
     <View role="toolbar" aria-label="Selected cars" style={styles.bar}>
@@ -93,14 +101,20 @@ export function SelectionBar({ selection, shown, album }: SelectionBarProps): Re
       />
 
       {task === "album" && <AlbumSheet albumIds={[]} onSave={addTo} onClose={close} />}
-      {task === "change" && <BulkEditSheet count={ids.length} onApply={change} onClose={close} />}
+      {task === "change" && (
+        <BulkEditSheet
+          count={ids.length}
+          onApply={(patch) => edit(patch, "changed")}
+          onClose={close}
+        />
+      )}
       {task === "delete" && (
         <Dialog
           destructive
           title={`Delete ${cars}?`}
           message="Photos, likes, comments and sales go too. This can't be undone."
           confirmLabel="Delete"
-          onConfirm={() => finish(collection.deleteCars(ids), "deleted")}
+          onConfirm={deleteAll}
           onCancel={close}
         />
       )}

@@ -35,7 +35,7 @@ export function readBulkEdit(
   name: BulkFieldName,
   value: string | null,
 ): { patch?: CarPatch; problem?: string } {
-  // Clearing a field on many cars has a button of its own, so that a slip can't do it.
+  // Clearing a field on many cars has a switch of its own, so that a slip can't do it.
   if (!value?.trim())
     return { problem: canBeCleared(name) ? "Fill this in first." : "Choose one first." };
   const { data, error } = carPatchSchema.safeParse(fieldsFor(name, value));

@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "../../components/IconButton";
+import { Text } from "../../components/Text";
+import { colors, shadow, spacing } from "../../constants/theme";
+import { useAppNavigation } from "../../navigation/types";
+
+interface TopBarProps {
+  title: string;
+  /** Over the photos it is only its buttons, on discs. */
+  isOverPhotos: boolean;
+  onShare?(): void;
+  onMore(): void;
+}
+
+export function TopBar({ title, isOverPhotos, onShare, onMore }: TopBarProps): ReactElement {
+  const navigation = useAppNavigation();
+  const disc = isOverPhotos ? "card" : undefined;
+  return (
+    <View style={[styles.topBar, !isOverPhotos && styles.solid]}>
+      <IconButton icon="arrow-back" label="Back" disc={disc} onPress={navigation.goBack} />
+      <Text
+        variant="title"
+        color="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
+        {!isOverPhotos && title}
+      </Text>
+      {onShare && <IconButton icon="share-outline" label="Share" disc={disc} onPress={onShare} />}
+      <IconButton icon="ellipsis-horizontal" label="More actions" disc={disc} onPress={onMore} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  topBar: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.sm,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    pointerEvents: "box-none",
+  },
+  solid: { ...shadow, backgroundColor: colors.card, pointerEvents: "auto" },
+  title: { flex: 1, pointerEvents: "none" },
+});

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 import { useUnreadMessageCount } from "../api/conversations";
 import { Badge, withUnread } from "../components/Badge";
 import { Icon } from "../components/Icon";
@@ -16,8 +16,14 @@ const ICONS = {
   Profile: "person",
 } as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const unreadMessages = useUnreadMessageCount();
+  const tabBarStyle = descriptors[state.routes[state.index]?.key ?? ""]?.options.tabBarStyle;
 
   function tab(name: keyof TabParams, unread = 0): ReactElement {
     const target = state.routes.find((route) => route.name === name)?.key;
@@ -56,7 +62,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.bar, { paddingBottom: insets.bottom }, tabBarStyle as ViewStyle]}>
       <View role="tablist" style={styles.tabs}>
         {tab("Explore")}
         {tab("Collection")}

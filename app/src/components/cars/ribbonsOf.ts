@@ -1,4 +1,4 @@
-import { carState, isPosted, STATE_LABELS, type Car } from "@shelfpark/contract";
+import { carState, isToPhotograph, STATE_LABELS, type Car } from "@shelfpark/contract";
 import type { ShelfCar } from "../../services/collection/types";
 import type { RibbonProps } from "../Ribbons";
 
@@ -29,7 +29,7 @@ export function ribbonsOf(car: ShownCar): RibbonProps[] {
     car.forSale && !car.removed && { label: "For sale", tone: "yellow" },
     car.chaseKind !== null && { label: "Chase", tone: "red" },
     state !== "owned" && { label: STATE_LABELS[state], tone: "grey" },
-    !isPosted(car) && { label: "No photo", tone: "grey" },
+    isToPhotograph(car) && { label: "No photo", tone: "grey" },
     car.private === true && { label: "Private", tone: "grey" },
   ];
   return ribbons.filter((ribbon) => ribbon !== false);

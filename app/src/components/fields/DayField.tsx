@@ -5,7 +5,10 @@ import { DayInput, type DayInputProps } from "../../services/platform/DayInput";
 import { dayAgo } from "../../utils/days";
 import { Chip, ChipWrap } from "../Chip";
 
-export function DayField(props: DayInputProps): ReactElement {
+export function DayField({
+  required,
+  ...props
+}: DayInputProps & { required?: boolean }): ReactElement {
   const { value, error, onChange } = props;
   return (
     <View style={styles.field}>
@@ -13,7 +16,7 @@ export function DayField(props: DayInputProps): ReactElement {
       <ChipWrap>
         <Chip label="Today" onPress={() => onChange(dayAgo(0))} />
         <Chip label="Yesterday" onPress={() => onChange(dayAgo(1))} />
-        {value !== "" && <Chip label="Clear" onPress={() => onChange("")} />}
+        {!required && value !== "" && <Chip label="Clear" onPress={() => onChange("")} />}
       </ChipWrap>
     </View>
   );

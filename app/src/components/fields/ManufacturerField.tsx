@@ -3,6 +3,9 @@ import { useMemo, type ReactElement } from "react";
 import { catalogKey, useCatalog } from "../../api/catalog";
 import { PickerField, type PickerFieldProps } from "./PickerField";
 
+/** What most first cars are, which the alphabet would bury. */
+const POPULAR = ["Hot Wheels", "Matchbox", "Tomica", "Mini GT", "Majorette", "Bburago"];
+
 interface ManufacturerFieldProps extends Pick<
   PickerFieldProps,
   "value" | "onChange" | "hint" | "error" | "renderFooter"
@@ -28,6 +31,7 @@ export function ManufacturerField({
     [manufacturers, field.value],
   );
   const recent = recentIds.flatMap((id) => options.find(({ value }) => value === id) ?? []);
+  const popular = POPULAR.flatMap((name) => options.find(({ label }) => label === name) ?? []);
   return (
     <PickerField
       {...field}
@@ -37,7 +41,9 @@ export function ManufacturerField({
       // A requested name may have been approved a moment ago.
       onOpen={() => void queryClient.invalidateQueries({ queryKey: catalogKey })}
       sections={[
-        { title: "Recent", options: recent },
+        recent.length > 0
+          ? { title: "Recent", options: recent }
+          : { title: "Popular", options: popular },
         { title: "All manufacturers", options },
       ]}
     />

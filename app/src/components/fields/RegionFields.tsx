@@ -15,6 +15,8 @@ const currencyOptions = CURRENCIES.map(({ code, name }) => ({
   detail: name,
 }));
 
+const COMMON_CURRENCIES = ["USD", "EUR", "GBP", "CAD", "AUD", "JPY"];
+
 interface RegionFieldProps<Value> extends FieldProps {
   value: Value;
   onChange(value: Value): void;
@@ -48,5 +50,18 @@ export function CountryField({ noneLabel, ...props }: CountryFieldProps): ReactE
 }
 
 export function CurrencyField(props: RegionFieldProps<string>): ReactElement {
-  return <PickerField {...props} options={currencyOptions} placeholder="Choose a currency" />;
+  const common = [...new Set([props.value, ...COMMON_CURRENCIES])].flatMap(
+    (code) => currencyOptions.find(({ value }) => value === code) ?? [],
+  );
+  return (
+    <PickerField
+      {...props}
+      options={currencyOptions}
+      sections={[
+        { title: "Common", options: common },
+        { title: "All currencies", options: currencyOptions },
+      ]}
+      placeholder="Choose a currency"
+    />
+  );
 }

@@ -1,12 +1,10 @@
 import { CAR_DEFAULTS, carTitle, isPosted, type CarPatch } from "@shelfpark/contract";
 import { useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { useCatalog } from "../../api/catalog";
 import { useMe } from "../../api/me";
 import { Button } from "../../components/Button";
 import { ButtonRow } from "../../components/ButtonRow";
 import { useToast } from "../../components/Toast";
-import { spacing } from "../../constants/theme";
 import type { ScreenProps } from "../../navigation/types";
 import {
   useAlbums,
@@ -61,11 +59,10 @@ function NewCarForm({ draftName, template, onRestart }: NewCarFormProps): ReactE
       footer={
         <ButtonRow>
           <Button
-            variant="text"
+            variant="link"
             label="Save and add another"
             disabled={form.isPreparingPhoto}
             onPress={() => save({ addAnother: true })}
-            style={styles.lesser}
           />
           <Button
             label="Save"
@@ -106,5 +103,3 @@ export function AddCarScreen({ route }: ScreenProps<"AddCar">): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({ lesser: { paddingHorizontal: spacing.xs } });

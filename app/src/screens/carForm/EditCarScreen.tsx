@@ -37,7 +37,7 @@ function EditCarForm({ car, onRestart }: { car: OwnCar; onRestart(): void }): Re
       {!wasPosted && <PostsLeftNotice />}
       <PhotosSection
         onBusyChange={form.setPreparingPhoto}
-        emptyHint={wasPosted ? undefined : "Adding a photo posts this car, which uses a post."}
+        emptyHint={wasPosted ? undefined : "With its first photo, this car counts as a post."}
       />
       <BasicsSection />
       <OptionalSections isSold={carState(car) === "sold"} />

@@ -20,14 +20,14 @@ import { PrivateSwitch } from "./sections/StandingSwitches";
 import { useCarForm } from "./useCarForm";
 
 function WhatBecomesPublic(): ReactElement {
-  const shown = useMe().hideValues
-    ? "photos, details and notes"
-    : "photos, details, notes and value";
+  const { hideValues, subscriptionStatus } = useMe();
+  const shown = hideValues ? "photos, details and notes" : "photos, details, notes and value";
   return (
     <Card title="What becomes public">
       <Text variant="small">
-        Posting uses a post, and lets other collectors see this car's {shown}. What you paid and
-        when, its storage place and your private note stay yours alone.
+        Once it is posted, other collectors see this car's {shown}. What you paid and when, its
+        storage place and your private note stay yours alone.
+        {subscriptionStatus !== "active" && " It counts as one of your free posts."}
       </Text>
       <PrivateSwitch />
     </Card>

@@ -49,6 +49,7 @@ export function SoldSheet({ car, onClose }: { car: OwnCar; onClose(): void }): R
       <form.AppField name="soldOn">
         {(field) => (
           <DayField
+            required
             label="Sale date"
             value={field.state.value}
             onChange={field.handleChange}

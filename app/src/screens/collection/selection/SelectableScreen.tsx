@@ -1,4 +1,12 @@
-import type { ComponentProps, ReactElement, ReactNode } from "react";
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useNavigation } from "@react-navigation/native";
+import {
+  use,
+  useLayoutEffect,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { IconButton } from "../../../components/IconButton";
 import { OfflineNotice } from "../../../components/OfflineNotice";
 import { Screen } from "../../../components/Screen";
@@ -11,7 +19,19 @@ interface SelectableScreenProps extends ComponentProps<typeof SelectionBar> {
   children: ReactNode;
 }
 
-/** The frame of a grid of one's own cars. While selecting, it counts them and shows the bar. */
+/** Gives the tab bar's height, which is undefined while it is hidden. */
+function useTabBarUnless(isHidden: boolean): number | undefined {
+  const navigation = useNavigation();
+  const height = use(BottomTabBarHeightContext);
+  useLayoutEffect(() => {
+    if (!isHidden) return;
+    navigation.setOptions({ tabBarStyle: { display: "none" } });
+    return () => navigation.setOptions({ tabBarStyle: undefined });
+  }, [navigation, isHidden]);
+  return isHidden ? undefined : height;
+}
+
+/** The frame of a grid of one's own cars. While selecting, its bar takes the tab bar's place. */
 export function SelectableScreen({
   title,
   actions,
@@ -19,15 +39,18 @@ export function SelectableScreen({
   ...bar
 }: SelectableScreenProps): ReactElement {
   const { ids, stop } = bar.selection;
+  const tabBarHeight = useTabBarUnless(ids !== undefined);
   return (
-    <Screen
-      wide
-      title={ids ? `${formatCount(ids.size)} selected` : title}
-      actions={ids ? <IconButton icon="close" label="Stop selecting" onPress={stop} /> : actions}
-      footer={ids && <SelectionBar {...bar} />}
-    >
-      <OfflineNotice />
-      {children}
-    </Screen>
+    <BottomTabBarHeightContext value={tabBarHeight}>
+      <Screen
+        wide
+        title={ids ? `${formatCount(ids.size)} selected` : title}
+        actions={ids ? <IconButton icon="close" label="Stop selecting" onPress={stop} /> : actions}
+        footer={ids && <SelectionBar {...bar} />}
+      >
+        <OfflineNotice />
+        {children}
+      </Screen>
+    </BottomTabBarHeightContext>
   );
 }

@@ -1,9 +1,9 @@
-import DataLoader from "dataloader";
 import { sql, type Insertable, type Selectable } from "kysely";
 import type { Database } from "../../db/database";
 import { ago } from "../../db/expressions";
 import type { SeqWindow } from "../../db/newestFirst";
 import { preparedQuery } from "../../db/prepared";
+import { sharedLookup } from "../../db/sharedLookup";
 import type { Tables } from "../../db/tables";
 import type { UserRow } from "./users";
 
@@ -30,7 +30,7 @@ const holdersQuery = preparedQuery(
 
 async function selectHolders(
   db: Database,
-  asked: readonly SessionRef[],
+  asked: SessionRef[],
 ): Promise<(SessionHolder | undefined)[]> {
   const rows = await holdersQuery(db, {
     userIds: asked.map(({ userId }) => userId),
@@ -40,22 +40,8 @@ async function selectHolders(
   return asked.map(({ sessionId }) => bySession.get(sessionId));
 }
 
-const loaders = new WeakMap<Database, DataLoader<SessionRef, SessionHolder | undefined>>();
-
-/** Undefined once the account is deleted. Requests that arrive together share one query. */
-export function findSessionHolder(
-  db: Database,
-  session: SessionRef,
-): Promise<SessionHolder | undefined> {
-  const loader =
-    loaders.get(db) ??
-    new DataLoader((asked: readonly SessionRef[]) => selectHolders(db, asked), {
-      cache: false,
-      batchScheduleFn: (dispatch) => setImmediate(dispatch),
-    });
-  loaders.set(db, loader);
-  return loader.load(session);
-}
+/** Undefined once the account is deleted. */
+export const findSessionHolder = sharedLookup(selectHolders);
 
 export function selectSessions(
   db: Database,

@@ -34,6 +34,7 @@ describe("matching", async () => {
     ["hkg27", "GT-R"],
     ["citroen", "DS"],
     ["’67 cam", "'67 Camaro"],
+    ["c ch che chev chevr ca cam cama camar b bo bon", "'67 Camaro"],
     ["shak", "'67 Camaro"],
     ["НИВ", "Нива"],
     ["ライン", "スカイライン"],
@@ -55,6 +56,7 @@ describe("matching", async () => {
     ":*",
     "c_maro",
     "amaro",
+    "c ch che chev chevr ca cam cama camar b bo box",
     "gtr | ds",
     "🚀",
     "attic",
@@ -122,6 +124,22 @@ test.each([undefined, "paged"])(
   },
 );
 
+test("going on sale puts an old car first in For Sale, and leaves its place in Explore", async () => {
+  const onSale = { forSale: true, askingPrice: "9" };
+  const old = await ann.addCar({ make: "Lancia", model: "Old" });
+  const middle = await ann.addCar({ make: "Lancia", model: "Middle", ...onSale });
+  await ann.addCar({ make: "Lancia", model: "New", ...onSale });
+  const query = { forSale: true, limit: 1 };
+  const cursor = (await bob.call(routes.searchCars, { query })).nextCursor!;
+
+  await ann.call(routes.updateCar, { params: old, body: onSale });
+  await ann.call(routes.updateCar, { params: middle, body: { askingPrice: "8", color: "Red" } });
+  expect(await modelsFound({ forSale: true })).toEqual(["Old", "New", "Middle"]);
+  expect(await modelsFound({ forSale: true, q: "lancia" })).toEqual(["Old", "New", "Middle"]);
+  expect(await modelsFound({ forSale: true, cursor })).toEqual(["Middle"]);
+  expect(await modelsFound({ q: "lancia" })).toEqual(["New", "Middle", "Old"]);
+});
+
 describe("a change holds at once", () => {
   test("of a car", async () => {
     const params = await ann.addCar({ make: "Saab", model: "Sonett" });
@@ -144,9 +162,10 @@ describe("a change holds at once", () => {
 
   test("of its owner", async () => {
     const cat = await signUp(site, { country: "SE" });
-    await cat.addCar({ make: "Volvo", model: "Amazon" });
+    await cat.addCar({ make: "Volvo", model: "Amazon", forSale: true, askingPrice: "9" });
     await cat.call(routes.updateMe, { body: { country: "NO" } });
     expect(await modelsFound({ country: "SE" })).toEqual([]);
+    expect(await modelsFound({ country: "NO", forSale: true })).toEqual(["Amazon"]);
     expect(await modelsFound({ country: "no", q: "volvo" })).toEqual(["Amazon"]);
 
     await cat.call(routes.blockUser, { params: bob });

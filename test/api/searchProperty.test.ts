@@ -84,7 +84,8 @@ const RUN_LENGTH = 20;
 const newestFirst: Car[] = [];
 for (const [index, fields] of fc.sample(anyCar, RUN_STARTS.length * RUN_LENGTH).entries()) {
   const start = RUN_STARTS[index / RUN_LENGTH];
-  if (start) await sql`select setval('post_seq', ${start})`.execute(site.db);
+  if (start)
+    await sql`select setval('post_seq', ${start}), setval('offer_seq', ${start})`.execute(site.db);
   const owner = owners[index % owners.length]!;
   const key = randomBytes(16).toString("hex");
   await site.db.insertInto("media").values({ key, ownerId: owner.id, purpose: "car" }).execute();
@@ -164,4 +165,19 @@ test("the phone filters as the plain filter does", () => {
     }),
     { numRuns: 500 },
   );
+});
+
+test("a word that is common only far back is found newest first", async () => {
+  await sql`
+    with copies as (
+      insert into cars overriding user value
+      select copy.* from cars, generate_series(1001, 1600) as n, jsonb_populate_record(cars,
+        jsonb_build_object('id', gen_random_uuid(), 'postSeq', n, 'model', n)) as copy
+      where cars.id = ${newestFirst.find((car) => isFound(car, {}))!.id}
+      returning "postSeq", id, "ownerId"
+    )
+    insert into listings select *, 'edsel' from copies
+  `.execute(site.db);
+  const { items } = await viewer.call(routes.searchCars, { query: { q: "edsel", limit: 2 } });
+  expect(items.map(({ model }) => model)).toEqual(["1600", "1599"]);
 });

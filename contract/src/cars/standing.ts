@@ -36,6 +36,11 @@ export function isListed(car: CarStanding): boolean {
   return isCounted(car) && !car.private;
 }
 
+/** Whether a car is in For Sale. */
+export function isOffered(car: CarStanding & Pick<CarFields, "forSale">): boolean {
+  return isListed(car) && car.forSale;
+}
+
 type Priced = Pick<CarFields, "currentValue" | "purchasePrice">;
 
 /** What one piece is worth to its owner. Never shown to others: it may be the purchase price. */

@@ -14,6 +14,7 @@ import * as boards from "./migrations/007_boards";
 import * as moderation from "./migrations/008_moderation";
 import * as subscriptions from "./migrations/009_subscriptions";
 import * as imports from "./migrations/010_imports";
+import * as offers from "./migrations/011_offers";
 
 const migrations = {
   "001_accounts": accounts,
@@ -26,6 +27,7 @@ const migrations = {
   "008_moderation": moderation,
   "009_subscriptions": subscriptions,
   "010_imports": imports,
+  "011_offers": offers,
 };
 
 /** Safe to run from several processes at once: they take turns. */

@@ -16,6 +16,8 @@ interface CarsTable extends CarRecord {
   commentCount: Generated<number>;
   /** Rises with posting time. Null while unposted. */
   postSeq: number | null;
+  /** Rises with the time of going on sale. Null while the car isn't in For Sale. */
+  offerSeq: number | null;
   /** What `isListed` says of this row. */
   listed: boolean;
   manufacturerKey: string | null;

@@ -15,7 +15,6 @@ const SHOWN_COLUMNS = [
   "listed",
   "likeCount",
   "commentCount",
-  "postSeq",
   "createdAt",
   "updatedAt",
 ] as const;
@@ -30,7 +29,7 @@ export interface ViewedCarRow extends ShownCarRow {
   liked: boolean;
 }
 
-export type ViewedCarQuery = SelectQueryBuilder<
+type ViewedCarQuery = SelectQueryBuilder<
   Tables & { owner: Tables["users"] },
   "cars" | "owner",
   ViewedCarRow

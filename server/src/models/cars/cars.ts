@@ -1,4 +1,4 @@
-import { sql, type Selectable } from "kysely";
+import { sql, type RawBuilder, type Selectable } from "kysely";
 import type { Database, Transaction } from "../../db/database";
 import { isAmong } from "../../db/expressions";
 import type { Tables } from "../../db/tables";
@@ -6,7 +6,10 @@ import type { Tables } from "../../db/tables";
 export type CarRow = Selectable<Tables["cars"]>;
 
 /** What a save writes. Likes and comments keep their own counters. */
-export type CarColumns = Omit<CarRow, "seq" | "postSeq" | "likeCount" | "commentCount">;
+export type CarColumns = Omit<
+  CarRow,
+  "seq" | "postSeq" | "offerSeq" | "likeCount" | "commentCount"
+>;
 
 export function findOwnCars(db: Database, ownerId: string, ids: string[]): Promise<CarRow[]> {
   return db
@@ -27,15 +30,22 @@ export async function wasDeleted(db: Database, ownerId: string, id: string): Pro
   return tombstone !== undefined;
 }
 
-const newPostSeq = sql`case when cardinality(given."photoKeys") > 0 then nextval('post_seq') end`;
+/** A car's `postSeq` and `offerSeq`. It keeps a place that it has in the row named `kept`. */
+function placesInFeeds(kept: string): RawBuilder<unknown> {
+  return sql`
+    coalesce(${sql.id(kept, "postSeq")},
+      case when cardinality(given."photoKeys") > 0 then nextval('post_seq') end),
+    case when given.listed and given."forSale"
+      then coalesce(${sql.id(kept, "offerSeq")}, nextval('offer_seq')) end`;
+}
 
 // Rows travel as one JSON parameter, so that a statement takes one car or thousands alike.
 export async function insertCars(tx: Transaction, cars: CarColumns[]): Promise<void> {
   if (!cars[0]) return;
   const columns = sql.join(Object.keys(cars[0]).map((name) => sql.id(name)));
   await sql`
-    insert into cars (${columns}, "postSeq")
-    select ${columns}, ${newPostSeq}
+    insert into cars (${columns}, "postSeq", "offerSeq")
+    select ${columns}, ${placesInFeeds("given")}
     from json_populate_recordset(null::cars, ${JSON.stringify(cars)}) as given
   `.execute(tx);
 }
@@ -46,7 +56,7 @@ export async function updateCars(tx: Transaction, cars: CarColumns[]): Promise<v
     (name) => sql`${sql.id(name)} = ${sql.id("given", name)}`,
   );
   await sql`
-    update cars set ${sql.join(assignments)}, "postSeq" = coalesce(cars."postSeq", ${newPostSeq})
+    update cars set ${sql.join(assignments)}, ("postSeq", "offerSeq") = (${placesInFeeds("cars")})
     from json_populate_recordset(null::cars, ${JSON.stringify(cars)}) as given
     where cars.id = given.id and ${isAmong(
       "cars.id",

@@ -1,23 +1,27 @@
-import { sql } from "kysely";
+import { sql, type Compilable } from "kysely";
 import type { Database } from "../../db/database";
 import type { SeqWindow } from "../../db/newestFirst";
 import { preparedQuery } from "../../db/prepared";
-import { selectVisibleCars, type ViewedCarQuery, type ViewedCarRow } from "../cars/carReads";
-import {
-  scanFollowed,
-  scanNewest,
-  scanTokens,
-  scanWished,
-  scanWishedAndFollowed,
-  type Scan,
-} from "./listingScans";
+import { selectVisibleCars, type ViewedCarRow } from "../cars/carReads";
+import { FEED_ORDER, type Feed } from "./listings";
+import { SCANS } from "./listingScans";
 
-interface ListingSearch extends SeqWindow {
-  viewerId: string;
+/** Bounds the number of statements that a connection keeps prepared. */
+const MAX_SEPARATE_TOKENS = 10;
+
+export interface ListingFilter {
+  feed: Feed;
   /** A listing needs a token of each group. */
   groups: string[][];
   following?: boolean;
   wishlist?: boolean;
+}
+
+/** All that a statement's text depends on. */
+interface Shape {
+  feed: Feed;
+  scan: keyof typeof SCANS;
+  clauses: number;
 }
 
 interface Given extends SeqWindow {
@@ -25,61 +29,74 @@ interface Given extends SeqWindow {
   tsqueries: string[];
 }
 
-type Statement = (db: Database, given: Given) => Promise<ViewedCarRow[]>;
+type FoundCarRow = ViewedCarRow & { seq: number };
+type Statement = (db: Database, given: Given) => Promise<FoundCarRow[]>;
 
 function tsquery(tokens: string[], operator: "&" | "|"): string {
   return tokens.map((token) => `'${token.replace(/['\\]/g, "$&$&")}'`).join(operator);
 }
 
-// Each choice between tokens has a tsquery of its own: merged into one, they take seconds.
+// The index leaps from one clause's match to the next's, but crawls through the parts of one clause.
 function tsqueriesOf(groups: string[][]): string[] {
-  const required = groups.filter((group) => group.length === 1).flat();
+  const required = groups.filter((group) => group.length === 1);
   const choices = groups.filter((group) => group.length > 1);
-  return [tsquery(required, "&"), ...choices.map((group) => tsquery(group, "|"))].filter(Boolean);
+  return [
+    ...required.slice(0, MAX_SEPARATE_TOKENS).map((token) => tsquery(token, "&")),
+    tsquery(required.slice(MAX_SEPARATE_TOKENS).flat(), "&"),
+    ...choices.map((group) => tsquery(group, "|")),
+  ].filter(Boolean);
 }
 
-function scanFor({ groups, following, wishlist }: ListingSearch): Scan {
-  if (wishlist) return following ? scanWishedAndFollowed : scanWished;
-  if (following) return scanFollowed;
-  return groups.length > 0 ? scanTokens : scanNewest;
+function scanFor({ groups, following, wishlist }: ListingFilter): Shape["scan"] {
+  if (wishlist) return following ? "wishedAndFollowed" : "wished";
+  if (following) return "followed";
+  return groups.length > 0 ? "tokens" : "newest";
 }
 
 // The subqueries hide the values, for which the planner would else plan each call anew.
 export function selectScanned(
   db: Database,
-  scan: Scan,
-  clauses: number,
+  { feed, scan, clauses }: Shape,
   given: Given,
-): ViewedCarQuery {
+): Compilable<FoundCarRow> {
   const conditions = Array.from(
     { length: clauses },
-    (_, index) => sql`tokens @@ (select (${given.tsqueries}::tsquery[])[${sql.lit(index + 1)}])`,
+    (_, index) =>
+      sql`tokens @@ (select (${given.tsqueries}::text[])[${sql.lit(index + 1)}]::tsquery)`,
   );
-  const ids = scan({
+  const ids = SCANS[scan]({
+    table: sql.table(feed),
     viewerId: given.viewerId,
     before: sql`(select ${given.before}::bigint)`,
     limit: sql`(select ${given.limit}::integer)`,
     matches: sql.join([sql`true`, ...conditions], sql` and `),
   });
   return selectVisibleCars(db, given.viewerId)
+    .select(sql.ref<number>(FEED_ORDER[feed]).as("seq"))
     .where(sql<boolean>`cars.id = any(${ids}::uuid[])`)
-    .orderBy("cars.postSeq", "desc");
+    .orderBy(FEED_ORDER[feed], "desc");
 }
 
-const statements = new Map<Scan, Statement[]>();
+const statements = new Map<string, Statement>();
 
 /** Planning takes longer than most searches, so each shape of search is prepared once. */
-function statementFor(scan: Scan, clauses: number): Statement {
-  const byClauses = statements.get(scan) ?? [];
-  statements.set(scan, byClauses);
-  return (byClauses[clauses] ??= preparedQuery((db, given: Given) =>
-    selectScanned(db, scan, clauses, given),
-  ));
+function statementFor(shape: Shape): Statement {
+  const key = Object.values(shape).join();
+  const statement =
+    statements.get(key) ?? preparedQuery((db, given: Given) => selectScanned(db, shape, given));
+  statements.set(key, statement);
+  return statement;
 }
 
-/** Newest post first. */
-export async function searchListings(db: Database, search: ListingSearch): Promise<ViewedCarRow[]> {
-  if (search.groups.some((group) => group.length === 0)) return [];
-  const tsqueries = tsqueriesOf(search.groups);
-  return statementFor(scanFor(search), tsqueries.length)(db, { ...search, tsqueries });
+/** Newest first. */
+export async function searchListings(
+  db: Database,
+  viewerId: string,
+  filter: ListingFilter,
+  { before, limit }: SeqWindow,
+): Promise<FoundCarRow[]> {
+  if (filter.groups.some((group) => group.length === 0)) return [];
+  const tsqueries = tsqueriesOf(filter.groups);
+  const shape = { feed: filter.feed, scan: scanFor(filter), clauses: tsqueries.length };
+  return statementFor(shape)(db, { viewerId, before, limit, tsqueries });
 }

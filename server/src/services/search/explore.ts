@@ -7,30 +7,22 @@ import {
   type UserSearchQuery,
 } from "@shelfpark/contract";
 import type { Context } from "../../context";
-import { decodeCursor, seqPosition, toPage } from "../../db/paging";
+import { pageNewestFirst } from "../../db/newestFirst";
+import { decodeCursor, toPage } from "../../db/paging";
 import { searchListings } from "../../models/search/carSearch";
 import { selectUsersByHandle } from "../../models/search/userSearch";
 import { toCar } from "../cars/carViews";
-import { tokenGroups } from "./searchTokens";
+import { listingFilter } from "./searchTokens";
 import { toUser } from "../accounts/userViews";
 
-export async function searchCars(
+export function searchCars(
   ctx: Context,
   viewerId: string,
   query: CarSearchQuery,
 ): Promise<Page<Car>> {
-  const rows = await searchListings(ctx.db, {
-    viewerId,
-    before: decodeCursor(query.cursor, seqPosition) ?? Number.MAX_SAFE_INTEGER,
-    limit: query.limit + 1,
-    groups: tokenGroups(query),
-    following: query.following,
-    wishlist: query.wishlist,
-  });
-  return toPage(
-    rows,
-    query.limit,
-    (row) => row.postSeq,
+  return pageNewestFirst(
+    query,
+    (window) => searchListings(ctx.db, viewerId, listingFilter(query), window),
     (row) => toCar(ctx, viewerId, row),
   );
 }

@@ -8,6 +8,10 @@ import {
   type CarFields,
   type CarSearch,
 } from "@shelfpark/contract";
+import type { ListingFilter } from "../../models/search/carSearch";
+
+// Cars for sale have a table of their own, and so need no token.
+const INDEXED_FACETS = Object.entries(FACETS).filter(([facet]) => facet !== "forSale");
 
 // No word holds an equals sign, so nothing that is typed can pass for one of these.
 function token(name: string, value: string): string {
@@ -40,10 +44,9 @@ export function carTokens(car: CarFields): string[] {
     ...searchableWords([car.make, car.model, car.castingName, car.itemNumber]).flatMap(
       beginningsOf,
     ),
-    ...Object.entries(FACETS).flatMap(([facet, valuesOf]) =>
+    ...INDEXED_FACETS.flatMap(([facet, valuesOf]) =>
       valuesOf(car).map((value) => token(facet, value)),
     ),
-    ...(car.forSale ? wishTokens(car) : []),
   ];
 }
 
@@ -52,7 +55,7 @@ export function ownerTokens({ country }: { country?: string | null }): string[] 
 }
 
 /** A car is found when it has a token of each group, so an empty group finds nothing. */
-export function tokenGroups(search: CarSearch): string[][] {
+function tokenGroups(search: CarSearch): string[][] {
   const terms = searchTerms(search.q ?? "");
   // Nothing but punctuation, which is no wildcard.
   if (search.q && terms.length === 0) return [[]];
@@ -60,4 +63,14 @@ export function tokenGroups(search: CarSearch): string[][] {
     ...[...terms, ...ownerTokens(search)].map((term) => [term]),
     ...demandsOf(search).map(({ facet, anyOf }) => anyOf.map((value) => token(facet, value))),
   ];
+}
+
+export function listingFilter({
+  forSale,
+  wishlist,
+  following,
+  ...search
+}: CarSearch): ListingFilter {
+  const feed = forSale || wishlist ? "offers" : "listings";
+  return { feed, groups: tokenGroups(search), following, wishlist };
 }

@@ -1,4 +1,4 @@
-import { carState, isListed } from "@shelfpark/contract";
+import { carState, isOffered } from "@shelfpark/contract";
 import type { Transaction } from "../../db/database";
 import type { CarRecord } from "../../db/tables/collections";
 import { enqueue, type Job } from "../../jobs/job";
@@ -15,7 +15,7 @@ function wishOf(car: CarRecord | undefined): string | undefined {
 }
 
 function wishesGrantedBy(car: CarRecord | undefined): string[] {
-  return car?.forSale && isListed(car) ? wishTokens(car) : [];
+  return car && isOffered(car) ? wishTokens(car) : [];
 }
 
 export async function updateWishes(

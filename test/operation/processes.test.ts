@@ -1,10 +1,12 @@
 import { execFile } from "node:child_process";
 import { promisify } from "node:util";
 import { routes } from "@shelfpark/contract";
+import { heartbeat } from "@shelfpark/server/jobs/heartbeat";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { clusterForTest } from "../support/cluster";
 import { signUp } from "../support/collectors";
+import { jobFinished } from "../support/jobs";
 
 const valueOf = async (db, query) => Object.values((await query.execute(db)).rows[0])[0];
 
@@ -71,6 +73,32 @@ test("two processes catch up on a missed daily job, and run it once", async () =
 
   const runOrWaiting = sql`select (select count(*) from runs) + (select count(*) from graphile_worker.jobs where task_identifier = 'writeSnapshots')`;
   expect(await valueOf(site.db, runOrWaiting)).toBe(1);
+});
+
+test("a killed process's job is taken over, and a live one's long job is left alone", async () => {
+  const site = await clusterForTest();
+  const first = await site.start();
+  const holder = sql`select (select locked_by from graphile_worker.jobs where key = 'long')`;
+  const letTimePass = sql`
+    update graphile_worker._private_jobs set locked_at = locked_at - interval '3 minutes';
+    update "jobRunners" set "seenAt" = "seenAt" - interval '70 seconds'`;
+
+  await site.db.transaction().execute(async (tx) => {
+    await sql`lock table "signInCodes"`.execute(tx);
+    await sql`select graphile_worker.add_job('sweepExpiredRows', job_key := 'long')`.execute(
+      site.db,
+    );
+    const isHeld = sql`select count(*) from "jobRunners" where id = (${holder})`;
+    await expect.poll(() => valueOf(site.db, isHeld)).toBe(1);
+    await letTimePass.execute(site.db);
+    await heartbeat(site.db, "another runner");
+    expect(await valueOf(site.db, isHeld)).toBe(1);
+    await first.stop("SIGKILL");
+  });
+
+  await letTimePass.execute(site.db);
+  await site.start();
+  await jobFinished(site.db, { name: "sweepExpiredRows" });
 });
 
 test("the operator's commands need only the database's address", async () => {

@@ -15,6 +15,7 @@ import * as moderation from "./migrations/008_moderation";
 import * as subscriptions from "./migrations/009_subscriptions";
 import * as imports from "./migrations/010_imports";
 import * as offers from "./migrations/011_offers";
+import * as jobRunners from "./migrations/012_jobRunners";
 
 const migrations = {
   "001_accounts": accounts,
@@ -28,6 +29,7 @@ const migrations = {
   "009_subscriptions": subscriptions,
   "010_imports": imports,
   "011_offers": offers,
+  "012_jobRunners": jobRunners,
 };
 
 /** Safe to run from several processes at once: they take turns. */

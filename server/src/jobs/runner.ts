@@ -1,15 +1,22 @@
-import { once } from "node:events";
+import { EventEmitter, once } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
-import { parseCronItems, run, type Runner, type TaskList } from "graphile-worker";
+import {
+  parseCronItems,
+  run,
+  type Runner,
+  type TaskList,
+  type WorkerEvents,
+} from "graphile-worker";
 import type pg from "pg";
 import type { Context } from "../context";
+import { heartbeat, HEARTBEAT_MS } from "./heartbeat";
 import { jobs } from "./index";
 import { workerLogger } from "./workerLogger";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const RESTART_DELAY_MS = 2000;
 
-function startRunner(ctx: Context, pgPool: pg.Pool): Promise<Runner> {
+async function startRunner(ctx: Context, pgPool: pg.Pool): Promise<Runner> {
   const taskList: TaskList = Object.fromEntries(
     jobs.map((job) => [job.name, (payload: unknown) => job.run(ctx, payload)]),
   );
@@ -19,8 +26,11 @@ function startRunner(ctx: Context, pgPool: pg.Pool): Promise<Runner> {
       ? { task: name, match: schedule, options: { backfillPeriod: DAY_MS, jobKey: name } }
       : [],
   );
-  return run({
+  const events = new EventEmitter() as WorkerEvents;
+  const created = once(events, "pool:create");
+  const runner = await run({
     pgPool,
+    events,
     taskList,
     parsedCronItems: parseCronItems(cronItems),
     concurrency: 2,
@@ -29,6 +39,15 @@ function startRunner(ctx: Context, pgPool: pg.Pool): Promise<Runner> {
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: workerLogger(ctx.log),
   });
+
+  const [{ workerPool }] = await created;
+  const beat = (): Promise<void> =>
+    heartbeat(ctx.db, workerPool.id).catch((err) => ctx.log.warn({ err }, "A heartbeat failed"));
+  const timer = setInterval(beat, HEARTBEAT_MS);
+  const stopBeating = (): void => clearInterval(timer);
+  runner.promise.then(stopBeating, stopBeating);
+  void beat();
+  return runner;
 }
 
 export async function startJobs(ctx: Context, pool: pg.Pool): Promise<{ stop(): Promise<void> }> {

@@ -3,6 +3,7 @@ import type { BoardTables } from "./boards";
 import type { ChatTables } from "./chat";
 import type { CollectionTables } from "./collections";
 import type { ImportTables } from "./imports";
+import type { JobTables } from "./jobs";
 import type { ModerationTables } from "./moderation";
 import type { SearchTables } from "./search";
 import type { SocialTables } from "./social";
@@ -16,6 +17,7 @@ export interface Tables
     ChatTables,
     CollectionTables,
     ImportTables,
+    JobTables,
     ModerationTables,
     SearchTables,
     SocialTables,

@@ -5,6 +5,7 @@ import express, { type Express } from "express";
 import helmet from "helmet";
 import type { Context } from "./context";
 import { ApiError } from "./errors";
+import { appLinks } from "./middleware/appLinks";
 import { browserApp } from "./middleware/browserApp";
 import { errorReplies } from "./middleware/errorReplies";
 import { identify } from "./middleware/identify";
@@ -27,6 +28,7 @@ export function createHttpApp(ctx: Context, browserBuild: string | undefined): E
   app.use([routes.sync.path, routes.listManufacturers.path, routes.listScales.path], compression());
 
   for (const handler of handlers) mount(app, ctx, handler);
+  app.use("/.well-known", appLinks(ctx.settings));
   if (browserBuild) {
     app.get("/", (_request, response) => response.redirect("/app/"));
     app.use("/app", browserApp(browserBuild, ctx.settings.SENTRY_DSN));

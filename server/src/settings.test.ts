@@ -39,6 +39,9 @@ test.each([
   [{ SENTRY_DSN: 'https://key@sentry.example.com/"/1' }, /^SENTRY_DSN must be a DSN/],
   [{ TRUST_PROXY: "true" }, /^TRUST_PROXY must be/],
   [{ S3_BUCKET: "photos" }, /^S3_ACCESS_KEY_ID must be set/],
+  [{ APPLE_APP_ID: "app.shelfpark" }, /^APPLE_APP_ID must be a team id/],
+  [{ ANDROID_PACKAGE: "app.shelfpark" }, /^ANDROID_CERT_SHA256 must be set/],
+  [{ ANDROID_PACKAGE: "a.b", ANDROID_CERT_SHA256: "AB:CD" }, /^ANDROID_CERT_SHA256 must be SHA/],
 ])("%j is refused", (env, message) => {
   expect(() => readSettings({ ...enough, ...env })).toThrow(message);
 });

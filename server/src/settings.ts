@@ -15,6 +15,18 @@ const ageRule = "must be an age in whole years";
 const dsnRule = "must be a DSN such as https://key@sentry.example.com/1";
 const sentryDsn = z.url(dsnRule).regex(/^https?:\/\/\w+@[\w.:-]+(\/[\w-]+)*\/\d+$/, dsnRule);
 
+const appleAppRule = "must be a team id and a bundle id, such as ABCDE12345.app.shelfpark";
+const packageRule = "must be an application id such as app.shelfpark";
+const fingerprintsRule = "must be SHA-256 fingerprints, each 32 hex pairs joined by colons";
+
+const commaSeparated = z.string().transform((list) => list.split(",").map((entry) => entry.trim()));
+
+const fingerprintsSchema = z
+  .string()
+  .toUpperCase()
+  .pipe(commaSeparated)
+  .refine((all) => all.every((one) => /^([\dA-F]{2}:){31}[\dA-F]{2}$/.test(one)), fingerprintsRule);
+
 const httpsRule = "must begin with https://, or sign-ins would cross the network unencrypted";
 
 export function isLoopback(url: string): boolean {
@@ -25,10 +37,9 @@ export function isLoopback(url: string): boolean {
 const proxiesSchema = z.union(
   [
     z.string().regex(/^\d$/).transform(Number),
-    z
-      .string()
-      .transform((list) => list.split(",").map((entry) => entry.trim()))
-      .pipe(z.array(z.union([z.literal("loopback"), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))),
+    commaSeparated.pipe(
+      z.array(z.union([z.literal("loopback"), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])),
+    ),
   ],
   "must be the number of proxies in front of the server, or a list of their addresses",
 );
@@ -58,6 +69,15 @@ const settingsSchema = z
     SUPPORT_URL: address(/^(https?|mailto)$/, "mailto:help@example.com").optional(),
     MINIMUM_AGE: z.coerce.number(ageRule).int(ageRule).min(1, ageRule).max(99, ageRule).default(13),
     SENTRY_DSN: sentryDsn.optional(),
+    APPLE_APP_ID: z
+      .string()
+      .regex(/^[A-Z\d]{10}(\.[A-Za-z\d-]+)+$/, appleAppRule)
+      .optional(),
+    ANDROID_PACKAGE: z
+      .string()
+      .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, packageRule)
+      .optional(),
+    ANDROID_CERT_SHA256: fingerprintsSchema.optional(),
     TRUST_PROXY: proxiesSchema.default(0),
     REQUESTS_PER_MINUTE: z.coerce.number("must be a number above 0").int().min(1).default(6000),
     LOG_LEVEL: z
@@ -68,16 +88,20 @@ const settingsSchema = z
       .default("info"),
   })
   .superRefine((settings, context) => {
-    // Half a set would send photos to a folder that the operator doesn't back up.
-    const needed = ["S3_BUCKET", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"] as const;
-    if (!settings.S3_ENDPOINT && needed.every((name) => !settings[name])) return;
-    for (const name of needed.filter((name) => !settings[name])) {
-      context.addIssue({
-        code: "custom",
-        path: [name],
-        message: "must be set to keep photos in S3",
-      });
+    type Name = keyof typeof settings;
+    function requireTogether(purpose: string, needed: Name[], optional: Name[] = []): void {
+      if (![...needed, ...optional].some((name) => settings[name])) return;
+      for (const name of needed.filter((name) => !settings[name])) {
+        context.addIssue({ code: "custom", path: [name], message: `must be set to ${purpose}` });
+      }
     }
+    // Half a set would send photos to a folder that the operator doesn't back up.
+    requireTogether(
+      "keep photos in S3",
+      ["S3_BUCKET", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"],
+      ["S3_ENDPOINT"],
+    );
+    requireTogether("open links in the Android app", ["ANDROID_PACKAGE", "ANDROID_CERT_SHA256"]);
   });
 
 export type Settings = z.output<typeof settingsSchema>;

@@ -9,7 +9,14 @@ import { apiClient } from "../support/client";
 import { signUp } from "../support/collectors";
 import { siteForTests } from "../support/siteForTests";
 
-const site = await siteForTests();
+const fingerprint = (pair) => Array(32).fill(pair).join(":");
+const site = await siteForTests({
+  env: {
+    APPLE_APP_ID: "ABCDE12345.app.shelfpark",
+    ANDROID_PACKAGE: "app.shelfpark",
+    ANDROID_CERT_SHA256: `${fingerprint("0a")}, ${fingerprint("1B")}`,
+  },
+});
 const guest = apiClient(site.url);
 const nameOf = ({ method, path }) => `${method} ${path}`;
 const all = Object.values(routes);
@@ -87,14 +94,38 @@ test.each([
 test.each([
   ["/albums", "application/json"],
   ["/media", "multipart/form-data; boundary=edge"],
-])("a gigabyte for %s is refused before it is sent", async (path, type) => {
+])("a huge body for %s is refused before its end, announced or not", async (path, type) => {
   const authorization = `Bearer ${(await signUp(site)).accessToken}`;
-  const headers = { authorization, "content-type": type, "content-length": 1e9 };
-  const upload = http.request(site.url + path, { method: "POST", headers });
-  upload.flushHeaders();
-  const [response] = await once(upload, "response");
-  upload.destroy();
-  expect(response).toMatchObject({ statusCode: 413, headers: { "cache-control": "no-store" } });
+  for (const [announced, sent] of [
+    [{ "content-length": 1e9 }, 1],
+    [{}, 12e6],
+  ]) {
+    const headers = { authorization, "content-type": type, ...announced };
+    const upload = http.request(site.url + path, { method: "POST", headers });
+    upload.write(" ".repeat(sent));
+    const [response] = await once(upload, "response");
+    upload.destroy();
+    expect(response).toMatchObject({ statusCode: 413, headers: { "cache-control": "no-store" } });
+  }
+});
+
+test("the files that let the phone apps open links are served as JSON to anyone", async () => {
+  const read = async (name) => {
+    const response = await fetch(`${site.url}/.well-known/${name}`, { redirect: "error" });
+    expect(response.headers.get("content-type")).toMatch(/^application\/json/);
+    return response.json();
+  };
+  expect((await read("apple-app-site-association")).applinks.details).toEqual([
+    { appIDs: ["ABCDE12345.app.shelfpark"], components: [{ "/": "/app/*" }] },
+  ]);
+  expect(await read("assetlinks.json")).toMatchObject([
+    {
+      target: {
+        package_name: "app.shelfpark",
+        sha256_cert_fingerprints: ["0A", "1B"].map(fingerprint),
+      },
+    },
+  ]);
 });
 
 test("a part's name can't build a huge list", async () => {

@@ -24,9 +24,32 @@ type BodyReader = (
   work: (file?: Upload) => unknown,
 ) => unknown;
 
-/** Both parsers read an oversized body to its end before they say so. */
-function announcesMoreThan(request: Request, bytes: number): boolean {
-  return Number(request.headers["content-length"]) > bytes;
+/**
+ * Gives up on a body as soon as it is announced or seen to be too large. Both parsers would read it
+ * to its end first. What still arrives is thrown away, as cutting the line would lose the reply.
+ */
+function parseWithin(
+  request: Request,
+  maxBytes: number,
+  tooLarge: () => ApiError,
+  parse: () => Promise<void>,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    if (Number(request.headers["content-length"]) > maxBytes) throw tooLarge();
+    let received = 0;
+    request.on("data", function count(chunk: Buffer) {
+      received += chunk.length;
+      if (received <= maxBytes) return;
+      request.off("data", count);
+      reject(tooLarge());
+    });
+    parse()
+      .then(async () => {
+        // The file itself may have been small, and stored, though its request was refused.
+        if (received > maxBytes && request.file) await rm(request.file.path, { force: true });
+      })
+      .then(resolve, reject);
+  });
 }
 
 function jsonTooLarge(): ApiError {
@@ -36,12 +59,13 @@ function jsonTooLarge(): ApiError {
 const parseJson = promisify(express.json({ limit: `${MAX_JSON_KB}kb` }));
 
 const readJson: BodyReader = async (request, response, work) => {
-  if (announcesMoreThan(request, MAX_JSON_KB * 1024)) throw jsonTooLarge();
-  await parseJson(request, response).catch((error: { status?: number }) => {
-    throw error.status === 413
-      ? jsonTooLarge()
-      : new ApiError(400, "malformed_json", "The request's body isn't valid JSON.");
-  });
+  const parse = (): Promise<void> =>
+    parseJson(request, response).catch((error: { status?: number }) => {
+      throw error.status === 413
+        ? jsonTooLarge()
+        : new ApiError(400, "malformed_json", "The request's body isn't valid JSON.");
+    });
+  await parseWithin(request, MAX_JSON_KB * 1024, jsonTooLarge, parse);
   if (request.body === undefined) {
     throw new ApiError(400, "malformed_json", "Send a JSON body, as application/json.");
   }
@@ -52,20 +76,21 @@ const readJson: BodyReader = async (request, response, work) => {
 function uploadReader(maxBytes: number): BodyReader {
   const limits = { ...PART_LIMITS, fileSize: maxBytes };
   const storage = multer.diskStorage({});
-  const parse = promisify(multer({ storage, limits, defParamCharset: "utf8" }).single("file"));
+  const parseParts = promisify(multer({ storage, limits, defParamCharset: "utf8" }).single("file"));
   const inTurn = pLimit(UPLOADS_AT_ONCE);
   const rule = `A file can be up to ${maxBytes / 1024 / 1024} MB.`;
   const tooLarge = (): ApiError => new ApiError(413, "too_large", rule, { file: rule });
 
   return async (request, response, work) => {
-    if (announcesMoreThan(request, maxBytes + MAX_BYTES_BESIDE_FILE)) throw tooLarge();
-    await parse(request, response).catch((error: NodeJS.ErrnoException) => {
-      // A failure of our own disk is not the sender's fault.
-      if (error.syscall === "open" || error.syscall === "write") throw error;
-      throw error.code === "LIMIT_FILE_SIZE"
-        ? tooLarge()
-        : new ApiError(400, "malformed_upload", `The upload can't be read: ${error.message}.`);
-    });
+    const parse = (): Promise<void> =>
+      parseParts(request, response).catch((error: NodeJS.ErrnoException) => {
+        // A failure of our own disk is not the sender's fault.
+        if (error.syscall === "open" || error.syscall === "write") throw error;
+        throw error.code === "LIMIT_FILE_SIZE"
+          ? tooLarge()
+          : new ApiError(400, "malformed_upload", `The upload can't be read: ${error.message}.`);
+      });
+    await parseWithin(request, maxBytes + MAX_BYTES_BESIDE_FILE, tooLarge, parse);
     const { file } = request;
     if (!file) throw new InputError({ file: "Attach a file." });
 

@@ -1,7 +1,9 @@
 import { createDatabase, createPool, isOutage } from "@shelfpark/server/db/database";
+import { sharedLookup } from "@shelfpark/server/db/sharedLookup";
 import { createLog } from "@shelfpark/server/log";
 import { sql } from "kysely";
 import { expect, onTestFinished, test } from "vitest";
+import { databaseUrlFor } from "../../dev/server/databases";
 import { clusterForTest } from "../support/cluster";
 
 function connect(url, limits?) {
@@ -25,4 +27,20 @@ test("a missing socket and a read-only database are outages, and a bad query is 
   const write = sql`set transaction read only; create table cars ()`;
   await expect(write.execute(db)).rejects.toSatisfy(isOutage);
   await expect(sql`select nothing`.execute(db)).rejects.not.toSatisfy(isOutage);
+});
+
+test("lookups share a query only until it is sent, and a failed one is forgotten", async () => {
+  const { db } = connect(databaseUrlFor("postgres"), { connections: 1, timeoutMs: 0 });
+  const sent = [];
+  const late = [];
+  const double = sharedLookup(async (_db, keys: number[]) => {
+    if (sent.push([...keys]) === 1) late.push(double(db, 3), double(db, 4));
+    if (keys.includes(0)) throw new Error("Lost");
+    return keys.map((key) => key * 2);
+  });
+  expect(await Promise.all([double(db, 1), double(db, 2)])).toEqual([2, 4]);
+  expect(await Promise.all(late)).toEqual([6, 8]);
+  await expect(double(db, 0)).rejects.toThrow("Lost");
+  expect(await double(db, 5)).toBe(10);
+  expect(sent).toEqual([[1, 2], [3, 4], [0], [5]]);
 });

@@ -1,7 +1,7 @@
-import { readdirSync, readFileSync } from "node:fs";
 import type { Page } from "@playwright/test";
+import { readdirSync, readFileSync } from "node:fs";
 import { expectAccessible } from "./support/accessibility";
-import { expect, openTab, test as base } from "./support/fixtures";
+import { button, expect, openTab, test as base } from "./support/fixtures";
 import { furnishedAccount } from "./support/furnishedAccount";
 
 const SCREENS = new URL("../../app/src/screens/", import.meta.url);
@@ -110,4 +110,11 @@ test("every screen is accessible, and fits a 320 pt phone", async ({ site, openA
     expect.soft(await stickingOut(page), address).toEqual([]);
     await expectAccessible(page);
   }
+
+  await goTo(page, "add");
+  await button(page, /^Manufacturer: /).click();
+  await button(page, "Request a manufacturer").click();
+  await page.getByRole("dialog", { name: "New manufacturer" }).getByText("Send request").click();
+  await expect(page.getByRole("alert"), "an error in a sheet over a picker").toBeVisible();
+  await expectAccessible(page);
 });

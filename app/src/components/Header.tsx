@@ -7,6 +7,8 @@ import { Text } from "./Text";
 
 export interface HeaderProps {
   title: string;
+  /** In place of the centred title, next to the back arrow. */
+  middle?: ReactNode;
   onBack?(): void;
   /** At most two IconButtons. */
   actions?: ReactNode;
@@ -16,6 +18,7 @@ export interface HeaderProps {
 
 export const Header = memo(function Header({
   title,
+  middle,
   onBack,
   actions,
   red,
@@ -24,20 +27,28 @@ export const Header = memo(function Header({
   const color = red ? "onAccent" : "heading";
   return (
     <View style={[styles.header, red && styles.red, { paddingTop: top + spacing.xs }]}>
-      <View style={[styles.side, styles.yielding]}>
+      <View style={middle ? null : [styles.side, styles.yielding]}>
         {onBack && <IconButton icon="arrow-back" label="Back" color={color} onPress={onBack} />}
       </View>
-      <Text
-        role="heading"
-        variant="title"
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
-        style={styles.title}
+      {middle ? (
+        <View style={styles.middle}>{middle}</View>
+      ) : (
+        <Text
+          role="heading"
+          variant="title"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      )}
+      <View
+        style={middle ? styles.snug : [styles.side, actions ? styles.actions : styles.yielding]}
       >
-        {title}
-      </Text>
-      <View style={[styles.side, actions ? styles.actions : styles.yielding]}>{actions}</View>
+        {actions}
+      </View>
     </View>
   );
 });
@@ -53,6 +64,8 @@ const styles = StyleSheet.create({
   },
   red: { backgroundColor: colors.accent, borderBottomColor: colors.accent },
   side: { width: TOUCH_TARGET * 2, minHeight: TOUCH_TARGET, flexDirection: "row" },
+  snug: { flexDirection: "row" },
+  middle: { flex: 1 },
   actions: { justifyContent: "flex-end" },
   // The empty room that centres a short title goes to a long one before that is cut.
   yielding: { flexShrink: 10_000, minWidth: TOUCH_TARGET },

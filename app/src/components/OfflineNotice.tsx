@@ -4,13 +4,13 @@ import { useIsOnline } from "../services/connectivity";
 import { plural } from "../utils/format";
 import { Notice } from "./Notice";
 
-/** For the top of a screen that works from the device's copy. It takes no room while online. */
-export function OfflineNotice(): ReactElement | null {
+/** For the top of a screen that stays up without a connection. It takes no room while online. */
+export function OfflineNotice({ detail }: { detail?: string }): ReactElement | null {
   const unsent = useUnsentCount();
   if (useIsOnline()) return null;
-  const detail =
+  const aboutCopy =
     unsent > 0
       ? `${plural(unsent, "change")} will be sent later.`
       : "Showing what's saved on this device.";
-  return <Notice slim icon="cloud-offline-outline" message={`Offline. ${detail}`} />;
+  return <Notice slim icon="cloud-offline-outline" message={`Offline. ${detail ?? aboutCopy}`} />;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Pressable, StyleSheet } from "react-native";
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "../constants/theme";
 import { AppModal } from "./AppModal";
@@ -23,6 +23,8 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  // A tap beside a keypad is meant to put that away, and must not cost what was typed.
+  const tapOutside = (): void => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
   return (
     <AppModal
       transparent
@@ -38,7 +40,7 @@ export function Overlay({
         keyboardVerticalOffset={place === "flex-end" ? -bottom : 0}
         style={[styles.layer, { justifyContent: place, paddingTop: top }]}
       >
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        <Pressable accessible={false} tabIndex={-1} onPress={tapOutside} style={styles.backdrop} />
         {children}
       </KeyboardAvoidingView>
     </AppModal>

@@ -6,6 +6,7 @@ import { useBlockingError } from "../api/useBlockingError";
 import { colors, spacing } from "../constants/theme";
 import { Button } from "./Button";
 import { ErrorState } from "./ErrorState";
+import { Row } from "./Row";
 import { RowsSkeleton } from "./Skeleton";
 import { usePullToRefresh } from "./usePullToRefresh";
 
@@ -79,6 +80,7 @@ export function QueryRows<Row extends { id: string }>({
       // Or else what a refresh adds at the top would stay out of sight above the first row.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       contentContainerStyle={styles.content}
       {...list}
     />

@@ -12,6 +12,7 @@ function LightStatusBar(): ReactElement | null {
 /** A Page under the usual header, which has a back arrow everywhere but on a tab. */
 export function Screen({
   title,
+  middle,
   actions,
   red,
   onBack,
@@ -23,7 +24,10 @@ export function Screen({
   const back = onBack ?? (isTab ? undefined : navigation.goBack);
   useBackButton(onBack);
   return (
-    <Page {...page} header={<Header title={title} actions={actions} red={red} onBack={back} />}>
+    <Page
+      {...page}
+      header={<Header title={title} middle={middle} actions={actions} red={red} onBack={back} />}
+    >
       {red && <LightStatusBar />}
       {children}
     </Page>

@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.hairline,
   },
   side: { width: 64 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   reset: { minHeight: TOUCH_TARGET, alignItems: "center", justifyContent: "center" },
   flush: { padding: 0, paddingBottom: spacing.sm, gap: 0 },
   footer: {

@@ -17,7 +17,8 @@ export function Skeleton({
   children: ReactNode;
 }): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label="Loading" style={styles.list}>
+    // It can take the focus, as a keyboard couldn't else reach the list that it fills.
+    <View accessible role="progressbar" aria-label="Loading" tabIndex={0} style={styles.list}>
       {Array.from({ length: count }, (_, index) => (
         <View key={index}>{children}</View>
       ))}

@@ -9,6 +9,7 @@ import { Page } from "../../components/Page";
 import { CommentList } from "../../components/social/CommentList";
 import { useShareCar } from "../../components/social/useShareCar";
 import { colors, spacing, TOUCH_TARGET } from "../../constants/theme";
+import { useAccount } from "../../services/account";
 import { Carousel, useCarouselHeight } from "./Carousel";
 import { CarSummary } from "./CarSummary";
 import { publicFacts } from "./facts";
@@ -39,6 +40,7 @@ export function CarPage({
   children,
 }: CarPageProps): ReactElement {
   const { top } = useSafeAreaInsets();
+  const isOwn = car.ownerId === useAccount().userId;
   const shareCar = useShareCar();
   const [isMenuOpen, setMenuOpen] = useState(false);
   const [isPastPhotos, setPastPhotos] = useState(false);
@@ -49,7 +51,7 @@ export function CarPage({
       footer={bar}
       header={
         <View style={[styles.statusBar, { paddingTop: top }]}>
-          <OfflineNotice />
+          <OfflineNotice detail={isOwn ? undefined : "Reconnect to like or comment."} />
         </View>
       }
     >

@@ -63,7 +63,7 @@ export function publicFacts(car: ShownCar): Fact[] {
     "Chase kind": car.chaseKind && CHASE_LABELS[car.chaseKind],
     Variation: car.variation,
     Quantity: car.quantity > 1 && formatCount(car.quantity),
-    "Current value": car.forSale && money(car.currentValue, car),
+    "Current value": (car.forSale || carState(car) === "sold") && money(car.currentValue, car),
     Added: formatDate(car.createdAt),
   });
 }

@@ -10,7 +10,6 @@ import { Touchable } from "../../components/Touchable";
 import { radii, spacing } from "../../constants/theme";
 import { gainInCents, type CarSale } from "../../services/stats/sales";
 import { formatCount, formatDate, formatMoney } from "../../utils/format";
-import { formatGain } from "../stats/formatGain";
 
 export function SaleCard({ sale, onUndo }: { sale: CarSale; onUndo(): void }): ReactElement {
   const openCar = useOpenCar();
@@ -34,7 +33,8 @@ export function SaleCard({ sale, onUndo }: { sale: CarSale; onUndo(): void }): R
             </Text>
             {gain !== null && (
               <Text variant="caption" color="secondary">
-                {formatGain(fromCents(gain), currency)} {gain < 0n ? "loss" : "gain"}
+                {formatMoney(fromCents(gain < 0n ? -gain : gain), currency)}{" "}
+                {gain < 0n ? "loss" : "gain"}
               </Text>
             )}
           </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { ExplainedError, OfflineError } from "../../api/errors";
 import { Button } from "../../components/Button";
+import { ButtonRow } from "../../components/ButtonRow";
 import { useToast } from "../../components/Toast";
 import { useAppNavigation } from "../../navigation/types";
 import type { SubscriptionService } from "../../services/appServices";
@@ -35,9 +36,9 @@ export function Checkout({ store }: { store: SubscriptionService }): ReactElemen
   }
 
   return (
-    <>
+    <ButtonRow>
+      <Button label="Restore" variant="outlined" onPress={restore} />
       <Button label="Subscribe" onPress={subscribe} />
-      <Button label="Restore" variant="text" onPress={restore} />
-    </>
+    </ButtonRow>
   );
 }

@@ -17,8 +17,8 @@ export function SubscribedCard({ me }: { me: Me }): ReactElement {
       <Text centered>{plural(me.postCount, "post")} so far, and no limit.</Text>
       {me.subscriptionRenewsAt ? (
         <Text variant="small" color="secondary" centered>
-          This period runs until {formatDate(me.subscriptionRenewsAt)}. Change or cancel it where
-          you bought it.
+          This period runs until {formatDate(me.subscriptionRenewsAt)}. If you bought it in a store,
+          you can change or cancel it there.
         </Text>
       ) : null}
     </Card>

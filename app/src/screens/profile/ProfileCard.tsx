@@ -23,7 +23,7 @@ export function ProfileCard({ me }: { me: Me }): ReactElement {
       >
         <Avatar solid user={me} size={70} />
         <View style={styles.words}>
-          <Text variant="title" color="heading" numberOfLines={1}>
+          <Text variant="title" color="heading" numberOfLines={1} adjustsFontSizeToFit>
             {me.handle}
           </Text>
           {country !== undefined && (

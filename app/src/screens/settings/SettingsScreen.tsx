@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 import { useMe } from "../../api/me";
-import { Notice } from "../../components/Notice";
+import { OfflineNotice } from "../../components/OfflineNotice";
 import { Row } from "../../components/Row";
 import { RowGroup } from "../../components/RowGroup";
 import { Screen } from "../../components/Screen";
 import { ScrollBody } from "../../components/ScrollBody";
 import { useAppNavigation } from "../../navigation/types";
-import { useIsOnline } from "../../services/connectivity";
 import { LeavingRows } from "./LeavingRows";
 import { MinimumAge } from "./MinimumAge";
 import { PolicyRows } from "./PolicyRows";
@@ -39,20 +38,8 @@ function AccountRows(): ReactElement {
 }
 
 export function SettingsScreen(): ReactElement {
-  const isOnline = useIsOnline();
   return (
-    <Screen
-      title="Settings"
-      subheader={
-        !isOnline && (
-          <Notice
-            slim
-            icon="cloud-offline-outline"
-            message="Offline. Reconnect to change settings."
-          />
-        )
-      }
-    >
+    <Screen title="Settings" subheader={<OfflineNotice detail="Reconnect to change settings." />}>
       <ScrollBody>
         <AccountRows />
         <RowGroup title="Your collection">

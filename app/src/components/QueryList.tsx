@@ -6,7 +6,6 @@ import { useBlockingError } from "../api/useBlockingError";
 import { colors, spacing } from "../constants/theme";
 import { Button } from "./Button";
 import { ErrorState } from "./ErrorState";
-import { Row } from "./Row";
 import { RowsSkeleton } from "./Skeleton";
 import { usePullToRefresh } from "./usePullToRefresh";
 

@@ -1,7 +1,10 @@
 import { get as httpGet, type IncomingMessage } from "node:http";
+import { buffer } from "node:stream/consumers";
 import { EXPORT_FORMATS, EXPORT_MEDIA_TYPES, routes } from "@shelfpark/contract";
 import { updateUser } from "@shelfpark/server/models/accounts/users";
 import { EXPORTS_PER_ACCOUNT, withExport } from "@shelfpark/server/services/exporting/exports";
+import { openSource } from "@shelfpark/server/services/exporting/source";
+import { writeWorkbook } from "@shelfpark/server/services/exporting/workbook";
 import { StoreError } from "@shelfpark/server/storage/photoStore";
 import { strFromU8, unzipSync } from "fflate";
 import Papa from "papaparse";
@@ -198,6 +201,14 @@ describe("an export under way", () => {
     for (const response of [...unread, refused]) response.destroy();
     await expect.poll(() => exported(ann, "csv").then(rowsOf)).toHaveLength(1);
     expect(get.mock.calls.length).toBeLessThanOrEqual(EXPORTS_PER_ACCOUNT * 3);
+  });
+
+  test("leaves a workbook unfinished when its cars can't be read", async () => {
+    const source = await openSource(site.ctx, (await signUp(site)).id);
+    const cars = () => {
+      throw new Error("away");
+    };
+    await expect(buffer(writeWorkbook({ ...source, cars }))).rejects.toThrow("away");
   });
 
   test("breaks the download when the photo store fails, so that it can't pass for whole", async () => {

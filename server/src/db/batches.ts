@@ -1,22 +1,24 @@
 import { sql, type SelectQueryBuilder } from "kysely";
 
-/** Few enough that turning them into a file holds up no other request. */
+const QUERY_ROWS = 200;
+/** Few enough that their text stays out of V8's space for large objects, which is rarely freed. */
 const BATCH_ROWS = 50;
 
 /**
- * All of a query's rows in the order of `key`, which must be unique among them. Each batch is a
- * query of its own, made when it is asked for, so a slow reader holds no connection.
+ * All of a query's rows in the order of `key`, which must be unique among them. They are read by
+ * many small queries, each made when it is asked for, so a slow reader holds no connection.
  */
 export async function* inBatches<Schema, From extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, From, Row>,
   ...key: (keyof Row & string)[]
 ): AsyncGenerator<Row[]> {
   const columns = sql.join(key.map(sql.ref));
-  const first = query.orderBy(columns).limit(BATCH_ROWS);
+  const first = query.orderBy(columns).limit(QUERY_ROWS);
   for (let next = first; ;) {
-    const rows = (await next.execute()) as Row[];
-    if (rows.length > 0) yield rows;
-    const last = rows[BATCH_ROWS - 1];
+    // Moved out of pg's result, which only a full collection frees, so that they die young.
+    const rows = (await next.execute()).splice(0) as Row[];
+    const last = rows[QUERY_ROWS - 1];
+    while (rows.length > 0) yield rows.splice(0, BATCH_ROWS);
     if (!last) return;
     next = first.where(sql<boolean>`(${columns}) > (${sql.join(key.map((name) => last[name]))})`);
   }

@@ -4,7 +4,7 @@ import { isAmong } from "../db/expressions";
 import type { Tables } from "../db/tables";
 import type { RowIdentity } from "../db/tables/imports";
 
-export type ImportRow = Selectable<Tables["imports"]>;
+type ImportRow = Selectable<Tables["imports"]>;
 export type EarlierRow = RowIdentity & { deleted: boolean };
 
 export function insertImport(

@@ -17,6 +17,7 @@ interface Entry {
 
 /** Only the letters and digits of what was typed reach a file's name. */
 function photosOf(car: CarRow): { key: string; file: string }[] {
+  if (car.photoKeys.length === 0) return [];
   const letters = [...foldText(carTitle(car))].slice(0, TITLE_LETTERS).join("");
   const stem = [...(letters.match(/[\p{L}\p{M}\p{N}]+/gu) ?? []), car.id].join("-");
   return car.photoKeys.map((key, index) => ({ key, file: `photos/car/${stem}-${index + 1}.jpg` }));
@@ -35,12 +36,13 @@ async function* writeJson(batches: AsyncIterable<object[]>): Content {
 
 async function* carRecords({ ctx, cars, names }: ExportSource): AsyncIterable<object[]> {
   for await (const batch of cars()) {
-    yield batch.map((car) => ({
-      ...toOwnCar(ctx, car),
-      manufacturer: names.get(car.manufacturerId) ?? null,
-      scale: names.get(car.scaleId) ?? null,
-      photos: photosOf(car),
-    }));
+    yield batch.map((car) =>
+      Object.assign(toOwnCar(ctx, car), {
+        manufacturer: names.get(car.manufacturerId) ?? null,
+        scale: names.get(car.scaleId) ?? null,
+        photos: photosOf(car),
+      }),
+    );
   }
 }
 
@@ -49,7 +51,7 @@ async function* allPhotos({
   owner,
   cars,
 }: ExportSource): AsyncIterable<{ key: string; file: string }> {
-  for await (const batch of cars()) yield* batch.flatMap(photosOf);
+  for await (const batch of cars({ onlyWithPhotos: true })) yield* batch.flatMap(photosOf);
   for await (const batch of streamOtherPhotos(ctx.db, owner.id)) {
     yield* batch.map(({ key, purpose }) => ({ key, file: `photos/${purpose}/${key}.jpg` }));
   }

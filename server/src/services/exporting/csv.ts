@@ -11,13 +11,13 @@ function toLines(rows: unknown[][]): string {
   return `${Papa.unparse(rows, { quotes })}\r\n`;
 }
 
+function toCell(value: string | number | null): string | number | null {
+  return typeof value === "string" ? guardText(value) : value;
+}
+
 export async function* writeCsv({ cars, names }: ExportSource): Content {
   yield BOM + toLines([OWN_COLUMNS.map(({ title }) => title)]);
   for await (const batch of cars()) {
-    yield toLines(
-      batch.map((car) =>
-        OWN_COLUMNS.map(({ write }) => guardText(String(write(car, names) ?? ""))),
-      ),
-    );
+    yield toLines(batch.map((car) => OWN_COLUMNS.map(({ write }) => toCell(write(car, names)))));
   }
 }

@@ -2,7 +2,7 @@ import type { Context } from "../../context";
 import { selectAlbums } from "../../models/cars/albums";
 import type { CarRow } from "../../models/cars/cars";
 import { selectManufacturers, selectScales } from "../../models/catalog/catalog";
-import { selectLastCarSeq, streamCars } from "../../models/exportedCars";
+import { selectLastCarSeq, streamCars, type CarChoice } from "../../models/exportedCars";
 import type { UserRow } from "../../models/accounts/users";
 import { toScale } from "../catalog/catalog";
 import type { NamesById } from "../ownSheet";
@@ -15,7 +15,7 @@ export interface ExportSource {
   names: NamesById;
   madeAt: Date;
   /** Reads the cars afresh, in batches, leaving out any that were added after `madeAt`. */
-  cars(): AsyncIterable<CarRow[]>;
+  cars(choice?: CarChoice): AsyncIterable<CarRow[]>;
 }
 
 /** A file in pieces, each of which is made only when it is asked for. */
@@ -34,5 +34,11 @@ export async function openSource(ctx: Context, ownerId: string): Promise<ExportS
     ...[...manufacturers, ...albums].map(({ id, name }) => [id, name] as const),
     ...scales.map((scale) => [scale.id, toScale(scale).label] as const),
   ]);
-  return { ctx, owner, names, madeAt: new Date(), cars: () => streamCars(db, ownerId, lastSeq) };
+  return {
+    ctx,
+    owner,
+    names,
+    madeAt: new Date(),
+    cars: (choice) => streamCars(db, ownerId, lastSeq, choice),
+  };
 }

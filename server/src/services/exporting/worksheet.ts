@@ -28,6 +28,8 @@ function columnLetters(index: number): string {
   return index < 26 ? letter : columnLetters(Math.floor(index / 26) - 1) + letter;
 }
 
+const LETTERS = OWN_COLUMNS.map((_, index) => columnLetters(index));
+
 function textCell(address: string, text: string, style: number): string {
   const escaped = text
     .replace(/[&<>\r]/g, (character) => `&#${character.charCodeAt(0)};`)
@@ -52,7 +54,7 @@ function cell(address: string, kind: OwnColumn["kind"], value: string): string {
 }
 
 function row(line: number, toCell: (address: string, column: OwnColumn) => string): string {
-  const cells = OWN_COLUMNS.map((column, index) => toCell(columnLetters(index) + line, column));
+  const cells = OWN_COLUMNS.map((column, index) => toCell(`${LETTERS[index]}${line}`, column));
   return `<row r="${line}">${cells.join("")}</row>`;
 }
 
@@ -78,6 +80,5 @@ export async function* writeWorksheet({ cars, names }: ExportSource): AsyncItera
     );
     yield rows.join("");
   }
-  const lastCell = columnLetters(OWN_COLUMNS.length - 1) + line;
-  yield `</sheetData><autoFilter ref="A1:${lastCell}"/></worksheet>`;
+  yield `</sheetData><autoFilter ref="A1:${LETTERS.at(-1)}${line}"/></worksheet>`;
 }

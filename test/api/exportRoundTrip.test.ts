@@ -144,7 +144,8 @@ test("a random collection comes back into a new account with every typed field e
 
 test.each(FORMATS)("a %s export from version 1 still imports", async (format) => {
   const file = await readFile(new URL(`../fixtures/v1/export.${format}`, import.meta.url));
-  const { manufacturerId, scaleId } = await signUp(site);
+  const { manufacturerId, scaleId, call } = await signUp(site);
+  expect(await call(routes.previewImport, { body: {}, file })).toMatchObject({ forSaleRows: 1 });
   expect(await importedIntoNewAccount(file)).toMatchObject([
     {
       ...{ manufacturerId: manufacturerId("Norev"), scaleId: scaleId("1:43"), make: "Citroën" },

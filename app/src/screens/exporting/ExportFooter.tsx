@@ -49,12 +49,13 @@ export function ExportFooter({
 }: Exporting & { format: ExportFormat }): ReactElement {
   const isOnline = useIsOnline();
   if (state.step === "running") {
+    const soFar = state.bytes > 0 ? `${formatSize(state.bytes)} so far. ` : "";
     return (
       <>
         <Status
           sign={<ActivityIndicator color={colors.accent} aria-hidden style={styles.spinner} />}
           title="Making your export…"
-          detail={`${formatSize(state.bytes)} so far. Keep this screen open.`}
+          detail={`${soFar}Keep this screen open.`}
         />
         <Button variant="outlined" label="Cancel" onPress={reset} />
       </>

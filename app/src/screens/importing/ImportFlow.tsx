@@ -24,7 +24,10 @@ export function ImportFlow({ source, onImported, onLeave }: ImportFlowProps): Re
     const onProgress = (sent: number): void => setProgress((now) => now && { ...now, sent });
     setProgress({ carCount, sent: 0 });
     try {
-      onImported(await creating.mutateAsync({ source, options, onProgress }));
+      // The review shows a failure for as long as it holds.
+      const result = await creating.mutateAsync({ source, options, onProgress }).catch(() => null);
+      if (!result) return;
+      onImported(result);
       await sync();
     } finally {
       setProgress(undefined);
@@ -37,6 +40,7 @@ export function ImportFlow({ source, onImported, onLeave }: ImportFlowProps): Re
     <Review
       source={source}
       options={options}
+      importError={creating.error}
       onChange={setOptions}
       onImport={runImport}
       onLeave={onLeave}

@@ -8,7 +8,7 @@ interface StepCardProps {
   number: number;
   title: string;
   hint?: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function StepCard({ number, title, hint, children }: StepCardProps): ReactElement {

@@ -2,6 +2,7 @@ import type { ImportPreview } from "@shelfpark/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SwitchField } from "../../../components/fields/SwitchField";
+import { Notice } from "../../../components/Notice";
 import { Text } from "../../../components/Text";
 import { colors, radii, spacing } from "../../../constants/theme";
 import { formatCount, formatMoney, plural } from "../../../utils/format";
@@ -10,21 +11,21 @@ import { LineNotes } from "../LineNotes";
 import { ProblemNotice } from "../ProblemNotice";
 import { StepCard } from "../StepCard";
 import { PreviewCar } from "./PreviewCar";
-import type { StepProps } from "./steps";
+import { countOpenQuestions, type StepProps } from "./steps";
 
 function Figures({ counts, totals }: Pick<ImportPreview, "counts" | "totals">): ReactElement {
   const figures = [
     { label: "New cars", figure: formatCount(counts.new) },
     { label: "Imported before", figure: formatCount(counts.known) },
     ...totals.flatMap(({ currency, paid, worth }) => [
-      { label: `Paid in ${currency}`, figure: formatMoney(paid, currency) },
-      { label: `Worth in ${currency}`, figure: formatMoney(worth, currency) },
+      { label: "Total paid", figure: formatMoney(paid, currency) },
+      { label: "Total value", figure: formatMoney(worth, currency) },
     ]),
   ];
   return (
     <View style={styles.tiles}>
-      {figures.map(({ label, figure }) => (
-        <View key={label} accessible style={styles.tile}>
+      {figures.map(({ label, figure }, place) => (
+        <View key={place} accessible style={styles.tile}>
           <Text variant="figure" color="accent">
             {figure}
           </Text>
@@ -39,6 +40,11 @@ function Figures({ counts, totals }: Pick<ImportPreview, "counts" | "totals">): 
 
 export function OutcomeStep({ preview, options, choose }: StepProps): ReactElement {
   const { rows, rowCount, counts, problems, ignored, unreadableRows, newAlbums } = preview;
+  if (countOpenQuestions(preview) > 0) {
+    return (
+      <StepCard number={4} title="Preview" hint="Your cars show here once step 1 is answered." />
+    );
+  }
   return (
     <StepCard number={4} title="Preview">
       <Figures counts={counts} totals={preview.totals} />
@@ -46,6 +52,12 @@ export function OutcomeStep({ preview, options, choose }: StepProps): ReactEleme
         <Text variant="small" color="secondary">
           Creates {plural(newAlbums.length, "album")}: {newAlbums.join(", ")}
         </Text>
+      )}
+      {preview.forSaleRows > 0 && (
+        <Notice
+          icon="pricetag-outline"
+          message={`Your list has ${plural(preview.forSaleRows, "car")} for sale. Asking prices are kept: add a photo, then switch on For sale.`}
+        />
       )}
       <ProblemNotice
         problems={problems}

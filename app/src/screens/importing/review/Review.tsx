@@ -13,11 +13,13 @@ import { ColumnsStep } from "./ColumnsStep";
 import { GapsStep } from "./GapsStep";
 import { ImportButton } from "./ImportButton";
 import { OutcomeStep } from "./OutcomeStep";
+import { ReviewSkeleton } from "./ReviewSkeleton";
 import { SourceStep } from "./SourceStep";
 
 interface ReviewProps {
   source: ImportSource;
   options: ImportOptions;
+  importError: Error | null;
   onChange(options: ImportOptions): void;
   onImport(carCount: number): Promise<void>;
   onLeave(): void;
@@ -26,6 +28,7 @@ interface ReviewProps {
 export function Review({
   source,
   options,
+  importError,
   onChange,
   onImport,
   onLeave,
@@ -49,20 +52,29 @@ export function Review({
   }
 
   const footer = isOnline && query.data && (
-    <ImportButton preview={query.data} isUpdating={query.isFetching} onImport={onImport} />
+    <ImportButton
+      preview={query.data}
+      isUpdating={query.isFetching}
+      error={importError}
+      onImport={onImport}
+    />
   );
   return (
     <Screen title="Import" onBack={onLeave} footer={footer}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ReviewSkeleton name={source.name} onLeave={onLeave} />}>
         {(preview) => {
           const step = { preview, options, choose };
           return (
             <ScrollBody>
               <SourceStep {...step} name={source.name} onLeave={onLeave} />
-              <ColumnsStep {...step} />
-              <GapsStep {...step} />
-              <OutcomeStep {...step} />
-              <WhatHappens />
+              {preview.rowCount > 0 && (
+                <>
+                  <ColumnsStep {...step} />
+                  <GapsStep {...step} />
+                  <OutcomeStep {...step} />
+                  <WhatHappens />
+                </>
+              )}
             </ScrollBody>
           );
         }}

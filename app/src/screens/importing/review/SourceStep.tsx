@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
 import { ChoiceField } from "../../../components/fields/ChoiceField";
 import { SwitchField } from "../../../components/fields/SwitchField";
+import { Notice } from "../../../components/Notice";
 import { plural } from "../../../utils/format";
 import { FileRow } from "../FileRow";
 import { StepCard } from "../StepCard";
+import { Questions } from "./Questions";
 import type { StepProps } from "./steps";
 
 export function SourceStep({
@@ -30,6 +32,10 @@ export function SourceStep({
         value={options.hasHeader ?? preview.hasHeader}
         onChange={(hasHeader) => choose({ hasHeader })}
       />
+      {rowCount === 0 && (
+        <Notice message="No cars were found here. Check that it's the right list." />
+      )}
+      <Questions preview={preview} options={options} choose={choose} />
     </StepCard>
   );
 }

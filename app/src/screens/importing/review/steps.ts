@@ -12,6 +12,10 @@ export interface StepProps {
   choose(choices: ImportOptions): void;
 }
 
+export function countOpenQuestions({ questions }: ImportPreview): number {
+  return questions.filter(({ answer }) => answer === null).length;
+}
+
 /** A field has one column, so choosing it for another takes it from the one that had it. */
 export function withColumnUse(
   chosen: ImportOptions["columns"] = {},

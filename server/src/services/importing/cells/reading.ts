@@ -24,7 +24,7 @@ export interface Reading {
   problem?: string;
 }
 
-export interface CellContext {
+interface CellContext {
   title: string;
   catalog: Catalog;
   conventions: Conventions;

@@ -6,6 +6,8 @@ import { buffer } from "node:stream/consumers";
 import readExcelFile from "read-excel-file/node";
 import { readAppearances, type Appearance } from "./appearances";
 
+const PIECE_LENGTH = 32 * 1024;
+
 function numberText(value: number, { sign, digits = 0 }: Appearance): string {
   // A spreadsheet shows 15 digits, which hides that 0.1 + 0.2 isn't 0.3.
   const text = String(Number(value.toPrecision(15))).padStart(digits, "0");
@@ -29,13 +31,17 @@ function textOf(value: unknown, appearance: Appearance = {}): string {
 
 const bytes = await buffer(stdin);
 const appearances = readAppearances(bytes);
+let unsent = "";
 for (const [position, { sheet, data }] of (await readExcelFile(bytes)).entries()) {
   for (const [index, values] of data.entries()) {
     const shown = appearances[position]?.[index] ?? [];
     const length = Math.max(values.findLastIndex((value) => value !== null) + 1, shown.length);
     if (length === 0) continue;
     const cells = Array.from({ length }, (_, column) => textOf(values[column], shown[column]));
-    const hasRoom = stdout.write(`${JSON.stringify([sheet, index + 1, cells])}\n`);
-    if (!hasRoom) await once(stdout, "drain");
+    unsent += `${JSON.stringify([sheet, index + 1, cells])}\n`;
+    if (unsent.length < PIECE_LENGTH) continue;
+    if (!stdout.write(unsent)) await once(stdout, "drain");
+    unsent = "";
   }
 }
+stdout.write(unsent);

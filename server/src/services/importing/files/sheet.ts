@@ -29,8 +29,8 @@ const REFUSALS = {
   too_many_rows: `A file can have up to ${MAX_IMPORT_ROWS.toLocaleString("en")} rows. Split it, and import each part.`,
   too_many_columns: `A file can have up to ${MAX_IMPORT_COLUMNS} columns. Delete those you don't need.`,
   line_too_long: "A line of this file is far too long to be a car. Put each car on its own line.",
-  not_utf8: `This file isn't UTF-8 text. In your spreadsheet app, choose Save As and then "CSV UTF-8" or "Excel Workbook (.xlsx)".`,
-  unreadable_workbook: `This workbook can't be opened. Save it again as "Excel Workbook (.xlsx)" or "CSV UTF-8".`,
+  not_utf8: `This file isn't UTF-8 text. In your spreadsheet app, choose Save As and then “CSV UTF-8” or “Excel Workbook (.xlsx)”.`,
+  unreadable_workbook: `This workbook can't be opened. Save it again as “Excel Workbook (.xlsx)” or “CSV UTF-8”.`,
   no_rows: "There are no cars in this file. Check that it's the right one.",
 };
 

@@ -1,12 +1,13 @@
 import { MAX_QUANTITY } from "@shelfpark/contract";
 import { useStore } from "@tanstack/react-form";
-import type { ReactElement } from "react";
+import { memo, useDeferredValue, type ReactElement } from "react";
 import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
 import { useCollection } from "../../services/collection/hooks";
 import { formatCount } from "../../utils/format";
 import { CarGlance } from "./CarGlance";
 import { useFormApi } from "./formContext";
+import type { CarFormValues } from "./formValues";
 import { useDeferredCars } from "./useDeferredCars";
 import { useDuplicates } from "./useDuplicates";
 
@@ -17,11 +18,11 @@ interface DuplicateNoticeProps {
   onUsedInstead(carId: string): Promise<void>;
 }
 
-export function DuplicateNotice({
+const LikelyDuplicate = memo(function LikelyDuplicate({
+  values,
   newCarId,
   onUsedInstead,
-}: DuplicateNoticeProps): ReactElement | null {
-  const values = useStore(useFormApi().store, (state) => state.values);
+}: DuplicateNoticeProps & { values: CarFormValues }): ReactElement | null {
   const { editCars } = useCollection();
   const matches = useDuplicates(values, useDeferredCars()).filter(({ id }) => id !== newCarId);
   const match = matches.find(({ owned }) => owned) ?? matches[0];
@@ -52,4 +53,10 @@ export function DuplicateNotice({
       )}
     </Notice>
   );
+});
+
+/** The typed letter is drawn first, and the car that it matches next. */
+export function DuplicateNotice(props: DuplicateNoticeProps): ReactElement {
+  const values = useDeferredValue(useStore(useFormApi().store, (state) => state.values));
+  return <LikelyDuplicate {...props} values={values} />;
 }

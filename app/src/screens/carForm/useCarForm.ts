@@ -67,8 +67,12 @@ export function useCarForm({ draftName, car, template, needsPhoto }: CarFormOpti
       },
     },
     listeners: {
+      // A typed letter is drawn before its draft is written. The form's own debounce would drop
+      // the last change when the form closes.
       onChange: ({ formApi }) =>
-        draft.keep(typedChanges(formApi.state.values, saved)).catch(toast.showError),
+        setTimeout(() =>
+          draft.keep(typedChanges(formApi.state.values, saved)).catch(toast.showError),
+        ),
     },
   });
 

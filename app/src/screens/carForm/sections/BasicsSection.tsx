@@ -1,4 +1,4 @@
-import { useMemo, useRef, type ReactElement, type ReactNode } from "react";
+import { memo, useDeferredValue, useMemo, useRef, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
 import { Card } from "../../../components/Card";
 import { Chip, ChipRow } from "../../../components/Chip";
@@ -10,11 +10,18 @@ import { knownMakes, suggestMakes } from "../makeSuggestions";
 import { useDeferredCars } from "../useDeferredCars";
 import { ManufacturerChoice } from "./ManufacturerChoice";
 
-function MakeSuggestions({ onChosen }: { onChosen(): void }): ReactElement | null {
+interface SuggestionsProps {
+  onChosen(): void;
+}
+
+const MakeChips = memo(function MakeChips({
+  typed,
+  onChosen,
+}: SuggestionsProps & { typed: string }): ReactElement | null {
   const form = useFormApi();
   const cars = useDeferredCars();
   const makes = useMemo(() => knownMakes(cars), [cars]);
-  const suggestions = suggestMakes(makes, useFormValue("make"));
+  const suggestions = suggestMakes(makes, typed);
   if (suggestions.length === 0) return null;
 
   function choose(make: string): void {
@@ -31,6 +38,11 @@ function MakeSuggestions({ onChosen }: { onChosen(): void }): ReactElement | nul
       </ChipRow>
     </View>
   );
+});
+
+/** The typed letter is drawn first, and its suggestions next. */
+function MakeSuggestions({ onChosen }: SuggestionsProps): ReactElement {
+  return <MakeChips typed={useDeferredValue(useFormValue("make"))} onChosen={onChosen} />;
 }
 
 /** The four fields that every posted car has. */

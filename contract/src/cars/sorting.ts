@@ -33,24 +33,29 @@ type Sortable = Pick<
 
 type SortValue = string | number | null;
 
-const SORT_VALUES: Record<
-  Exclude<CarSort, "createdAt">,
-  (car: Sortable, catalog: SortCatalog) => SortValue
-> = {
-  manufacturer: (car, { manufacturersById }) =>
-    manufacturersById.get(car.manufacturerId ?? "")?.name ?? null,
-  scale: (car, { scalesById }) => scalesById.get(car.scaleId ?? "")?.ratio ?? null,
-  make: (car) => car.make,
-  model: (car) => car.model,
-  year: (car) => car.year,
-  value: (car) => {
-    const worth = pieceWorth(car);
-    return worth === null ? null : Number(worth);
+interface Sorter {
+  read(car: Sortable): SortValue;
+  /** What is compared. It is worked out once for each distinct value. */
+  keyOf(value: string, catalog: SortCatalog): SortValue | undefined;
+}
+
+const SORTERS: Record<Exclude<CarSort, "createdAt">, Sorter> = {
+  manufacturer: {
+    read: (car) => car.manufacturerId,
+    keyOf(id, { manufacturersById }) {
+      const name = manufacturersById.get(id)?.name;
+      return name && foldText(name);
+    },
   },
+  scale: { read: (car) => car.scaleId, keyOf: (id, { scalesById }) => scalesById.get(id)?.ratio },
+  make: { read: (car) => car.make, keyOf: foldText },
+  model: { read: (car) => car.model, keyOf: foldText },
+  year: { read: (car) => car.year, keyOf: Number },
+  value: { read: pieceWorth, keyOf: Number },
 };
 
-function compare(a: string | number, b: string | number): number {
-  return a < b ? -1 : Number(a > b);
+function ascending(keys: (string | number)[]): SortValue[] {
+  return typeof keys[0] === "string" ? keys.sort() : (keys as number[]).sort((a, b) => a - b);
 }
 
 /**
@@ -65,20 +70,21 @@ export function sortCars<Car extends Sortable>(
   if (sort === "createdAt") return order === "desc" ? [...cars] : [...cars].reverse();
 
   // Values repeat throughout a collection, so only the distinct ones are folded and compared.
+  const { read, keyOf } = SORTERS[sort];
   const groups = new Map<SortValue, Car[]>();
   const groupOfValue = new Map<SortValue, Car[]>();
   for (const car of cars) {
-    const value = SORT_VALUES[sort](car, catalog);
+    const value = read(car);
     let group = groupOfValue.get(value);
     if (!group) {
-      const key = typeof value === "string" ? foldText(value) : value;
+      const key = value === null ? null : (keyOf(String(value), catalog) ?? null);
       group = groups.get(key) ?? [];
       groups.set(key, group);
       groupOfValue.set(value, group);
     }
     group.push(car);
   }
-  const keys = [...groups.keys()].filter((key) => key !== null).sort(compare);
+  const keys = ascending([...groups.keys()].filter((key) => key !== null));
   if (order === "desc") keys.reverse();
   // `flatMap` is many times slower.
   const sorted: Car[] = [];

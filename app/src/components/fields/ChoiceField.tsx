@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { Chip, ChipWrap } from "../Chip";
 import { FieldFrame, type FieldProps } from "./FieldFrame";
@@ -9,6 +9,17 @@ interface ChoiceFieldProps<Value extends string> extends FieldProps {
   value: Value | null | undefined;
   onChange(value: Value): void;
 }
+
+interface ChoiceProps {
+  choice: string;
+  label: string;
+  selected: boolean;
+  onChange(choice: string): void;
+}
+
+const Choice = memo(function Choice({ choice, onChange, ...chip }: ChoiceProps): ReactElement {
+  return <Chip {...chip} exclusive onPress={() => onChange(choice)} />;
+});
 
 /** One choice from a short list, as chips. */
 export function ChoiceField<Value extends string>({
@@ -22,12 +33,12 @@ export function ChoiceField<Value extends string>({
       <View role="radiogroup" aria-label={frame.label}>
         <ChipWrap>
           {(Object.keys(choices) as Value[]).map((choice) => (
-            <Chip
+            <Choice
               key={choice}
-              exclusive
+              choice={choice}
               label={choices[choice]}
               selected={choice === value}
-              onPress={() => onChange(choice)}
+              onChange={onChange}
             />
           ))}
         </ChipWrap>

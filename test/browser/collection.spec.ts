@@ -1,5 +1,6 @@
 import { routes } from "@shelfpark/contract";
 import { signUp } from "../support/collectors";
+import { expectAccessible } from "./support/accessibility";
 import {
   addUnposted,
   card,
@@ -140,7 +141,10 @@ test("many cars are put in an album, changed and deleted at once", async ({ site
   await expect.poll(onServer).toMatchObject([{ model: "Patrol" }]);
 });
 
-test("a covered grid keeps its place and mounts no more cards", async ({ site, openApp }) => {
+test("under a screen or a search, a grid keeps its place and mounts no more cards", async ({
+  site,
+  openApp,
+}) => {
   const ann = await signUp(site);
   for (let number = 60; number > 0; number--) await addUnposted(ann, { model: `Car ${number}.` });
   const page = await openApp(ann);
@@ -151,6 +155,21 @@ test("a covered grid keeps its place and mounts no more cards", async ({ site, o
   await openTab(page, "Explore");
   await expect(cards(page)).toHaveCount(0);
   await openTab(page, "Collection");
+
+  const search = page.getByRole("searchbox", { name: "Do I have this?" });
+  await search.fill("car");
+  await card(page, "Car 1.").hover();
+  await expect(card(page, "Car 8.")).toHaveCount(1);
+  await page.mouse.wheel(0, 9000);
+  await expect(card(page, "Car 60.")).toBeInViewport();
+  await search.fill("car 6");
+  await expectGrid(page, ["Car 6.", "Car 60."]);
+  await button(page, "Select cars").click();
+  await button(page, "Select all").click();
+  await expect(page.getByRole("heading", { name: "2 selected" })).toBeVisible();
+  await expectAccessible(page);
+  await button(page, "Stop selecting").click();
+  await button(page, "Clear search").click();
 
   await expect(card(page, "Car 30.")).toBeInViewport();
   expect(await cards(page).count()).toBeLessThan(30);

@@ -10,12 +10,23 @@ interface SearchBarProps {
   label: string;
   value: string;
   onChange(value: string): void;
+  onFocusChange?(isFocused: boolean): void;
   autoFocus?: boolean;
 }
 
-export function SearchBar({ label, value, onChange, autoFocus }: SearchBarProps): ReactElement {
+export function SearchBar({
+  label,
+  value,
+  onChange,
+  onFocusChange,
+  autoFocus,
+}: SearchBarProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const clear = useCallback(() => onChange(""), [onChange]);
+  function noteFocus(isFocused: boolean): void {
+    setFocused(isFocused);
+    onFocusChange?.(isFocused);
+  }
   return (
     <View style={[styles.bar, focused && styles.focused]}>
       <Icon name="search" size={20} color="secondary" />
@@ -25,8 +36,8 @@ export function SearchBar({ label, value, onChange, autoFocus }: SearchBarProps)
         placeholder={label}
         value={value}
         onChangeText={onChange}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        onFocus={() => noteFocus(true)}
+        onBlur={() => noteFocus(false)}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

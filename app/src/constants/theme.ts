@@ -19,6 +19,7 @@ export const colors = {
   success: "#4CAF50",
   warning: "#FF9800",
   info: "#2196F3",
+  successTint: "#DDF1DE",
   notice: "#FFF3CD",
   noticeStripe: "#FFC107",
   noticeText: "#856404",

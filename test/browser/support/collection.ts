@@ -7,7 +7,7 @@ import { expect } from "./fixtures";
 
 /** The cards of the screen on top, in no particular order. */
 export function cards(page: Page) {
-  return page.getByTestId("car-card").filter({ visible: true });
+  return page.locator("[data-testid=car-card]:not([aria-hidden=true] *)").filter({ visible: true });
 }
 
 export function card(page: Page, title: string) {

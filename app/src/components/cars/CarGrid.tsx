@@ -1,31 +1,21 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useCallback, useEffect, useMemo, useRef, type ReactElement } from "react";
-import { Keyboard } from "react-native";
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { useCatalog } from "../../api/catalog";
 import type { PagedQuery } from "../../api/pages";
 import { useDebounced } from "../../utils/useDebounced";
 import { QueryList } from "../QueryList";
-import { PhotosPaused } from "./CardPhoto";
+import type { CarTaps } from "./carButton";
 import { CarGridSkeleton } from "./CarGridSkeleton";
-import { GridCard, type GridCardProps } from "./GridCard";
-import { gridStyles, useCardsPerScreen, useColumnCount } from "./gridLayout";
+import { GridCard } from "./GridCard";
+import { gridStyles, useColumnCount } from "./gridLayout";
+import { LIST_AT_HAND, PAUSE_MS } from "./listAtHand";
 import type { ShownCar } from "./ribbonsOf";
 
-const PAUSE_MS = 350;
-/** As on a phone. A browser's default is twice that, which a key or a sort would pay for. */
-const DRAW_DISTANCE = 250;
-
-/** Keep the handlers stable: a new one redraws every card. */
-interface GridProps<Item> extends Pick<
-  GridCardProps<Item>,
-  "onPress" | "onLongPress" | "showsState"
-> {
+interface GridProps<Item> extends CarTaps<Item> {
   /** Scrolls with the cars, and reaches from edge to edge. */
   header?: ReactElement;
   empty: ReactElement;
-  /** Given, the cards are checkboxes. */
-  selectedIds?: ReadonlySet<string>;
 }
 
 type GridLook = Pick<
@@ -38,7 +28,6 @@ function useGrid<Item extends ShownCar>({
   selectedIds,
   onPress,
   onLongPress,
-  showsState,
 }: GridProps<Item>): { look: GridLook; renderCard(car: Item): ReactElement } {
   const catalog = useCatalog();
   const renderCard = useCallback(
@@ -46,13 +35,12 @@ function useGrid<Item extends ShownCar>({
       <GridCard
         car={car}
         catalog={catalog}
-        selected={selectedIds?.has(car.id)}
-        showsState={showsState}
+        selectedIds={selectedIds}
         onPress={onPress}
         onLongPress={onLongPress}
       />
     ),
-    [catalog, selectedIds, showsState, onPress, onLongPress],
+    [catalog, selectedIds, onPress, onLongPress],
   );
   const look = {
     numColumns: useColumnCount(),
@@ -68,8 +56,14 @@ export interface CarGridProps<Item>
   cars: readonly Item[];
   /** What the cars were asked for by. When it changes, the grid returns to its top. */
   topic?: unknown;
-  /** The search that found them. A new one also returns to the top. */
-  typed?: string;
+}
+
+/** How many rows show while the list is at its top. Undefined while it has none. */
+function rowsUnderHeader<Item>(list: FlashListRef<Item> | null): number | undefined {
+  const rowHeight = list?.getLayout(0)?.height;
+  if (!rowHeight) return undefined;
+  const room = list.getWindowSize().height - list.getFirstItemOffset();
+  return Math.max(1, Math.ceil(room / rowHeight));
 }
 
 /** A virtualised grid of cars that are all at hand. */
@@ -77,40 +71,33 @@ export function CarGrid<Item extends ShownCar>({
   cars,
   refreshControl,
   topic,
-  typed,
   ...grid
 }: CarGridProps<Item>): ReactElement {
   const { look, renderCard } = useGrid(grid);
   const renderItem = useCallback(({ item }: { item: Item }) => renderCard(item), [renderCard]);
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
-  useEffect(() => list.current?.scrollToTop(), [topic, typed]);
-  // A letter or a new order may replace every card, so those off the screen wait for a pause.
-  const keystroke = useMemo(() => ({ typed }), [typed]);
-  const isTyping = useDebounced(keystroke, PAUSE_MS) !== keystroke;
-  const isSettled = useDebounced(topic, PAUSE_MS) === topic && !isTyping;
-  const screenful = useCardsPerScreen();
+  useEffect(() => list.current?.scrollToTop(), [topic]);
+  // A new order may replace every card, so those off the screen wait for a pause.
+  const isSettled = useDebounced(topic, PAUSE_MS) === topic;
+  const [topRows, setTopRows] = useState(Infinity);
+  const screenful = topRows * useColumnCount();
   const shown = useMemo(
     () => (isSettled ? cars : cars.slice(0, screenful)),
     [isSettled, cars, screenful],
   );
   return (
-    <PhotosPaused value={isTyping}>
-      <FlashList
-        {...look}
-        ref={list}
-        data={shown}
-        drawDistance={DRAW_DISTANCE}
-        keyExtractor={(car) => car.id}
-        renderItem={renderItem}
-        ListEmptyComponent={grid.empty}
-        refreshControl={refreshControl}
-        // Or else a new order would scroll to wherever the top card went.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={Keyboard.dismiss}
-      />
-    </PhotosPaused>
+    <FlashList
+      {...LIST_AT_HAND}
+      {...look}
+      ref={list}
+      data={shown}
+      renderItem={renderItem}
+      ListEmptyComponent={grid.empty}
+      refreshControl={refreshControl}
+      onCommitLayoutEffect={() => setTopRows(rowsUnderHeader(list.current) ?? topRows)}
+      tabIndex={0}
+    />
   );
 }
 

@@ -3,6 +3,8 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { colors } from "../../constants/theme";
 import { Icon } from "../Icon";
 
+export const TICK_SIZE = 26;
+
 /** Decoration: the control around it is the checkbox. */
 export function Tick({ on, style }: { on: boolean; style?: StyleProp<ViewStyle> }): ReactElement {
   return (
@@ -14,9 +16,9 @@ export function Tick({ on, style }: { on: boolean; style?: StyleProp<ViewStyle> 
 
 const styles = StyleSheet.create({
   ring: {
-    width: 26,
-    height: 26,
-    borderRadius: 13,
+    width: TICK_SIZE,
+    height: TICK_SIZE,
+    borderRadius: TICK_SIZE / 2,
     borderWidth: 1.5,
     borderColor: colors.secondary,
     backgroundColor: colors.card,

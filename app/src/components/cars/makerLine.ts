@@ -9,3 +9,9 @@ export function makerLine(
   const maker = car.requestedManufacturer ?? manufacturersById.get(car.manufacturerId ?? "")?.name;
   return [scalesById.get(car.scaleId ?? "")?.label, maker].filter(Boolean).join(" · ");
 }
+
+/** What tells one's own car from others of its name, and where it is kept. */
+export function tellingLine(car: ShownCar, catalog: Catalog): string {
+  const facts = [makerLine(car, catalog), car.series, car.color, car.itemNumber, car.storagePlace];
+  return facts.filter(Boolean).join(" · ");
+}

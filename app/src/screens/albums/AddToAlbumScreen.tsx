@@ -1,15 +1,15 @@
-import { useMemo, useState, type ReactElement } from "react";
+import { useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
 import { CarGrid } from "../../components/cars/CarGrid";
 import { EmptyState } from "../../components/EmptyState";
 import { Screen } from "../../components/Screen";
-import { SearchBar } from "../../components/SearchBar";
 import { spacing } from "../../constants/theme";
 import type { ScreenProps } from "../../navigation/types";
 import { useCollection, useShelf } from "../../services/collection/hooks";
 import { plural } from "../../utils/format";
-import { useCarSearch } from "../collection/search/useCarSearch";
+import { CarSearch, CarSearchBar } from "../collection/search/CarSearch";
+import { HitsOver } from "../collection/search/HitsOver";
 import { intoAlbums } from "../collection/selection/albumPatches";
 import { useSelection } from "../collection/selection/useSelection";
 import { isOnShelf } from "../collection/shelves";
@@ -18,18 +18,35 @@ import { MissingAlbum } from "./MissingAlbum";
 
 const NONE: ReadonlySet<string> = new Set();
 
+const NOTHING_FOUND = (
+  <WhenDownloaded>
+    <EmptyState
+      icon="search-outline"
+      title="Nothing found"
+      hint="Cars already in this album aren't listed."
+    />
+  </WhenDownloaded>
+);
+const NONE_OUTSIDE = (
+  <WhenDownloaded>
+    <EmptyState
+      icon="car-sport-outline"
+      title="No cars to choose from"
+      hint="Add a new car, and it goes straight into this album."
+    />
+  </WhenDownloaded>
+);
+
 /** Picks from the cars that are not in an album yet. */
 export function AddToAlbumScreen({ navigation, route }: ScreenProps<"AddToAlbum">): ReactElement {
   const { id } = route.params;
   const collection = useCollection();
   const { albums, cars } = useShelf();
   const { ids = NONE, toggle } = useSelection();
-  const [query, setQuery] = useState("");
   const outside = useMemo(
     () => cars.filter((car) => isOnShelf(car) && !isOnShelf(car, id) && !car.removed),
     [cars, id],
   );
-  const hits = useCarSearch(outside, query);
   const album = albums.find((one) => one.id === id);
   if (!album) return <MissingAlbum />;
 
@@ -49,33 +66,22 @@ export function AddToAlbumScreen({ navigation, route }: ScreenProps<"AddToAlbum"
         onPress={() => navigation.replace("AddCar", { albumId: id })}
       />
     );
-  const empty = hits ? (
-    <EmptyState
-      icon="search-outline"
-      title="Nothing found"
-      hint="Cars already in this album aren't listed."
-    />
-  ) : (
-    <EmptyState
-      icon="car-sport-outline"
-      title="No cars to choose from"
-      hint="Add a new car, and it goes straight into this album."
-    />
-  );
 
   return (
-    <Screen wide title={`Add to ${album.name}`} footer={footer}>
-      <View style={styles.search}>
-        <SearchBar label="Search your cars" value={query} onChange={setQuery} />
-      </View>
-      <CarGrid
-        cars={hits?.cars ?? outside}
-        typed={query}
-        selectedIds={ids}
-        onPress={toggle}
-        empty={<WhenDownloaded>{empty}</WhenDownloaded>}
-      />
-    </Screen>
+    <CarSearch cars={outside}>
+      <Screen wide title={`Add to ${album.name}`} footer={footer}>
+        <View style={styles.search}>
+          <CarSearchBar label="Search your cars" />
+        </View>
+        <HitsOver
+          selectedIds={ids}
+          onPress={toggle}
+          summary={(search) => search.cars.length === 0 && NOTHING_FOUND}
+        >
+          <CarGrid cars={outside} selectedIds={ids} onPress={toggle} empty={NONE_OUTSIDE} />
+        </HitsOver>
+      </Screen>
+    </CarSearch>
   );
 }
 

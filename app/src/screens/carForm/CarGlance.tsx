@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useOpenCar } from "../../api/cars";
 import { useCatalog } from "../../api/catalog";
 import { CarPhoto } from "../../components/CarPhoto";
-import { makerLine } from "../../components/cars/makerLine";
+import { tellingLine } from "../../components/cars/makerLine";
 import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
@@ -13,13 +13,7 @@ import { radii, spacing } from "../../constants/theme";
 /** Enough of one's own car to know it and find it on the shelf. A tap opens it. */
 export function CarGlance({ car }: { car: OwnCar }): ReactElement {
   const openCar = useOpenCar();
-  const facts = [
-    makerLine(car, useCatalog()),
-    car.series,
-    car.color,
-    car.itemNumber,
-    car.storagePlace,
-  ];
+  const facts = tellingLine(car, useCatalog());
   return (
     <Touchable onPress={() => openCar(car)} style={styles.car}>
       <CarPhoto photoKey={car.photoKeys[0]} size="thumb" iconSize={28} style={styles.photo} />
@@ -28,7 +22,7 @@ export function CarGlance({ car }: { car: OwnCar }): ReactElement {
           {carTitle(car)}
         </Text>
         <Text variant="small" numberOfLines={3}>
-          {facts.filter(Boolean).join(" · ")}
+          {facts}
         </Text>
       </View>
       <Icon name="chevron-forward" size={18} color="secondary" />

@@ -4,30 +4,31 @@ import { StyleSheet, View } from "react-native";
 import { AppliedFilters } from "../../components/filters/AppliedFilters";
 import { FilterSheet } from "../../components/filters/FilterSheet";
 import { IconButton } from "../../components/IconButton";
-import { SearchBar } from "../../components/SearchBar";
 import { spacing } from "../../constants/theme";
+import { CarSearchBar } from "./search/CarSearch";
 
 interface FindBarProps {
-  query: string;
   filters: CarFilters;
-  onQuery(query: string): void;
   onFilters(filters: CarFilters): void;
 }
 
-const FilterButton = memo(function FilterButton({
-  filters,
-  onFilters,
-}: Pick<FindBarProps, "filters" | "onFilters">): ReactElement {
+export const FindBar = memo(function FindBar({ filters, onFilters }: FindBarProps): ReactElement {
   const [open, setOpen] = useState(false);
   const isFiltered = hasFilters(filters);
   return (
     <>
-      <IconButton
-        icon={isFiltered ? "options" : "options-outline"}
-        label="Filters"
-        color={isFiltered ? "accent" : "text"}
-        onPress={() => setOpen(true)}
-      />
+      <View style={styles.bar}>
+        <View style={styles.search}>
+          <CarSearchBar label="Do I have this?" />
+        </View>
+        <IconButton
+          icon={isFiltered ? "options" : "options-outline"}
+          label="Filters"
+          color={isFiltered ? "accent" : "text"}
+          onPress={() => setOpen(true)}
+        />
+      </View>
+      <AppliedFilters filters={filters} onChange={onFilters} />
       {open && (
         <FilterSheet
           filters={filters}
@@ -39,20 +40,6 @@ const FilterButton = memo(function FilterButton({
     </>
   );
 });
-
-export function FindBar({ query, filters, onQuery, onFilters }: FindBarProps): ReactElement {
-  return (
-    <>
-      <View style={styles.bar}>
-        <View style={styles.search}>
-          <SearchBar label="Do I have this?" value={query} onChange={onQuery} />
-        </View>
-        <FilterButton filters={filters} onFilters={onFilters} />
-      </View>
-      <AppliedFilters filters={filters} onChange={onFilters} />
-    </>
-  );
-}
 
 const styles = StyleSheet.create({
   bar: {

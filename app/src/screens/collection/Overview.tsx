@@ -12,15 +12,23 @@ import { ShelfChips, type ShelfChoice } from "./ShelfChips";
 import { TO_PHOTOGRAPH } from "./shelves";
 import { StatTiles } from "./StatTiles";
 
-/** The totals and shelves above the grid. They read every car, so typing must not redraw them. */
-export const Overview = memo(function Overview(choice: ShelfChoice): ReactElement {
+interface OverviewProps extends ShelfChoice {
+  /** Under filters, the whole collection's totals would be read as those of the cars shown. */
+  isFiltered: boolean;
+}
+
+/** The totals and shelves above the grid. They read every car, so a sort must not redraw them. */
+export const Overview = memo(function Overview({
+  isFiltered,
+  ...choice
+}: OverviewProps): ReactElement {
   const navigation = useAppNavigation();
   const { cars } = useShelf();
   // Fetched here, so that Stats has its graphs even if it is first opened offline.
   useValueHistory();
   return (
     <>
-      {cars.length > 0 && <StatTiles />}
+      {cars.length > 0 && !isFiltered && <StatTiles />}
       <ShelfChips {...choice} />
       {choice.shelf === TO_PHOTOGRAPH && cars.some(isToPhotograph) && (
         <Card style={styles.prompt}>

@@ -1,4 +1,11 @@
-import { carState, isToPhotograph, type OwnCar } from "@shelfpark/contract";
+import {
+  carState,
+  hasFilters,
+  isToPhotograph,
+  matchesFilters,
+  type CarFilters,
+  type OwnCar,
+} from "@shelfpark/contract";
 
 /** A shelf is an album's id, this, or undefined for the whole collection. */
 export const TO_PHOTOGRAPH = "unposted";
@@ -7,4 +14,8 @@ export const TO_PHOTOGRAPH = "unposted";
 export function isOnShelf(car: OwnCar, shelf?: string): boolean {
   if (shelf === TO_PHOTOGRAPH) return isToPhotograph(car);
   return carState(car) !== "sold" && (shelf === undefined || car.albumIds.includes(shelf));
+}
+
+export function withinFilters<Car extends OwnCar>(cars: Car[], filters: CarFilters): Car[] {
+  return hasFilters(filters) ? cars.filter((car) => matchesFilters(car, filters)) : cars;
 }

@@ -2,6 +2,7 @@ import { CAR_DEFAULTS, matchesSearch, searchableWords, searchTerms } from "@shel
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { CarIndex, SEARCHED_FIELDS } from "./CarIndex";
+import { beginsNearly, hasEnoughLetters, letterBits } from "./nearMatch";
 
 const cars = [
   { make: "Nissan", model: "GT-R", itemNumber: "HKG34", color: "Bayside Blue" },
@@ -77,4 +78,15 @@ test("exact hits are those of Explore's matching rule", () => {
       expect(hits?.areNear ? [] : (hits?.cars ?? shelf)).toEqual(expected);
     }),
   );
+});
+
+test("the quick check by letters rules out no word that is near", () => {
+  const word = fc.string({ unit: fc.constantFrom(..."abcdя1"), minLength: 3, maxLength: 6 });
+  fc.assert(
+    fc.property(word, word, fc.constantFrom(1, 2), (text, term, typos) => {
+      fc.pre(beginsNearly(text, term, typos));
+      expect(hasEnoughLetters(letterBits(text), letterBits(term), typos)).toBe(true);
+    }),
+  );
+  expect(hasEnoughLetters(letterBits("golf"), letterBits("gtro"), 1)).toBe(false);
 });

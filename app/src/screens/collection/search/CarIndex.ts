@@ -63,7 +63,10 @@ export class CarIndex<Car extends Searchable> {
         }
       }
     });
-    return { cars: cars.filter((_, place) => termsMet[place] === terms.length), areNear };
+    const found: Car[] = [];
+    let place = -1;
+    while ((place = termsMet.indexOf(terms.length, place + 1)) >= 0) found.push(cars[place] as Car);
+    return { cars: found, areNear };
   }
 
   private wordsOf(car: Car): number[] {

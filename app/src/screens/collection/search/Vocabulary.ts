@@ -1,12 +1,20 @@
 import { searchableWords } from "@shelfpark/contract";
-import { beginsNearly, typosAllowed } from "./nearMatch";
+import { beginsNearly, hasEnoughLetters, letterBits, typosAllowed } from "./nearMatch";
+
+interface Word {
+  id: number;
+  text: string;
+  bits: number;
+}
 
 /** Numbers the distinct words of a collection. A text is split once, however many cars share it. */
 export class Vocabulary {
   private readonly idsOfText = new Map<string | null, number[]>();
-  private readonly wordsByInitial = new Map<string, Map<string, number>>();
+  private readonly idsOfWord = new Map<string, number>();
+  private readonly words: Word[] = [];
+  /** By their first character, and by their first two. */
+  private readonly wordsByStart = new Map<string, Word[]>();
   private readonly nearIds = new Map<string, number[]>();
-  private size = 0;
 
   idsOf(text: string | null): number[] {
     const ids = this.idsOfText.get(text) ?? searchableWords([text]).map((word) => this.idOf(word));
@@ -15,11 +23,8 @@ export class Vocabulary {
   }
 
   beginningWith(term: string): number[] {
-    const ids: number[] = [];
-    this.wordsByInitial.get(term.charAt(0))?.forEach((id, word) => {
-      if (word.startsWith(term)) ids.push(id);
-    });
-    return ids;
+    const words = this.wordsByStart.get(term.slice(0, 2)) ?? [];
+    return words.filter(({ text }) => text.startsWith(term)).map(({ id }) => id);
   }
 
   /** Remembered, as a misspelled word is looked up again with each key of the words after it. */
@@ -31,22 +36,28 @@ export class Vocabulary {
 
   private findNear(term: string): number[] {
     const typos = typosAllowed(term);
-    const ids: number[] = [];
-    if (typos === 0) return ids;
-    for (const words of this.wordsByInitial.values()) {
-      words.forEach((id, word) => {
-        if (beginsNearly(word, term, typos)) ids.push(id);
-      });
-    }
-    return ids;
+    if (typos === 0) return [];
+    const termBits = letterBits(term);
+    return this.words
+      .filter(
+        ({ text, bits }) =>
+          hasEnoughLetters(bits, termBits, typos) && beginsNearly(text, term, typos),
+      )
+      .map(({ id }) => id);
   }
 
-  private idOf(word: string): number {
-    const initial = word.charAt(0);
-    const words = this.wordsByInitial.get(initial) ?? new Map<string, number>();
-    if (!words.has(word)) this.nearIds.clear();
-    const id = words.get(word) ?? this.size++;
-    this.wordsByInitial.set(initial, words.set(word, id));
-    return id;
+  private idOf(text: string): number {
+    const known = this.idsOfWord.get(text);
+    if (known !== undefined) return known;
+    const word = { id: this.words.length, text, bits: letterBits(text) };
+    this.words.push(word);
+    this.idsOfWord.set(text, word.id);
+    for (const start of new Set([text.slice(0, 1), text.slice(0, 2)])) {
+      const alike = this.wordsByStart.get(start);
+      if (alike) alike.push(word);
+      else this.wordsByStart.set(start, [word]);
+    }
+    this.nearIds.clear();
+    return word.id;
   }
 }

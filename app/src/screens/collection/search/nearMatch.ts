@@ -4,6 +4,20 @@ export function typosAllowed(term: string): number {
   return term.length < 8 ? 1 : 2;
 }
 
+/** A bit for each character that a word has. Some characters share one. */
+export function letterBits(word: string): number {
+  let bits = 0;
+  for (let place = 0; place < word.length; place++) bits |= 1 << word.charCodeAt(place);
+  return bits;
+}
+
+/** Each of the term's letters that a word lacks is a typo, which rules most words out at once. */
+export function hasEnoughLetters(wordBits: number, termBits: number, typos: number): boolean {
+  let lacking = termBits & ~wordBits;
+  for (let left = typos; left > 0; left--) lacking &= lacking - 1;
+  return lacking === 0;
+}
+
 /** Whether a word begins with the term, but for letters that are wrong, missing, extra or swapped. */
 export function beginsNearly(
   word: string,

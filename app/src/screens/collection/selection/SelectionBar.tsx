@@ -1,5 +1,5 @@
 import type { AlbumInfo } from "@shelfpark/contract";
-import { useState, type ReactElement } from "react";
+import { use, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AlbumSheet } from "../../../components/cars/AlbumSheet";
 import { Dialog } from "../../../components/Dialog";
@@ -8,6 +8,7 @@ import { useBackButton } from "../../../components/useBackButton";
 import { spacing } from "../../../constants/theme";
 import { useCollection, useShelf } from "../../../services/collection/hooks";
 import { formatCount, plural } from "../../../utils/format";
+import { SearchContext } from "../search/CarSearch";
 import { intoAlbums, outOfAlbum } from "./albumPatches";
 import { BarAction } from "./BarAction";
 import { BulkEditSheet } from "./BulkEditSheet";
@@ -22,7 +23,10 @@ interface SelectionBarProps {
 }
 
 /** What can be done to many cars at once. */
-export function SelectionBar({ selection, shown, album }: SelectionBarProps): ReactElement {
+export function SelectionBar({ selection, ...grid }: SelectionBarProps): ReactElement {
+  // A search's hits cover the grid, and come from any album.
+  const search = use(SearchContext);
+  const { shown, album } = search?.hasWords ? { shown: search.cars, album: undefined } : grid;
   const collection = useCollection();
   const shelf = useShelf();
   const toast = useToast();

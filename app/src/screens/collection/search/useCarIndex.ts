@@ -1,13 +1,13 @@
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useState } from "react";
 import type { ShelfCar } from "../../../services/collection/types";
-import { CarIndex, type Hits } from "./CarIndex";
+import { CarIndex } from "./CarIndex";
 
 // The grid is drawn first, and the cars are then read in slices too short to hold up a scroll.
 const HEAD_START_MS = 300;
 const SLICE = 200;
 
-/** The cars that match what was typed, or undefined while nothing is. */
-export function useCarSearch(cars: readonly ShelfCar[], query: string): Hits<ShelfCar> | undefined {
+/** An index that reads the cars ahead of the first search. */
+export function useCarIndex(cars: readonly ShelfCar[]): CarIndex<ShelfCar> {
   const [index] = useState(() => new CarIndex<ShelfCar>());
 
   useEffect(() => {
@@ -18,5 +18,5 @@ export function useCarSearch(cars: readonly ShelfCar[], query: string): Hits<She
     return () => clearTimeout(timer);
   }, [index, cars]);
 
-  return useMemo(() => index.search(cars, query), [index, cars, query]);
+  return index;
 }

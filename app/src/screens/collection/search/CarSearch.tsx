@@ -1,0 +1,60 @@
+import type { CarFilters } from "@shelfpark/contract";
+import { createContext, useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { SearchBar } from "../../../components/SearchBar";
+import type { ShelfCar } from "../../../services/collection/types";
+import { useProvided } from "../../../utils/useProvided";
+import { withinFilters } from "../shelves";
+import type { Hits } from "./CarIndex";
+import { useCarIndex } from "./useCarIndex";
+
+/** While no word is typed, every car is a hit. */
+export interface Search extends Hits<ShelfCar> {
+  query: string;
+  setQuery(query: string): void;
+  setFocused(isFocused: boolean): void;
+  hasWords: boolean;
+  /** How many more cars match the words, but not the filters. */
+  filteredOut: number;
+}
+
+export const SearchContext = createContext<Search | undefined>(undefined);
+/** For what needn't be redrawn with every key. "entered": the box has the focus, but no word. */
+export const SearchStageContext = createContext<"idle" | "entered" | "searching" | undefined>(
+  undefined,
+);
+
+const NO_FILTERS: CarFilters = {};
+
+interface CarSearchProps {
+  cars: ShelfCar[];
+  filters?: CarFilters;
+  children: ReactNode;
+}
+
+/** Holds a search of the cars, so that a key redraws the box and the hits, and not their screen. */
+export function CarSearch({ cars, filters = NO_FILTERS, children }: CarSearchProps): ReactElement {
+  const [query, setQuery] = useState("");
+  const [isFocused, setFocused] = useState(false);
+  const index = useCarIndex(cars);
+  const search = useMemo((): Search => {
+    const box = { query, setQuery, setFocused };
+    const hits = index.search(cars, query);
+    if (!hits) return { ...box, hasWords: false, cars, areNear: false, filteredOut: 0 };
+    const kept = withinFilters(hits.cars, filters);
+    const filteredOut = hits.cars.length - kept.length;
+    return { ...box, hasWords: true, cars: kept, areNear: hits.areNear, filteredOut };
+  }, [index, cars, query, filters]);
+  const idle = isFocused ? "entered" : "idle";
+  return (
+    <SearchContext value={search}>
+      <SearchStageContext value={search.hasWords ? "searching" : idle}>
+        {children}
+      </SearchStageContext>
+    </SearchContext>
+  );
+}
+
+export function CarSearchBar({ label }: { label: string }): ReactElement {
+  const { query, setQuery, setFocused } = useProvided(SearchContext);
+  return <SearchBar label={label} value={query} onChange={setQuery} onFocusChange={setFocused} />;
+}

@@ -1,0 +1,47 @@
+import { memo, use, useDeferredValue, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import type { CarItemProps } from "../../../components/cars/carButton";
+import { Notice } from "../../../components/Notice";
+import type { ShelfCar } from "../../../services/collection/types";
+import { useLastGiven } from "../../../utils/useLastGiven";
+import { useProvided } from "../../../utils/useProvided";
+import { SearchContext, type Search } from "./CarSearch";
+import { TypingContext } from "./HitPhoto";
+import { HitRow, ROW_PITCH } from "./HitRow";
+
+/** As many rows as show above a phone's keyboard. The others follow them by a frame. */
+const ROWS_AT_ONCE = 3;
+
+const NEAR = <Notice slim message="No exact match. These are spelled nearly the same." />;
+
+type RowProps = Omit<CarItemProps<ShelfCar>, "car">;
+
+/** A row that loses its car stays, hidden, as filling one is quicker than building one. */
+const Slot = memo(function Slot({ car, ...row }: RowProps & { car?: ShelfCar }): ReactNode {
+  const kept = useLastGiven(car);
+  return kept && <HitRow {...row} car={kept} hidden={!car} />;
+});
+
+export interface FirstHitsProps extends RowProps {
+  count: number;
+  /** What stands over the hits, or in their place when there are none. */
+  summary(search: Search): ReactNode;
+}
+
+/** The hits that fill the screen, and so all that a key has to redraw. */
+export function FirstHits({ count, summary, ...row }: FirstHitsProps): ReactElement {
+  const latest = useProvided(SearchContext);
+  const lagging = useDeferredValue(latest);
+  const search = latest.hasWords ? latest : lagging;
+  // Keeps the rest of the list, which waits for a pause, off the screen.
+  const minHeight = use(TypingContext) ? count * ROW_PITCH : 0;
+  return (
+    <View style={{ minHeight }}>
+      {search.areNear && search.cars.length > 0 && NEAR}
+      {summary(search)}
+      {Array.from({ length: count }, (_, place) => (
+        <Slot key={place} {...row} car={(place < ROWS_AT_ONCE ? search : lagging).cars[place]} />
+      ))}
+    </View>
+  );
+}

@@ -14,7 +14,7 @@ const ROOMS = [
   { wall: "#b9cfe2", table: "#55595f" },
 ];
 
-export interface SampleCar {
+interface SampleCar {
   range: Range;
   fields: CarPatch & { model: string };
   scenes: Scene[];

@@ -47,7 +47,7 @@ test("acceptance 10: a thread in Trading gets a reply, and its author is notifie
   await button(bobs, "Close").click();
   await button(bobs, "Add a photo").click();
   await answerWithPhotos(bobs, "Choose from library", [photo]);
-  await expect(button(bobs, "Photo 1 of 1")).toBeVisible();
+  await expect(button(bobs, "Remove photo 1")).toBeVisible();
   await expect(bobs.getByLabel("Adding photos")).toBeHidden();
 
   // The reply arrives, but its answer is lost.

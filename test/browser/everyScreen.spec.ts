@@ -22,6 +22,7 @@ function visitsTo(account: Awaited<ReturnType<typeof furnishedAccount>>): Visit[
     ["admin", "Atelier Miniatures"],
     ["admin", "Wire the money", "Reports"],
     ["admin", "Deactivate", "Catalog"],
+    ["admin", "No one is suspended", "Suspended"],
     ["admin/log", ann.handle],
     ["albums", album.name],
     [`albums/${album.id}`, car.model],
@@ -69,7 +70,7 @@ function goTo(page: Page, address: string) {
   }, `/app/${address}`);
 }
 
-/** The page clips what sticks out, so each element is measured. Sideways scrollers are exempt. */
+/** The page clips what sticks out, so each element is measured. Chips may scroll, but no tabs. */
 function stickingOut(page: Page) {
   return page.locator("#root").evaluate((root) => {
     const search = (element: Element): string[] => {
@@ -78,7 +79,8 @@ function stickingOut(page: Page) {
       if (visibility === "visible" && (left < -1 || right > innerWidth + 1)) {
         return [element.textContent || element.outerHTML];
       }
-      const holdsItsContent = overflowX === "auto" || textOverflow === "ellipsis";
+      const mayScroll = overflowX === "auto" && !element.closest("[role=tablist]");
+      const holdsItsContent = mayScroll || textOverflow === "ellipsis";
       return holdsItsContent ? [] : [...element.children].flatMap(search);
     };
     return search(root);

@@ -118,6 +118,8 @@ test("search, filters and chips narrow the feed, and every dead end has a way ou
   await bob.call(routes.deleteCar, { params: wish });
   await page.context().setOffline(false);
   await expect(page.getByText("Nothing on your wishlist is for sale")).toBeVisible();
+  await button(page, "Show all for sale").click();
+  await expect(chip(page, "On my wishlist")).not.toBeChecked();
 });
 
 test("a long feed has an ad after every 12 cars but for subscribers, and keeps its place", async ({

@@ -95,7 +95,7 @@ test("a moderator removes, dismisses, suspends and tends the catalog", async ({
   await confirm(desk, "Suspend");
 
   await openTab(desk, "Suspended");
-  await button(desk, "Lift").first().click();
+  await button(desk, `Lift the suspension of ${cheat.handle}`).click();
   await expect(desk.getByText(`${cheat.handle} is no longer suspended.`)).toBeVisible();
 
   await openTab(desk, "Catalog");
@@ -110,8 +110,8 @@ test("a moderator removes, dismisses, suspends and tends the catalog", async ({
   await confirm(desk, "Add");
   await expect(desk.getByText("Added Bygone Toys.")).toBeVisible();
   await desk.getByRole("searchbox", { name: "Search manufacturers" }).fill("bygone");
-  await button(desk, "Deactivate").click();
-  await expect(button(desk, "Reactivate")).toBeVisible();
+  await button(desk, "Deactivate Bygone Toys").click();
+  await expect(button(desk, "Reactivate Bygone Toys")).toBeVisible();
 
   await button(desk, "Admin log").click();
   await expect(desk.getByText("Added the scale 1:220")).toBeVisible();

@@ -103,7 +103,7 @@ test("a collector is sorted through, followed, blocked and unblocked", async ({
   await expect(text(own, "This collector is no longer available.")).toBeVisible();
 
   await fan.goto(`${site.url}/app/blocked`);
-  await button(fan, "Unblock").click();
+  await button(fan, /^Unblock /).click();
   await fan.getByRole("dialog").getByRole("button", { name: "Unblock" }).click();
   await expect(text(fan, "You haven't blocked anyone")).toBeVisible();
 

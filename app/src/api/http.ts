@@ -27,7 +27,7 @@ interface Extras {
   timeoutMs?: number;
 }
 
-export type ApiRequest<R extends Route> = RouteRequest<R> & Extras;
+type ApiRequest<R extends Route> = RouteRequest<R> & Extras;
 export type Call = <R extends Route>(route: R, request: ApiRequest<R>) => Promise<RouteReply<R>>;
 
 type AnyRequest = Extras & Partial<Record<"params" | "query" | "body", Record<string, unknown>>>;

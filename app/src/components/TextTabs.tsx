@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     minHeight: 46,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

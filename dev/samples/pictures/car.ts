@@ -1,6 +1,6 @@
 import type { Body } from "./bodies";
 
-export interface Livery {
+interface Livery {
   paint: string;
   trim: string;
   stripe: boolean;

@@ -4,6 +4,7 @@ import { signUpAdmin } from "../../support/admins";
 import { signUp } from "../../support/collectors";
 import { haggle, report, threadWithReply } from "../../support/reportable";
 import type { Site } from "../../support/site";
+import { openSocket } from "../../support/socket";
 import { addUnposted, sell } from "./collection";
 
 const LONGEST_MODEL = "300 SLR Uhlenhaut Coupé Mille Miglia Anniversary Edition 722";
@@ -32,7 +33,10 @@ export async function furnishedAccount(site: Site) {
   await bob.call(routes.createComment, { params: car, body: { text: "Stunning" } });
   await ann.call(routes.blockUser, { params: eve });
   const { thread } = await threadWithReply(bob);
-  await report(ann, "message", await haggle(site, ann, bob));
+  const offer = await haggle(site, ann, bob);
+  await report(ann, "message", offer);
+  const socket = await openSocket(site.url, bob.accessToken);
+  await socket.say(offer.conversationId, "w".repeat(80)).finally(socket.close);
   await ann.call(routes.requestManufacturer, { body: { name: "Atelier Miniatures" } });
   await recomputeRankings(site.ctx);
   return { ann, bob, eve, album, car, bobsCar, thread };

@@ -25,8 +25,8 @@ export function BlockDialog({ user, onClose, onBlocked }: BlockDialogProps): Rea
   return (
     <Dialog
       destructive
-      title={`Block ${user.handle}?`}
-      message="You won't see each other's cars or posts, or be able to follow or message each other."
+      title="Block this collector?"
+      message={`You and ${user.handle} won't see each other's cars or posts, or be able to follow or message each other.`}
       confirmLabel="Block"
       onConfirm={block}
       onCancel={onClose}

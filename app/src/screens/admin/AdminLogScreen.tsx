@@ -34,10 +34,15 @@ function describe({ action, userHandle, targetType, name }: AdminLogEntry): Desc
 function renderEntry(entry: AdminLogEntry): ReactElement {
   const [icon, sentence] = describe(entry);
   const actor =
-    entry.action === "promote" ? "Site operator" : (entry.adminHandle ?? "Deleted user");
+    entry.action === "promote" ? "the site's operator" : (entry.adminHandle ?? "a deleted user");
   return (
     <Card flush>
-      <Row icon={icon} title={sentence} detail={`${actor} · ${formatAge(entry.createdAt)}`} />
+      <Row
+        icon={icon}
+        title={sentence}
+        titleLines={0}
+        detail={`${formatAge(entry.createdAt)}, by ${actor}`}
+      />
     </Card>
   );
 }
@@ -47,6 +52,8 @@ export function AdminLogScreen(): ReactElement {
   return (
     <Screen title="Admin log">
       <QueryList
+        // No entry is a control, so a keyboard could else not scroll them.
+        tabIndex={0}
         query={log}
         renderItem={renderEntry}
         empty={

@@ -12,6 +12,7 @@ import { countryName } from "../../utils/format";
 export function ManufacturerRow({ id, name, country, active }: Manufacturer): ReactElement {
   const call = useAdminCall();
   const toast = useToast();
+  const verb = active ? "Deactivate" : "Reactivate";
 
   async function toggle(): Promise<void> {
     await call(routes.setManufacturerActive, { params: { id }, body: { active: !active } });
@@ -26,14 +27,15 @@ export function ManufacturerRow({ id, name, country, active }: Manufacturer): Re
     <Card flush style={styles.card}>
       <Row
         title={name}
+        titleLines={0}
         detail={active ? countryName(country) : "Deactivated"}
         trailing={
           <Button
             key={id}
-            variant="text"
-            label={active ? "Deactivate" : "Reactivate"}
+            variant="link"
+            label={verb}
+            spokenLabel={`${verb} ${name}`}
             onPress={toggle}
-            style={styles.button}
           />
         }
       />
@@ -43,5 +45,4 @@ export function ManufacturerRow({ id, name, country, active }: Manufacturer): Re
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.sm },
-  button: { paddingHorizontal: 0 },
 });

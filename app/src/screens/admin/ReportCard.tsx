@@ -60,7 +60,10 @@ export function ReportCard({ group, onRemove, onDismiss }: ReportCardProps): Rea
           <Text variant="strong" color="heading" numberOfLines={1}>
             {author.handle}
           </Text>
-          <Text variant="small" color="secondary">{`${kind} · ${formatAge(group.createdAt)}`}</Text>
+          <Text
+            variant="caption"
+            color="secondary"
+          >{`${kind} · ${formatAge(group.createdAt)}`}</Text>
         </View>
       </Touchable>
       {parentTitle !== null && (
@@ -70,7 +73,7 @@ export function ReportCard({ group, onRemove, onDismiss }: ReportCardProps): Rea
       )}
       <Remarks label="Earlier in the conversation" lines={group.earlierMessages} />
       {group.copies.map((copy, index) => (
-        <ReportedCopy key={index} {...copy} isEdit={index > 0} />
+        <ReportedCopy key={`${group.id} ${index}`} {...copy} isEdit={index > 0} />
       ))}
       {group.targetDeleted && <Notice message="This has been deleted since it was reported." />}
       <Remarks
@@ -81,6 +84,8 @@ export function ReportCard({ group, onRemove, onDismiss }: ReportCardProps): Rea
         }))}
       />
       <Verdict
+        // The list recycles its cards, and a button must not stay busy for the next report.
+        key={group.id}
         decline={{ label: "Dismiss", onPress: onDismiss }}
         act={{ label: targetType === "user" ? "Suspend" : "Remove", onPress: onRemove }}
       />

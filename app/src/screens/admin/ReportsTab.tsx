@@ -4,6 +4,7 @@ import { useAdminCall, useReportQueue } from "../../api/admin";
 import { Dialog } from "../../components/Dialog";
 import { EmptyState } from "../../components/EmptyState";
 import { QueryList } from "../../components/QueryList";
+import { useToast } from "../../components/Toast";
 import { TARGET_NOUNS } from "../../constants/reportTargets";
 import { ReportCard } from "./ReportCard";
 
@@ -13,8 +14,8 @@ function removalQuestion({
 }: ReportGroup): Record<"title" | "message" | "confirmLabel", string> {
   return targetType === "user"
     ? {
-        title: `Suspend ${author.handle}?`,
-        message: "They're locked out and hidden from others until you lift it under Users.",
+        title: "Suspend this collector?",
+        message: `${author.handle} will be locked out and hidden. You can lift this under Suspended.`,
         confirmLabel: "Suspend",
       }
     : {
@@ -27,9 +28,15 @@ function removalQuestion({
 export function ReportsTab(): ReactElement {
   const reports = useReportQueue();
   const call = useAdminCall();
+  const toast = useToast();
   const [removingId, setRemovingId] = useState<string>();
   const removing = reports.data?.find(({ id }) => id === removingId);
   const close = (): void => setRemovingId(undefined);
+
+  async function dismiss({ id, targetType }: ReportGroup): Promise<void> {
+    await call(routes.dismissReport, { params: { id } });
+    toast.show(`Dismissed. The ${TARGET_NOUNS[targetType]} stays.`);
+  }
   return (
     <>
       <QueryList
@@ -38,7 +45,7 @@ export function ReportsTab(): ReactElement {
           <ReportCard
             group={group}
             onRemove={() => setRemovingId(group.id)}
-            onDismiss={() => call(routes.dismissReport, { params: { id: group.id } })}
+            onDismiss={() => dismiss(group)}
           />
         )}
         empty={

@@ -60,7 +60,7 @@ export function RequestsTab(): ReactElement {
         <Dialog
           destructive
           title={`Reject ${request.name}?`}
-          message="Cars that wait for it stay under Other."
+          message="Cars that are waiting for it keep “Other” as their manufacturer."
           confirmLabel="Reject"
           onConfirm={() => reject(request)}
           onCancel={close}

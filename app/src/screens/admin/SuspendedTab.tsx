@@ -25,14 +25,22 @@ export function SuspendedTab(): ReactElement {
         <CollectorRow
           user={user}
           detail={`Since ${formatDate(user.suspendedAt)}`}
-          action={<Button variant="text" label="Lift" onPress={() => lift(user)} />}
+          action={
+            <Button
+              key={user.id}
+              variant="link"
+              label="Lift"
+              spokenLabel={`Lift the suspension of ${user.handle}`}
+              onPress={() => lift(user)}
+            />
+          }
         />
       )}
       empty={
         <EmptyState
           icon="people-outline"
           title="No one is suspended"
-          hint="Collectors suspended over a report are listed here, where you can lift it."
+          hint="A collector who is suspended over a report shows up here, and can be let back in."
         />
       }
     />

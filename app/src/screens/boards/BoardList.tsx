@@ -6,6 +6,7 @@ import { useRefetchOnFocus } from "../../api/useRefetchOnFocus";
 import { cardLook } from "../../components/Card";
 import { EmptyState } from "../../components/EmptyState";
 import { Icon, type IconName } from "../../components/Icon";
+import { IconDisc } from "../../components/IconDisc";
 import { QueryList } from "../../components/QueryList";
 import { RowsSkeleton } from "../../components/Skeleton";
 import { Text } from "../../components/Text";
@@ -25,9 +26,7 @@ function BoardCard({ board }: { board: Board }): ReactElement {
   return (
     <Touchable onPress={() => navigation.navigate("Board", { id: board.id })} style={cardLook}>
       <View style={styles.line}>
-        <View style={styles.disc}>
-          <Icon name={ICONS[board.name] ?? "chatbubbles-outline"} size={24} color="accent" />
-        </View>
+        <IconDisc icon={ICONS[board.name] ?? "chatbubbles-outline"} size={48} />
         <View style={styles.fill}>
           <Text variant="strong" color="heading">
             {board.name}
@@ -79,13 +78,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   latest: { borderTopWidth: 1, borderTopColor: colors.hairline },
-  disc: {
-    width: 50,
-    height: 50,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: 25,
-    backgroundColor: colors.accentTint,
-  },
   fill: { flex: 1 },
 });

@@ -92,4 +92,4 @@ export function NewThreadScreen({ route, navigation }: ScreenProps<"NewThread">)
   );
 }
 
-const styles = StyleSheet.create({ message: { height: 160 } });
+const styles = StyleSheet.create({ message: { height: 140 } });

@@ -1,8 +1,8 @@
 import type { Photo } from "@shelfpark/contract";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { CarPhoto } from "../../components/CarPhoto";
 import { PhotoViewer } from "../../components/PhotoViewer";
+import { PublicPhoto } from "../../components/social/PublicPhoto";
 import { Touchable } from "../../components/Touchable";
 import { radii, spacing } from "../../constants/theme";
 
@@ -27,11 +27,7 @@ export function PostPhotos({ photos }: { photos: Photo[] }): ReactElement | null
             onPress={() => setOpened(photos.indexOf(photo))}
             style={styles.tile}
           >
-            <CarPhoto
-              photoKey={photo.key}
-              size={line.length === 1 ? "medium" : "thumb"}
-              style={styles.photo}
-            />
+            <PublicPhoto photoKey={photo.key} wide={line.length === 1} style={styles.photo} />
           </Touchable>
         ))}
       </View>

@@ -5,15 +5,13 @@ import {
   type NewReply,
   type Thread,
 } from "@shelfpark/contract";
-import { useState, type ReactElement } from "react";
-import { ActivityIndicator } from "react-native";
+import type { ReactElement } from "react";
 import { ExplainedError } from "../../api/errors";
 import { Composer } from "../../components/Composer";
 import { Notice } from "../../components/Notice";
+import { AttachedPhotos } from "../../components/social/AttachedPhotos";
 import { usePhotoChooser } from "../../components/usePhotoChooser";
-import { colors } from "../../constants/theme";
 import { useCollection } from "../../services/collection/hooks";
-import { DraftPhotos } from "./DraftPhotos";
 import { usePostDraft } from "./usePostDraft";
 
 interface ReplyComposerProps {
@@ -24,23 +22,19 @@ interface ReplyComposerProps {
 export function ReplyComposer({ thread, onSend }: ReplyComposerProps): ReactElement {
   const { keepPhoto } = useCollection();
   const draft = usePostDraft(`replyDraft/${thread.id}`);
-  const [isPreparingPhoto, setPreparingPhoto] = useState(false);
-  // This picks the first photos. From then on the strip shows, which adds its own.
+  const { body, photoKeys } = draft.post;
+  const room = MAX_BOARD_PHOTOS - photoKeys.length;
   const chooser = usePhotoChooser({
-    limit: MAX_BOARD_PHOTOS,
+    limit: room,
     async onPicked(uris) {
-      const keys = await Promise.all(uris.map((uri) => keepPhoto(uri)));
-      await draft.changePhotos(() => keys);
+      const added = await Promise.all(uris.map((uri) => keepPhoto(uri)));
+      await draft.changePhotos((keys) => [...keys, ...added]);
     },
   });
-  const hasPhotos = draft.post.photoKeys.length > 0;
 
   async function send(): Promise<void> {
-    if (chooser.busy || (hasPhotos && isPreparingPhoto)) {
-      throw new ExplainedError("A photo is still being added.");
-    }
-    if (!draft.post.body.trim())
-      throw new ExplainedError("Add a few words to go with your photos.");
+    if (chooser.busy) throw new ExplainedError("Send it again once your photos show.");
+    if (!body.trim()) throw new ExplainedError("Add a few words to go with your photos.");
     await draft.send(({ title, ...reply }) => onSend(reply));
   }
 
@@ -49,15 +43,18 @@ export function ReplyComposer({ thread, onSend }: ReplyComposerProps): ReactElem
   }
   return (
     <>
-      {chooser.busy && <ActivityIndicator aria-label="Adding photos" color={colors.accent} />}
-      {hasPhotos && <DraftPhotos draft={draft} onBusyChange={setPreparingPhoto} />}
+      <AttachedPhotos
+        photoKeys={photoKeys}
+        isAdding={chooser.busy}
+        onRemove={(key) => draft.changePhotos((keys) => keys.filter((other) => other !== key))}
+      />
       <Composer
         label="Write a reply"
         schema={newReplySchema.shape.body}
-        value={draft.post.body}
-        onChangeText={(body) => draft.write({ body })}
-        hasAttachment={hasPhotos}
-        onAddPhoto={hasPhotos || chooser.busy ? undefined : chooser.open}
+        value={body}
+        onChangeText={(typed) => draft.write({ body: typed })}
+        hasAttachment={photoKeys.length > 0}
+        onAddPhoto={room > 0 && !chooser.busy ? chooser.open : undefined}
         onSend={send}
       />
       {chooser.sheets}

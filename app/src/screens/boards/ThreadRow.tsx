@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Avatar } from "../../components/Avatar";
 import { cardLook } from "../../components/Card";
-import { CarPhoto } from "../../components/CarPhoto";
 import { Icon } from "../../components/Icon";
 import { DELETED_USER, MissingWords } from "../../components/social/MissingWords";
+import { PublicPhoto } from "../../components/social/PublicPhoto";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { radii, spacing } from "../../constants/theme";
@@ -34,7 +34,7 @@ export function ThreadRow({ thread, onPress }: { thread: Thread; onPress(): void
             </Text>
           </View>
         )}
-        {cover ? <CarPhoto photoKey={cover} size="thumb" style={styles.cover} /> : null}
+        {cover ? <PublicPhoto photoKey={cover} style={styles.cover} /> : null}
       </View>
       <View style={styles.line}>
         <Icon name="chatbubble-outline" size={14} color="secondary" />

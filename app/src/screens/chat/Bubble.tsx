@@ -2,8 +2,8 @@ import type { CarCard } from "@shelfpark/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useOpenCar } from "../../api/cars";
-import { CarPhoto } from "../../components/CarPhoto";
 import { Icon, type IconName } from "../../components/Icon";
+import { PublicPhoto } from "../../components/social/PublicPhoto";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { colors, radii, spacing, TOUCH_TARGET } from "../../constants/theme";
@@ -22,9 +22,9 @@ function QuotedCar({ car }: { car: CarCard }): ReactElement {
   const openCar = useOpenCar();
   return (
     <Touchable aria-label={`About ${car.title}`} onPress={() => openCar(car)} style={styles.car}>
-      <CarPhoto
+      <PublicPhoto
         photoKey={car.photoKey ?? undefined}
-        size="thumb"
+
         iconSize={20}
         style={styles.carPhoto}
       />
@@ -56,27 +56,29 @@ export function Bubble({ line }: { line: Line }): ReactElement {
     >
       {line.car && <QuotedCar car={line.car} />}
       {hasPhoto && <BubblePhoto image={line.image} photoKey={line.photoKey} />}
-      {line.text ? (
-        <Text selectable color={delivery ? "onAccent" : "heading"}>
-          {line.text}
-        </Text>
-      ) : null}
-      <View style={styles.foot}>
-        <Text variant="caption" color={delivery ? "onAccent" : "secondary"}>
-          {delivery ? `${time} · ${delivery.label}` : time}
-        </Text>
-        {delivery && <Icon name={delivery.icon} size={14} color="onAccent" />}
+      <View style={styles.words}>
+        {line.text ? (
+          <Text selectable color={delivery ? "onAccent" : "heading"} style={styles.text}>
+            {line.text}
+          </Text>
+        ) : null}
+        <View style={styles.foot}>
+          <Text variant="caption" color={delivery ? "onAccent" : "secondary"}>
+            {delivery ? `${time} · ${delivery.label}` : time}
+          </Text>
+          {delivery && <Icon name={delivery.icon} size={14} color="onAccent" />}
+        </View>
       </View>
     </View>
   );
 }
 
+const inset = { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs };
+
 const styles = StyleSheet.create({
   bubble: {
     maxWidth: "80%",
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    gap: 2,
+    padding: spacing.xs,
     borderWidth: 1,
     borderColor: colors.skeleton,
     borderRadius: radii.dialog,
@@ -89,14 +91,22 @@ const styles = StyleSheet.create({
   theirs: { borderBottomLeftRadius: radii.tag, backgroundColor: colors.card },
   withPhoto: { width: 250 },
   absent: { borderStyle: "dashed", borderColor: colors.border },
-  absence: { fontStyle: "italic" },
-  foot: { flexDirection: "row", alignItems: "center", justifyContent: "flex-end", gap: spacing.xs },
+  absence: { ...inset, fontStyle: "italic" },
+  // The time shares a short text's line, and goes under a longer one.
+  words: {
+    ...inset,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-end",
+    columnGap: spacing.sm,
+  },
+  text: { maxWidth: "100%" },
+  foot: { marginLeft: "auto", flexDirection: "row", alignItems: "center", gap: spacing.xs },
   car: {
-    marginVertical: spacing.xs,
     flexDirection: "row",
     alignItems: "center",
     overflow: "hidden",
-    borderRadius: radii.control,
+    borderRadius: radii.card,
     backgroundColor: colors.field,
   },
   carPhoto: { width: TOUCH_TARGET, height: TOUCH_TARGET },

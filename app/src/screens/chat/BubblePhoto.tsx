@@ -49,11 +49,10 @@ export function BubblePhoto({ image, photoKey }: Pick<Line, "image" | "photoKey"
 const styles = StyleSheet.create({
   frame: {
     width: "100%",
-    marginVertical: spacing.xs,
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden",
-    borderRadius: radii.control,
+    borderRadius: radii.card,
     backgroundColor: colors.hairline,
   },
 });

@@ -1,14 +1,10 @@
 import { messageTextSchema } from "@shelfpark/contract";
 import type { ReactElement } from "react";
-import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
 import type { ChatTarget } from "../../api/chat";
-import { CarPhoto } from "../../components/CarPhoto";
 import { Composer } from "../../components/Composer";
-import { Icon } from "../../components/Icon";
 import { Notice } from "../../components/Notice";
-import { Touchable } from "../../components/Touchable";
+import { AttachedPhotos } from "../../components/social/AttachedPhotos";
 import { usePhotoChooser } from "../../components/usePhotoChooser";
-import { colors, radii, spacing } from "../../constants/theme";
 import { useMessageDraft } from "./useMessageDraft";
 
 const PHOTOS_AT_ONCE = 6;
@@ -23,40 +19,21 @@ interface ChatComposerProps {
 export function ChatComposer({ target, carId, readOnly }: ChatComposerProps): ReactElement {
   const draft = useMessageDraft(target, carId);
   const chooser = usePhotoChooser({ limit: PHOTOS_AT_ONCE, onPicked: draft.addPhotos });
-  const hasPhotos = draft.photoKeys.length > 0;
   if (readOnly) return <Notice icon="lock-closed-outline" message={READ_ONLY} />;
 
   return (
     <>
-      {(hasPhotos || chooser.busy) && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.photos}
-        >
-          {draft.photoKeys.map((key, index) => (
-            <Touchable
-              key={key}
-              aria-label={`Remove photo ${index + 1}`}
-              onPress={() => draft.removePhoto(key)}
-            >
-              <CarPhoto photoKey={key} size="thumb" style={styles.photo} />
-              <View style={styles.cross}>
-                <Icon name="close" size={16} color="onAccent" />
-              </View>
-            </Touchable>
-          ))}
-          {chooser.busy && (
-            <ActivityIndicator aria-label="Adding" color={colors.accent} style={styles.photo} />
-          )}
-        </ScrollView>
-      )}
+      <AttachedPhotos
+        photoKeys={draft.photoKeys}
+        isAdding={chooser.busy}
+        onRemove={draft.removePhoto}
+      />
       <Composer
         label="Message"
         value={draft.text}
         onChangeText={draft.setText}
         schema={messageTextSchema}
-        hasAttachment={hasPhotos}
+        hasAttachment={draft.photoKeys.length > 0}
         onAddPhoto={chooser.open}
         onSend={draft.send}
       />
@@ -64,19 +41,3 @@ export function ChatComposer({ target, carId, readOnly }: ChatComposerProps): Re
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  photos: { gap: spacing.sm },
-  photo: { width: 72, height: 72, borderRadius: radii.control },
-  cross: {
-    position: "absolute",
-    top: spacing.xs,
-    right: spacing.xs,
-    width: 22,
-    height: 22,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radii.pill,
-    backgroundColor: colors.scrim,
-  },
-});

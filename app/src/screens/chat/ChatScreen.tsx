@@ -74,9 +74,13 @@ export function ChatScreen({ route, navigation }: ScreenProps<"Chat">): ReactEle
           />
         ))
       }
-      subheader={!isOnline && <Notice slim icon="cloud-offline-outline" message={OFFLINE} />}
+      subheader={
+        <>
+          {!isOnline && <Notice slim icon="cloud-offline-outline" message={OFFLINE} />}
+          {carId ? <OpenedCar id={carId} /> : lastCar && <PinnedCar car={lastCar} />}
+        </>
+      }
     >
-      {carId ? <OpenedCar id={carId} /> : lastCar && <PinnedCar car={lastCar} />}
       {body()}
     </Screen>
   );

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Avatar } from "../../components/Avatar";
 import { Badge, withUnread } from "../../components/Badge";
 import { cardLook } from "../../components/Card";
+import { UnreadStripe } from "../../components/social/UnreadStripe";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { spacing, type ColorName } from "../../constants/theme";
@@ -42,6 +43,7 @@ export function ConversationRow({ conversation, onPress }: ConversationRowProps)
 
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.row}>
+      {unreadCount > 0 && <UnreadStripe />}
       <Avatar user={other} size={50} />
       <View style={styles.words}>
         <View style={styles.line}>
@@ -71,6 +73,7 @@ export function ConversationRow({ conversation, onPress }: ConversationRowProps)
 const styles = StyleSheet.create({
   row: {
     ...cardLook,
+    overflow: "hidden",
     padding: spacing.md,
     flexDirection: "row",
     alignItems: "center",

@@ -3,41 +3,42 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useCar, useOpenCar } from "../../api/cars";
 import { isNotFound } from "../../api/errors";
-import { cardLook } from "../../components/Card";
-import { CarPhoto } from "../../components/CarPhoto";
 import { Icon } from "../../components/Icon";
+import { PublicPhoto } from "../../components/social/PublicPhoto";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
-import { radii, spacing } from "../../constants/theme";
+import { colors, column, radii, spacing } from "../../constants/theme";
 import { formatMoney } from "../../utils/format";
 
 /** The car under discussion. */
 export function PinnedCar({ car }: { car: CarCard }): ReactElement {
   const openCar = useOpenCar();
   return (
-    <Touchable onPress={() => openCar(car)} style={styles.card}>
-      <CarPhoto
-        photoKey={car.photoKey ?? undefined}
-        size="thumb"
-        iconSize={24}
-        style={styles.photo}
-      />
-      <View style={styles.words}>
-        <Text variant="smallStrong" color="heading" numberOfLines={1}>
-          {car.title}
-        </Text>
-        {car.askingPrice === null ? (
-          <Text variant="small" color="secondary">
-            Not for sale
+    <View style={styles.band}>
+      <Touchable onPress={() => openCar(car)} style={styles.card}>
+        <PublicPhoto
+          photoKey={car.photoKey ?? undefined}
+
+          iconSize={24}
+          style={styles.photo}
+        />
+        <View style={styles.words}>
+          <Text variant="smallStrong" color="heading" numberOfLines={1}>
+            {car.title}
           </Text>
-        ) : (
-          <Text variant="strong" color="accent">
-            {formatMoney(car.askingPrice, car.currency)}
-          </Text>
-        )}
-      </View>
-      <Icon name="chevron-forward" size={18} color="secondary" />
-    </Touchable>
+          {car.askingPrice === null ? (
+            <Text variant="small" color="secondary">
+              Not for sale
+            </Text>
+          ) : (
+            <Text variant="strong" color="accent">
+              {formatMoney(car.askingPrice, car.currency)}
+            </Text>
+          )}
+        </View>
+        <Icon name="chevron-forward" size={18} color="secondary" />
+      </Touchable>
+    </View>
   );
 }
 
@@ -56,12 +57,19 @@ export function OpenedCar({ id }: { id: string }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  band: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.skeleton,
+  },
   card: {
-    ...cardLook,
-    zIndex: 1,
-    marginTop: spacing.md,
-    marginHorizontal: spacing.lg,
-    padding: spacing.sm,
+    ...column,
+    padding: spacing.xs,
+    paddingRight: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.field,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,

@@ -24,7 +24,7 @@ export function useMessageReport(): MessageReport {
   const prompt = (
     <>
       <Notice icon="flag-outline" message="Tap the flag beside the message you want to report." />
-      <Button variant="outlined" label="Cancel" onPress={end} />
+      <Button variant="neutral" label="Cancel" onPress={end} />
       {messageId && <ReportSheet targetType="message" targetId={messageId} onClose={end} />}
     </>
   );

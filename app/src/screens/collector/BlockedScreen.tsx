@@ -1,6 +1,5 @@
 import type { UserSummary } from "@shelfpark/contract";
 import { useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { useBlocked, useSetBlocked } from "../../api/blocks";
 import { Button } from "../../components/Button";
 import { Dialog } from "../../components/Dialog";
@@ -23,10 +22,10 @@ export function BlockedScreen(): ReactElement {
             user={user}
             action={
               <Button
-                variant="text"
+                variant="link"
                 label="Unblock"
+                spokenLabel={`Unblock ${user.handle}`}
                 onPress={() => setChosen(user)}
-                style={styles.unblock}
               />
             }
           />
@@ -41,8 +40,8 @@ export function BlockedScreen(): ReactElement {
       />
       {chosen && (
         <Dialog
-          title={`Unblock ${chosen.handle}?`}
-          message="They'll be able to see your cars, follow you and message you again."
+          title="Unblock this collector?"
+          message={`${chosen.handle} will be able to see your cars, follow you and message you again.`}
           confirmLabel="Unblock"
           onConfirm={() => setBlocked(chosen.id, false).then(close)}
           onCancel={close}
@@ -51,5 +50,3 @@ export function BlockedScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ unblock: { paddingHorizontal: 0 } });

@@ -39,7 +39,7 @@ export function CollectorScreen({ route, navigation }: ScreenProps<"Collector">)
       <EmptyState
         icon="car-sport-outline"
         title="No cars on show yet"
-        hint={isOneself ? "The cars you post will show up here." : "Follow to see their first one."}
+        hint={`The cars ${isOneself ? "you" : "they"} post will show up here.`}
       />
     ),
   };

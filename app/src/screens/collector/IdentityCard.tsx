@@ -15,6 +15,9 @@ import { useAccount } from "../../services/account";
 import { countryName, formatDate } from "../../utils/format";
 
 const AVATAR_SIZE = 88;
+/** Past this many characters, a handle in large type can outgrow a small phone. */
+const LONG_HANDLE = 16;
+const DETAILS_WIDTH = 420;
 
 function ContactButtons({ user }: { user: CollectorProfile }): ReactElement {
   const navigation = useAppNavigation();
@@ -41,16 +44,27 @@ function ContactButtons({ user }: { user: CollectorProfile }): ReactElement {
 
 export function IdentityCard({ user }: { user: CollectorProfile }): ReactElement {
   const { userId } = useAccount();
-  const facts = [countryName(user.country), `Joined ${formatDate(user.createdAt)}`];
+  const country = countryName(user.country);
   return (
     <Card style={styles.card}>
       <View style={styles.identity}>
-        <Avatar user={user} size={AVATAR_SIZE} />
-        <Text role="heading" variant="figure" color="heading" centered style={styles.handle}>
+        <Avatar solid user={user} size={AVATAR_SIZE} />
+        <Text
+          role="heading"
+          variant={user.handle.length > LONG_HANDLE ? "title" : "figure"}
+          color="heading"
+          centered
+          style={styles.handle}
+        >
           {user.handle}
         </Text>
-        <Text variant="small" color="secondary" centered>
-          {facts.filter(Boolean).join(" · ")}
+        {country ? (
+          <Text variant="small" centered>
+            {country}
+          </Text>
+        ) : null}
+        <Text variant="caption" color="secondary" centered>
+          Joined {formatDate(user.createdAt)}
         </Text>
       </View>
       <View style={styles.details}>
@@ -72,10 +86,10 @@ export function IdentitySkeleton(): ReactElement {
     <Skeleton>
       <Card style={[styles.card, styles.bones]}>
         <Bone width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={AVATAR_SIZE / 2} />
-        <Bone width="45%" height={22} />
-        <Bone width="60%" height={14} />
-        <Bone width="85%" height={44} />
-        <Bone width="100%" height={48} borderRadius={radii.control} />
+        <Bone width={140} height={22} />
+        <Bone width={180} height={14} />
+        <Bone width={240} height={44} />
+        <Bone width="100%" maxWidth={DETAILS_WIDTH} height={48} borderRadius={radii.control} />
       </Card>
     </Skeleton>
   );
@@ -86,7 +100,7 @@ const styles = StyleSheet.create({
   bones: { alignItems: "center", marginBottom: spacing.lg },
   identity: { alignItems: "center", gap: spacing.xs },
   handle: { alignSelf: "stretch", marginTop: spacing.xs },
-  details: { width: "100%", maxWidth: 420, alignSelf: "center", gap: spacing.md },
+  details: { width: "100%", maxWidth: DETAILS_WIDTH, alignSelf: "center", gap: spacing.md },
   buttons: { flexDirection: "row", gap: spacing.md },
   button: { flex: 1, paddingHorizontal: spacing.xs },
 });

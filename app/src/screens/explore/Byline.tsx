@@ -1,6 +1,7 @@
 import type { Car } from "@shelfpark/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useOpenCar } from "../../api/cars";
 import { Avatar } from "../../components/Avatar";
 import { Icon } from "../../components/Icon";
 import { LikeButton } from "../../components/social/LikeButton";
@@ -13,6 +14,7 @@ import { countryName, formatAge, formatCount, plural } from "../../utils/format"
 /** Who posted a car, where and when, and what others made of it. */
 export function Byline({ car }: { car: Car }): ReactElement {
   const navigation = useAppNavigation();
+  const openCar = useOpenCar();
   const { owner, commentCount } = car;
   return (
     <View style={styles.byline}>
@@ -31,17 +33,16 @@ export function Byline({ car }: { car: Car }): ReactElement {
         </View>
       </Touchable>
       {commentCount > 0 && (
-        <View
-          accessible
-          role="img"
+        <Touchable
           aria-label={plural(commentCount, "comment")}
+          onPress={() => openCar(car)}
           style={styles.comments}
         >
           <Icon name="chatbubble-outline" size={21} color="secondary" />
           <Text variant="smallStrong" color="secondary">
             {formatCount(commentCount)}
           </Text>
-        </View>
+        </Touchable>
       )}
       <LikeButton car={car} />
     </View>
@@ -51,8 +52,14 @@ export function Byline({ car }: { car: Car }): ReactElement {
 const line = { flexDirection: "row", alignItems: "center", gap: spacing.sm } as const;
 
 const styles = StyleSheet.create({
-  byline: { ...line, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  byline: { ...line, gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   owner: { ...line, flex: 1, minHeight: TOUCH_TARGET },
   words: { flex: 1 },
-  comments: { ...line, gap: spacing.xs },
+  comments: {
+    ...line,
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    justifyContent: "center",
+    gap: spacing.xs,
+  },
 });

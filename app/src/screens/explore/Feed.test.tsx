@@ -4,12 +4,12 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { CAR_DEFAULTS, routes, type Route } from "@shelfpark/contract";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { fireEvent, render, screen } from "@testing-library/react-native";
-import { CarPhoto } from "../../components/CarPhoto";
+import { PublicPhoto } from "../../components/social/PublicPhoto";
 import { ServicesContext } from "../../services/appServices";
 import { Feed } from "./Feed";
 import { useSearchControls } from "./useSearchControls";
 
-jest.mock("../../components/CarPhoto", () => ({ CarPhoto: jest.fn() }));
+jest.mock("../../components/social/PublicPhoto", () => ({ PublicPhoto: jest.fn() }));
 jest.mock("../../components/Icon", () => ({ Icon: () => null }));
 jest.mock("../../components/Toast", () => ({ useToast: () => ({}) }));
 jest.mock("../../api/me", () => ({ useMe: () => ({}) }));
@@ -54,7 +54,7 @@ test("a like redraws its own card and no other", async () => {
     </ServicesContext>,
   );
   expect(await screen.findAllByLabelText(/^Like/)).toHaveLength(3);
-  const drawn = jest.mocked(CarPhoto).mockClear();
+  const drawn = jest.mocked(PublicPhoto).mockClear();
 
   fireEvent.press(screen.getByLabelText("Like, 10 likes"));
   await screen.findByLabelText("Unlike, 11 likes");

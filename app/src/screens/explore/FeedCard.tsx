@@ -5,10 +5,10 @@ import { useOpenCar } from "../../api/cars";
 import { useCatalog } from "../../api/catalog";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { CarPhoto } from "../../components/CarPhoto";
 import { makerLine } from "../../components/cars/makerLine";
 import { ribbonsOf } from "../../components/cars/ribbonsOf";
 import { Ribbons } from "../../components/Ribbons";
+import { PublicPhoto } from "../../components/social/PublicPhoto";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { spacing } from "../../constants/theme";
@@ -46,7 +46,7 @@ export const FeedCard = memo(function FeedCard({
   return (
     <Card flush role="article" style={styles.grows}>
       <Touchable onPress={() => openCar(car)} style={styles.grows}>
-        <CarPhoto photoKey={car.photoKeys[0]} size="medium" style={styles.photo} />
+        <PublicPhoto photoKey={car.photoKeys[0]} wide style={styles.photo} />
         <View style={styles.words}>
           <View style={styles.heading}>
             <Text variant="strong" color="heading" numberOfLines={2} style={styles.title}>

@@ -5,7 +5,7 @@ import { useMe } from "../../api/me";
 import { Avatar } from "../../components/Avatar";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
-import { colors, spacing, TOUCH_TARGET, wideColumn } from "../../constants/theme";
+import { centered, colors, spacing, TOUCH_TARGET, wideColumn } from "../../constants/theme";
 import { useAppNavigation } from "../../navigation/types";
 
 export function Masthead(): ReactElement {
@@ -23,7 +23,7 @@ export function Masthead(): ReactElement {
           onPress={() => navigation.navigate("Tabs", { screen: "Profile" })}
           style={styles.avatar}
         >
-          <Avatar user={me} size={38} />
+          <Avatar solid user={me} size={38} />
         </Touchable>
       </View>
     </View>
@@ -39,10 +39,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
   },
-  avatar: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: "center",
-    justifyContent: "center",
-  },
+  avatar: { ...centered, width: TOUCH_TARGET, height: TOUCH_TARGET },
 });

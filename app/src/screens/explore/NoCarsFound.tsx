@@ -6,7 +6,7 @@ import { useAppNavigation } from "../../navigation/types";
 import type { SearchControls } from "./useSearchControls";
 
 export function NoCarsFound({ controls }: { controls: SearchControls }): ReactElement {
-  const { search, filters, clear } = controls;
+  const { search, filters, clear, toggle } = controls;
   const navigation = useAppNavigation();
   const isFiltered = hasFilters(filters);
   if (isFiltered || search.q) {
@@ -27,10 +27,12 @@ export function NoCarsFound({ controls }: { controls: SearchControls }): ReactEl
   if (search.wishlist) {
     return (
       <EmptyState
-        icon="star-outline"
+        icon="bookmark-outline"
         title="Nothing on your wishlist is for sale"
-        hint="Give each wishlist car its manufacturer, and its item number or its scale, make and model. Matches show up here."
-      />
+        hint="Matching cars show up here. A wish matches best with its manufacturer and item number."
+      >
+        <Button label="Show all for sale" onPress={() => toggle("wishlist")} />
+      </EmptyState>
     );
   }
   if (search.following) {
@@ -39,7 +41,9 @@ export function NoCarsFound({ controls }: { controls: SearchControls }): ReactEl
         icon="people-outline"
         title="No cars from collectors you follow"
         hint="Tap a collector's name under any car, then Follow."
-      />
+      >
+        <Button label="Show all cars" onPress={() => toggle("following")} />
+      </EmptyState>
     );
   }
   if (search.forSale) {
@@ -48,7 +52,12 @@ export function NoCarsFound({ controls }: { controls: SearchControls }): ReactEl
         icon="pricetag-outline"
         title="Nothing for sale yet"
         hint="Got a spare? Open it in your collection and mark it for sale."
-      />
+      >
+        <Button
+          label="Open your collection"
+          onPress={() => navigation.popTo("Tabs", { screen: "Collection" })}
+        />
+      </EmptyState>
     );
   }
   return (

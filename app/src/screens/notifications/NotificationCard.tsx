@@ -4,9 +4,10 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { cardLook } from "../../components/Card";
 import { Icon } from "../../components/Icon";
+import { UnreadStripe } from "../../components/social/UnreadStripe";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
-import { colors, radii, spacing } from "../../constants/theme";
+import { centered, colors, radii, spacing } from "../../constants/theme";
 import { formatAge } from "../../utils/format";
 import { goneMessage, KINDS } from "./kinds";
 
@@ -23,18 +24,16 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
   const spoken = [!read && "Unread", `${actor.handle} ${deed}`, subject, text, age];
   return (
     <Touchable aria-label={spoken.filter(Boolean).join(", ")} onPress={onPress} style={styles.card}>
-      {!read && <View style={styles.stripe} />}
+      {!read && <UnreadStripe />}
       <View style={styles.disc}>
         <View style={[StyleSheet.absoluteFill, styles.tint, { backgroundColor: colors[color] }]} />
         <Icon name={icon} size={20} color={color} />
       </View>
       <View style={styles.words}>
-        <Text variant="small">
-          <Text variant="smallStrong" color="heading">
-            {actor.handle}
-          </Text>{" "}
-          {deed}
+        <Text variant="smallStrong" color="heading" numberOfLines={1}>
+          {actor.handle}
         </Text>
+        <Text variant="small">{deed}</Text>
         {subject ? (
           <Text variant="small" color="secondary" numberOfLines={thumbUrl ? 1 : 2}>
             {subject}
@@ -45,7 +44,7 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
             “{text}”
           </Text>
         ) : null}
-        <Text variant="caption" color="secondary">
+        <Text variant="caption" color="secondary" style={styles.age}>
           {age}
         </Text>
       </View>
@@ -64,23 +63,14 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
 const styles = StyleSheet.create({
   card: {
     ...cardLook,
-    minHeight: 70,
     padding: spacing.md,
     flexDirection: "row",
-    alignItems: "center",
     gap: spacing.md,
     overflow: "hidden",
   },
-  stripe: {
-    position: "absolute",
-    top: 0,
-    bottom: 0,
-    left: 0,
-    width: 4,
-    backgroundColor: colors.accent,
-  },
-  disc: { width: 40, height: 40, alignItems: "center", justifyContent: "center" },
+  disc: { ...centered, width: 40, height: 40 },
   tint: { borderRadius: radii.pill, opacity: 0.12 },
-  words: { flex: 1, gap: 2 },
+  words: { flex: 1 },
+  age: { marginTop: spacing.xs },
   photo: { width: 52, height: 52, borderRadius: radii.control, backgroundColor: colors.field },
 });

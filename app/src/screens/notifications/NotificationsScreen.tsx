@@ -1,25 +1,20 @@
 import type { Notification } from "@shelfpark/contract";
 import type { ReactElement } from "react";
-import {
-  useMarkNotificationsRead,
-  useNotifications,
-  useUnreadNotificationCount,
-} from "../../api/notifications";
+import { useMarkNotificationsRead, useNotifications } from "../../api/notifications";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
-import { IconButton } from "../../components/IconButton";
 import { QueryList } from "../../components/QueryList";
 import { Screen } from "../../components/Screen";
 import { useToast } from "../../components/Toast";
 import { useAppNavigation } from "../../navigation/types";
 import { goneMessage, openTarget } from "./kinds";
 import { NotificationCard } from "./NotificationCard";
+import { UnreadBar } from "./UnreadBar";
 
 export function NotificationsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const toast = useToast();
   const notifications = useNotifications();
-  const unread = useUnreadNotificationCount();
   const markRead = useMarkNotificationsRead();
 
   function open(notification: Notification): void {
@@ -29,21 +24,10 @@ export function NotificationsScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      title="Notifications"
-      actions={
-        unread > 0 && (
-          <IconButton
-            icon="checkmark-done"
-            color="accent"
-            label="Mark all as read"
-            onPress={() => markRead().then(() => toast.show("All marked as read"), toast.showError)}
-          />
-        )
-      }
-    >
+    <Screen title="Notifications">
       <QueryList
         query={notifications}
+        ListHeaderComponent={UnreadBar}
         renderItem={(item) => <NotificationCard notification={item} onPress={() => open(item)} />}
         empty={
           <EmptyState

@@ -51,6 +51,7 @@ export function RankingList({ query }: { query: RankingQuery }): ReactElement {
       {(shown) => (
         <FlashList
           data={shown.items}
+          tabIndex={shown.items.length > 0 ? undefined : 0}
           keyExtractor={({ place }) => String(place)}
           renderItem={({ item }) => <RankingRow entry={item} unit={unit} />}
           ListHeaderComponent={
@@ -72,6 +73,6 @@ export function RankingList({ query }: { query: RankingQuery }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg },
+  content: { padding: spacing.lg, paddingTop: spacing.sm },
   ownPlace: { marginBottom: spacing.md, gap: 2 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useOpenCar } from "../../api/cars";
 import { Avatar } from "../../components/Avatar";
 import { cardLook } from "../../components/Card";
-import { CarPhoto } from "../../components/CarPhoto";
+import { PublicPhoto } from "../../components/social/PublicPhoto";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { colors, radii, spacing } from "../../constants/theme";
@@ -34,7 +34,7 @@ export function RankingRow({ entry, unit }: { entry: RankingEntry; unit: string 
         </Text>
       </View>
       {car ? (
-        <CarPhoto photoKey={car.photoKeys[0]} size="thumb" iconSize={24} style={styles.photo} />
+        <PublicPhoto photoKey={car.photoKeys[0]} iconSize={24} style={styles.photo} />
       ) : (
         <Avatar user={user} size={44} />
       )}

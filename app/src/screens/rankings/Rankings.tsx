@@ -1,5 +1,7 @@
+import type { RankingType } from "@shelfpark/contract";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { Chip, ChipWrap } from "../../components/Chip";
 import { EmptyState } from "../../components/EmptyState";
 import { ManufacturerField } from "../../components/fields/ManufacturerField";
 import { spacing } from "../../constants/theme";
@@ -12,14 +14,29 @@ const SEGMENTS = {
   liked: "Most liked",
   manufacturer: "Largest collections",
 };
-const PERIODS = { liked_30_days: "Last 30 days", liked_all_time: "All time" };
+const PERIODS = [
+  { type: "liked_30_days", label: "Last 30 days" },
+  { type: "liked_all_time", label: "All time" },
+] as const;
 
 function MostLiked(): ReactElement {
-  const [type, setType] = useState<keyof typeof PERIODS>("liked_30_days");
+  const [period, setPeriod] = useState<RankingType>("liked_30_days");
   return (
     <>
-      <Segments label="Period" choices={PERIODS} value={type} onChange={setType} />
-      <RankingList key={type} query={{ type }} />
+      <View role="radiogroup" aria-label="Period" style={styles.narrowing}>
+        <ChipWrap>
+          {PERIODS.map(({ type, label }) => (
+            <Chip
+              key={type}
+              exclusive
+              label={label}
+              selected={type === period}
+              onPress={() => setPeriod(type)}
+            />
+          ))}
+        </ChipWrap>
+      </View>
+      <RankingList key={period} query={{ type: period }} />
     </>
   );
 }
@@ -28,7 +45,7 @@ function LargestCollections(): ReactElement {
   const [manufacturer, choose] = useRankedManufacturer();
   return (
     <>
-      <View style={styles.picker}>
+      <View style={styles.narrowing}>
         <ManufacturerField value={manufacturer} onChange={choose} />
       </View>
       {manufacturer ? (
@@ -59,6 +76,6 @@ export function Rankings(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  top: { paddingTop: spacing.sm },
-  picker: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  top: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  narrowing: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

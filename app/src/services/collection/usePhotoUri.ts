@@ -1,4 +1,4 @@
-import { photoUrl, type PhotoFile } from "@shelfpark/contract";
+import { photoAt, type Photo } from "@shelfpark/contract";
 import { useEffect, useState } from "react";
 import { useAccount, type Account } from "../account";
 import type { OpenFile } from "../storage/device";
@@ -7,13 +7,7 @@ import { isLocalKey, keptPhotoName } from "./keptPhotos";
 import { removedCarWith, signedPhoto } from "./removedPhotos";
 import { thumbnailName } from "./thumbnails";
 
-export type PhotoSize = "thumb" | "medium" | "full";
-
-const FILES: Record<PhotoSize, PhotoFile> = {
-  thumb: "thumb.webp",
-  medium: "medium.webp",
-  full: "full.jpg",
-};
+export type PhotoSize = "thumb" | "full";
 
 function openOnDevice(storage: Storage, key: string): Promise<OpenFile | undefined> {
   const opening = isLocalKey(key)
@@ -26,12 +20,16 @@ function mayBeOnDevice(key: string, size: PhotoSize): boolean {
   return size === "thumb" || isLocalKey(key);
 }
 
+function addressOf({ url, thumbUrl }: Photo, size: PhotoSize): string {
+  return size === "thumb" ? thumbUrl : url;
+}
+
 /** Nothing, for a photo that is to be loaded from its public address. */
 async function seek(account: Account, key: string, size: PhotoSize): Promise<OpenFile | undefined> {
   const file = mayBeOnDevice(key, size) && (await openOnDevice(account.storage, key));
   if (file) return file;
   const signed = await signedPhoto(account, key).catch(() => undefined);
-  return signed && { uri: size === "thumb" ? signed.thumbUrl : signed.url, close: () => undefined };
+  return signed && { uri: addressOf(signed, size), close: () => undefined };
 }
 
 /** Where to load each photo from: the device if it is there. Undefined until that is known. */
@@ -59,7 +57,9 @@ export function usePhotoUris(keys: readonly string[], size: PhotoSize): (string 
 
   return keys.map((key) => {
     if (isSought(key) && !found?.has(`${key} ${size}`)) return undefined;
-    return found?.get(`${key} ${size}`)?.uri ?? photoUrl(account.api.serverUrl, key, FILES[size]);
+    return (
+      found?.get(`${key} ${size}`)?.uri ?? addressOf(photoAt(account.api.serverUrl, key), size)
+    );
   });
 }
 

@@ -1,5 +1,5 @@
-import { routes, type Conversation } from "@shelfpark/contract";
-import { useQuery } from "@tanstack/react-query";
+import { routes, type Conversation, type Page } from "@shelfpark/contract";
+import { useQuery, type InfiniteData } from "@tanstack/react-query";
 import { useRef } from "react";
 import { useAccount, useApi } from "../services/account";
 import { wait } from "../utils/wait";
@@ -8,14 +8,21 @@ import { useSocketEvent } from "./socketEvents";
 
 const BURST_MS = 200;
 const queryKey = ["conversations"];
+const listKey = [...queryKey, "list"];
 
 export function useConversations(): PagedQuery<Conversation> {
   const api = useApi();
   return usePages(
-    [...queryKey, "list"],
+    listKey,
     (cursor, signal) => api.call(routes.listConversations, { query: { cursor }, signal }),
     { staleTime: 0 },
   );
+}
+
+/** What the list knows of a conversation, to show while that loads. */
+export function useListedConversation(id: string | undefined): Conversation | undefined {
+  const list = useAccount().queryClient.getQueryData<InfiniteData<Page<Conversation>>>(listKey);
+  return list?.pages.flatMap(({ items }) => items).find((listed) => listed.id === id);
 }
 
 export function useUnreadMessageCount(): number {

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, type ReactElement } from "react";
 import { useChat } from "../../api/chat";
+import { useListedConversation } from "../../api/conversations";
 import { ApiError } from "../../api/errors";
 import { useRefetchOnFocus } from "../../api/useRefetchOnFocus";
 import { ErrorState } from "../../components/ErrorState";
@@ -14,6 +15,7 @@ import { useIsOnline } from "../../services/connectivity";
 import { ChatComposer } from "./ChatComposer";
 import { ChatMenu } from "./ChatMenu";
 import { ChatSkeleton, EmptyChat } from "./ChatPlaceholders";
+import { ChatTitle } from "./ChatTitle";
 import { MessageList } from "./MessageList";
 import { OpenedCar, PinnedCar } from "./PinnedCar";
 import { useMessageReport } from "./useMessageReport";
@@ -26,6 +28,8 @@ export function ChatScreen({ route, navigation }: ScreenProps<"Chat">): ReactEle
   const { userId } = useAccount();
   const { query, older } = useChat(target);
   const { data: chat, error, refetch } = query;
+  const listed = useListedConversation(target.conversationId);
+  const conversation = chat ?? listed;
   const { unsent } = useOutbox();
   const isOnline = useIsOnline();
   const report = useMessageReport();
@@ -62,7 +66,8 @@ export function ChatScreen({ route, navigation }: ScreenProps<"Chat">): ReactEle
   return (
     <Screen
       red
-      title={chat?.title ?? "Chat"}
+      title="Chat"
+      middle={conversation && <ChatTitle conversation={conversation} />}
       actions={chat && <ChatMenu chat={chat} onReportMessage={report.start} />}
       footer={
         report.prompt ??

@@ -35,7 +35,7 @@ export function CatalogTab(): ReactElement {
 
   return (
     <>
-      <OfflineNotice />
+      <OfflineNotice detail="Changes to the catalog need a connection." />
       <FlashList
         data={found}
         keyExtractor={({ id }) => id}

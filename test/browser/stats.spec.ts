@@ -41,6 +41,7 @@ test("Stats starts with a hint, and then has every figure and range offline", as
   await button(page, /^Value in USD: \$105.00/).click();
 
   await expect(section("Total value")).toContainText("$105.00Today");
+  await expect(section("Total value")).toContainText(`Up $100.00 since ${shown(older)}.`);
   const tapFirstPoint = () =>
     section("Total value")
       .getByRole("img", { name: "Total value" })

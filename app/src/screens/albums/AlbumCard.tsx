@@ -7,7 +7,7 @@ import { Icon } from "../../components/Icon";
 import { IconDisc } from "../../components/IconDisc";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
-import { colors, spacing } from "../../constants/theme";
+import { centered, colors, spacing } from "../../constants/theme";
 import { plural } from "../../utils/format";
 import { COVER_PHOTOS, type AlbumSummary } from "./albumSummaries";
 
@@ -19,7 +19,9 @@ function Cover({ photoKeys }: { photoKeys: string[] }): ReactElement {
         photoKeys[place] ? (
           <CarPhoto key={place} photoKey={photoKeys[place]} size="thumb" style={styles.slot} />
         ) : (
-          <View key={place} style={styles.slot} />
+          <View key={place} style={[styles.slot, styles.free]}>
+            <Icon name="car-sport-outline" size={28} color="border" />
+          </View>
         ),
       )}
     </View>
@@ -56,7 +58,8 @@ export function AlbumCard({
 const styles = StyleSheet.create({
   card: { ...cardLook, overflow: "hidden" },
   cover: { flexDirection: "row", gap: 2 },
-  slot: { flex: 1, aspectRatio: 5 / 4, backgroundColor: colors.hairline },
+  slot: { flex: 1, aspectRatio: 5 / 4 },
+  free: { ...centered, backgroundColor: colors.field },
   line: { padding: spacing.md, flexDirection: "row", alignItems: "center", gap: spacing.md },
   words: { flex: 1 },
 });

@@ -13,16 +13,17 @@ import { radii, spacing } from "../../constants/theme";
 import type { ScreenProps } from "../../navigation/types";
 import { useAccount } from "../../services/account";
 import { collectionQuery, useShelfCar } from "../../services/collection/hooks";
+import { useCarouselHeight } from "./Carousel";
 import { OthersCar } from "./OthersCar";
 import { OwnersCar } from "./owner/OwnersCar";
 
 function CarSkeleton(): ReactElement {
   return (
     <Skeleton>
+      <Bone height={useCarouselHeight(true)} borderRadius={0} />
       <View style={styles.bones}>
-        <Bone height={220} borderRadius={radii.card} />
-        <Bone width="35%" height={28} />
         <Bone width="70%" height={20} />
+        <Bone width="35%" height={28} />
         <Bone height={88} borderRadius={radii.card} />
       </View>
     </Skeleton>

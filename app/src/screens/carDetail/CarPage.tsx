@@ -44,7 +44,7 @@ export function CarPage({
   const shareCar = useShareCar();
   const [isMenuOpen, setMenuOpen] = useState(false);
   const [isPastPhotos, setPastPhotos] = useState(false);
-  const photosHeight = useCarouselHeight(car.photoKeys);
+  const photosHeight = useCarouselHeight(car.photoKeys.length > 0);
 
   return (
     <Page

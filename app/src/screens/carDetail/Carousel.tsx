@@ -14,9 +14,9 @@ const NO_PHOTO_HEIGHT = 160;
 const BLUR = 32;
 
 /** On a phone, a camera's landscape photo fills it from edge to edge. */
-export function useCarouselHeight(photoKeys: readonly string[]): number {
+export function useCarouselHeight(hasPhotos: boolean): number {
   const { width } = useWindowDimensions();
-  return photoKeys.length > 0 ? Math.min(width / CAMERA_ASPECT, MAX_HEIGHT) : NO_PHOTO_HEIGHT;
+  return hasPhotos ? Math.min(width / CAMERA_ASPECT, MAX_HEIGHT) : NO_PHOTO_HEIGHT;
 }
 
 function renderFullScreen(photoKey: string): ReactElement {
@@ -50,7 +50,7 @@ function Slide({ photoKey, isNear }: { photoKey: string; isNear: boolean }): Rea
 export function Carousel({ photoKeys }: { photoKeys: readonly string[] }): ReactElement {
   const [swipedTo, setSwipedTo] = useState(0);
   const [viewedAt, setViewedAt] = useState<number>();
-  const frame = [styles.frame, { height: useCarouselHeight(photoKeys) }];
+  const frame = [styles.frame, { height: useCarouselHeight(photoKeys.length > 0) }];
   const index = Math.min(swipedTo, photoKeys.length - 1);
   if (photoKeys.length === 0) {
     return <CarPhoto photoKey={undefined} size="full" iconSize={72} style={frame} />;

@@ -68,9 +68,10 @@ export function StatsScreen({ navigation }: ScreenProps<"Stats">): ReactElement 
             </Card>
           )}
           {history.isError && !history.data && (
-            <Notice message="Earlier days didn't load, so the graphs show only today.">
-              <Button variant="outlined" label="Retry" onPress={history.refetch} />
-            </Notice>
+            <Notice
+              message="Earlier days didn't load, so the graphs show only today."
+              action={<Button variant="link" label="Retry" onPress={history.refetch} />}
+            />
           )}
           <Graphs history={history.data} totals={totals} range={range} />
           <NotConverted totals={totals} />

@@ -38,7 +38,7 @@ export function ListingSheet({ car, onClose }: { car: OwnCar; onClose(): void })
         {(field) => (
           <field.Text
             label="Asking price"
-            hint={`In ${car.currency}, for one piece. Buyers message you: no payment runs in the app.`}
+            hint={`In ${car.currency}, for one piece. Buyers message you, and pay you directly.`}
             inputMode="decimal"
           />
         )}

@@ -24,7 +24,7 @@ export interface ServerOptions {
   browserBuild?: string;
 }
 
-export interface RunningServer {
+interface RunningServer {
   ctx: Context;
   port: number;
   stop(): Promise<void>;

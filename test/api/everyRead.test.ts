@@ -1,12 +1,15 @@
 import { randomUUID } from "node:crypto";
 import { CAR_SORTS, routes } from "@shelfpark/contract";
+import { startSession } from "@shelfpark/server/services/accounts/sessions";
 import { recomputeRankings } from "@shelfpark/server/services/community/rankings";
+import { promoteToAdmin } from "@shelfpark/server/services/moderation/admins";
 import { alertWishersJob } from "@shelfpark/server/services/search/wishes";
 import { DefaultQueryExecutor } from "kysely";
 import { expect, test, vi } from "vitest";
 import { replyTo, startThread } from "../support/boards";
 import { signUp } from "../support/collectors";
 import { jobFinished } from "../support/jobs";
+import { report } from "../support/reportable";
 import { siteForTests } from "../support/siteForTests";
 import { openSocket } from "../support/socket";
 
@@ -151,17 +154,34 @@ test.each([
 });
 
 test("no route makes a query for each row", async () => {
+  await promoteToAdmin(site.db, ann.email);
+  await Promise.all([1, 2, 3].map(async () => {
+    const [rude, spammer] = await Promise.all([signUp(site), signUp(site)]);
+    await startSession(site.ctx, ann.id, null);
+    await startThread(cat);
+    await ann.call(routes.requestManufacturer, { body: { name: rude.handle } });
+    await report(cat, "car", await rude.addCar());
+    await ann.call(routes.blockUser, { params: rude });
+    await ann.call(routes.removeReported, { params: await report(cat, "user", spammer) });
+  }));
+  for (const model of "ABC") {
+    await ann.call(routes.createImport, { body: {}, file: `Make,Model\nFord,${model}\n` });
+  }
+
   const executed = vi.spyOn(DefaultQueryExecutor.prototype, "executeQuery");
+  const longest = new Map();
   for (const { route, ...request } of reads) {
     executed.mockClear();
-    await (await ann.send(route, request)).text();
+    const reply = await (await ann.send(route, request)).text();
     const statements = executed.mock.calls.map(([query]) => query.sql);
     if (route.access !== "public") expect(statements.length).toBeGreaterThan(0);
-    // The lists above hold four rows or more.
-    expect(
-      statements.filter((one) => statements.filter((other) => other === one).length > 3),
-      route.path,
-    ).toEqual([]);
+    const timesRun = (statement) => statements.filter((other) => other === statement).length;
+    expect(statements.filter((statement) => timesRun(statement) >= 3), route.path).toEqual([]);
+    if (route.response?.shape?.items) {
+      longest.set(route.path, Math.max(longest.get(route.path) ?? 0, JSON.parse(reply).items?.length ?? 0));
+    }
   }
   executed.mockRestore();
+  // A list that never held three rows would have passed whatever it does.
+  expect([...longest].filter(([, rows]) => rows < 3)).toEqual([]);
 });

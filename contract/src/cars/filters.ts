@@ -49,7 +49,7 @@ export const carFiltersSchema = z
 export type CarFilters = z.output<typeof carFiltersSchema>;
 
 /** A car meets a demand when its facet has any of the values. */
-export interface Demand {
+interface Demand {
   facet: Facet;
   anyOf: string[];
 }

@@ -2,7 +2,7 @@ import { countries } from "countries-list";
 import currencyCodes from "currency-codes";
 import { z } from "zod";
 
-export interface NamedCode {
+interface NamedCode {
   code: string;
   name: string;
 }

@@ -11,7 +11,7 @@ export const SOCKET_PATH = "/ws";
 /** A browser can set no header, so it offers this subprotocol with its access token as a second. */
 export const BEARER_PROTOCOL = "bearer";
 
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 
 export const messageTextSchema = textSchema("A message", 1, MAX_MESSAGE_LENGTH);
 

@@ -13,7 +13,7 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 // A day has no time zone, and a Date would give it one.
 types.setTypeParser(pg.types.builtins.DATE, String);
 
-export interface PoolLimits {
+interface PoolLimits {
   connections: number;
   /** How long a statement, or a pause inside a transaction, may last. 0 is for ever. */
   timeoutMs: number;

@@ -1,7 +1,7 @@
 const WINDOW_MS = 10_000;
 
 /** Counts one use by a user. Gives 0 if it may go ahead, or else the milliseconds to wait. */
-export type Allowance = (userId: string) => number;
+type Allowance = (userId: string) => number;
 
 export function createAllowance(usesPerWindow: number): Allowance {
   const uses = new Map<string, number>();

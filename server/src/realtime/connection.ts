@@ -9,7 +9,7 @@ const MAX_WAITING_FRAMES = 16;
 const MAX_UNSENT_BYTES = 1024 * 1024;
 
 const CLOSE_CODES = { shutting_down: 1001, catch_up: 1013, access_ended: 4401 } as const;
-export type CloseReason = keyof typeof CLOSE_CODES;
+type CloseReason = keyof typeof CLOSE_CODES;
 
 /** A frame that may still be loading, and may turn out to be nothing. */
 export type DueFrame = ServerFrame | Promise<ServerFrame | undefined>;

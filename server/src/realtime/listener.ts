@@ -15,7 +15,7 @@ interface ListenerOptions {
   onLost(): void;
 }
 
-export interface Listener {
+interface Listener {
   isListening(): boolean;
   /** First hands on the events that have been committed. */
   stop(): Promise<void>;

@@ -18,7 +18,7 @@ const MAX_SOCKETS_PER_USER = 100;
 const FRAMES_PER_WINDOW = 2000;
 const HANDSHAKES_PER_WINDOW = 500;
 
-export interface Realtime {
+interface Realtime {
   stop(): Promise<void>;
 }
 

@@ -12,7 +12,7 @@ export interface SessionRef {
   sessionId: string;
 }
 
-export type SessionHolder = Pick<UserRow, "role" | "handle" | "suspendedAt"> & {
+type SessionHolder = Pick<UserRow, "role" | "handle" | "suspendedAt"> & {
   sessionId: string;
   hasEnded: boolean;
 };

@@ -37,7 +37,7 @@ function keysetOf({ sort, order }: CarOrdering, isOwner: boolean): Keyset {
   };
 }
 
-export type SortedCarRow = ViewedCarRow & { position: unknown[] };
+type SortedCarRow = ViewedCarRow & { position: unknown[] };
 
 export async function selectSortedCars(
   db: Database,

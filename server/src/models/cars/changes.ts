@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import type { Database } from "../../db/database";
 
-export interface ChangeRow {
+interface ChangeRow {
   revision: number;
   id: string;
   deleted: boolean;

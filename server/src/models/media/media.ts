@@ -4,7 +4,7 @@ import type { Database, Transaction } from "../../db/database";
 import { ago, isAmong } from "../../db/expressions";
 import type { Tables } from "../../db/tables";
 
-export type MediaRow = Selectable<Tables["media"]>;
+type MediaRow = Selectable<Tables["media"]>;
 
 /** The car, user, message, thread or reply that shows some photos. */
 export interface MediaHolder {

@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import type { Database } from "../../db/database";
 import type { UserRow } from "../accounts/users";
 
-export type SuspendedUserRow = UserRow & { suspendedAt: Date };
+type SuspendedUserRow = UserRow & { suspendedAt: Date };
 
 export function selectSuspendedUsers(
   db: Database,

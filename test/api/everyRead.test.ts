@@ -155,15 +155,17 @@ test.each([
 
 test("no route makes a query for each row", async () => {
   await promoteToAdmin(site.db, ann.email);
-  await Promise.all([1, 2, 3].map(async () => {
-    const [rude, spammer] = await Promise.all([signUp(site), signUp(site)]);
-    await startSession(site.ctx, ann.id, null);
-    await startThread(cat);
-    await ann.call(routes.requestManufacturer, { body: { name: rude.handle } });
-    await report(cat, "car", await rude.addCar());
-    await ann.call(routes.blockUser, { params: rude });
-    await ann.call(routes.removeReported, { params: await report(cat, "user", spammer) });
-  }));
+  await Promise.all(
+    [1, 2, 3].map(async () => {
+      const [rude, spammer] = await Promise.all([signUp(site), signUp(site)]);
+      await startSession(site.ctx, ann.id, null);
+      await startThread(cat);
+      await ann.call(routes.requestManufacturer, { body: { name: rude.handle } });
+      await report(cat, "car", await rude.addCar());
+      await ann.call(routes.blockUser, { params: rude });
+      await ann.call(routes.removeReported, { params: await report(cat, "user", spammer) });
+    }),
+  );
   for (const model of "ABC") {
     await ann.call(routes.createImport, { body: {}, file: `Make,Model\nFord,${model}\n` });
   }
@@ -176,9 +178,15 @@ test("no route makes a query for each row", async () => {
     const statements = executed.mock.calls.map(([query]) => query.sql);
     if (route.access !== "public") expect(statements.length).toBeGreaterThan(0);
     const timesRun = (statement) => statements.filter((other) => other === statement).length;
-    expect(statements.filter((statement) => timesRun(statement) >= 3), route.path).toEqual([]);
+    expect(
+      statements.filter((statement) => timesRun(statement) >= 3),
+      route.path,
+    ).toEqual([]);
     if (route.response?.shape?.items) {
-      longest.set(route.path, Math.max(longest.get(route.path) ?? 0, JSON.parse(reply).items?.length ?? 0));
+      longest.set(
+        route.path,
+        Math.max(longest.get(route.path) ?? 0, JSON.parse(reply).items?.length ?? 0),
+      );
     }
   }
   executed.mockRestore();

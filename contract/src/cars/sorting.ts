@@ -21,7 +21,7 @@ export interface CarOrdering {
   order: SortOrder;
 }
 
-interface SortCatalog {
+export interface SortCatalog {
   manufacturersById: ReadonlyMap<string, { name: string }>;
   scalesById: ReadonlyMap<string, { ratio: number }>;
 }

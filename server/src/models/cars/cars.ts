@@ -30,7 +30,7 @@ export async function wasDeleted(db: Database, ownerId: string, id: string): Pro
   return tombstone !== undefined;
 }
 
-/** A car's `postSeq` and `offerSeq`. It keeps a place that it has in the row named `kept`. */
+/** The `postSeq` and `offerSeq` of the row `given`: those of the row named `kept`, or else new ones. */
 function placesInFeeds(kept: string): RawBuilder<unknown> {
   return sql`
     coalesce(${sql.id(kept, "postSeq")},

@@ -57,16 +57,16 @@ export async function findComputedAt(db: Database): Promise<Date | undefined> {
   return (await run.executeTakeFirst())?.computedAt;
 }
 
-export async function addToScore(
+/** `changes` says how much to add to the user's score in each list. */
+export async function addToScores(
   tx: Transaction,
   userId: string,
-  list: string,
-  change: number,
+  changes: { list: string; change: number }[],
 ): Promise<void> {
-  await tx
-    .updateTable("rankings")
-    .set("score", (score) => score("score", "+", change))
-    .where((where) => where.and({ userId, list }))
-    .where("run", ">=", currentRun)
-    .execute();
+  if (changes.length === 0) return;
+  await sql`
+    update rankings set score = score + change
+    from json_to_recordset(${JSON.stringify(changes)}) as given (list text, change integer)
+    where "userId" = ${userId} and run >= ${currentRun} and rankings.list = given.list
+  `.execute(tx);
 }

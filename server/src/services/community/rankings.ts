@@ -9,7 +9,7 @@ import type { Context } from "../../context";
 import type { CarRecord } from "../../db/tables/collections";
 import { deleteOlderRuns, fillRun, finishRun, startRun } from "../../models/community/rankingRuns";
 import {
-  addToScore,
+  addToScores,
   findComputedAt,
   selectRankedCars,
   selectRankedUsers,
@@ -42,7 +42,8 @@ export async function updateCollectionScores(
     add(before, -1);
     add(after, 1);
   }
-  for (const [list, change] of net) if (change !== 0) await addToScore(tx, owner.id, list, change);
+  const changed = [...net].flatMap(([list, change]) => (change === 0 ? [] : { list, change }));
+  await addToScores(tx, owner.id, changed);
 }
 
 type PlacedEntry = RankingEntry & Placing;

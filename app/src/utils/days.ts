@@ -1,4 +1,5 @@
-import { formatISO, subDays } from "date-fns";
+import { formatISO } from "date-fns/formatISO";
+import { subDays } from "date-fns/subDays";
 
 /** A day of the device's own calendar, such as "2026-03-31". */
 export function dayOf(moment: Date): string {

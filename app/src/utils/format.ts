@@ -1,5 +1,7 @@
 import { COUNTRIES, type Money } from "@shelfpark/contract";
-import { differenceInMinutes, formatDistanceToNowStrict, parseISO } from "date-fns";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { formatDistanceToNowStrict } from "date-fns/formatDistanceToNowStrict";
+import { parseISO } from "date-fns/parseISO";
 
 const WEEK_MINUTES = 7 * 24 * 60;
 

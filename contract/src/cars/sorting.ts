@@ -21,7 +21,7 @@ export interface CarOrdering {
   order: SortOrder;
 }
 
-export interface SortCatalog {
+interface SortCatalog {
   manufacturersById: ReadonlyMap<string, { name: string }>;
   scalesById: ReadonlyMap<string, { ratio: number }>;
 }

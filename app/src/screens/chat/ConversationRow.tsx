@@ -1,5 +1,5 @@
 import type { Conversation } from "@shelfpark/contract";
-import { isToday } from "date-fns";
+import { isToday } from "date-fns/isToday";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Avatar } from "../../components/Avatar";

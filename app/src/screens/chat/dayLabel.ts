@@ -1,4 +1,5 @@
-import { isToday, isYesterday } from "date-fns";
+import { isToday } from "date-fns/isToday";
+import { isYesterday } from "date-fns/isYesterday";
 import { formatDate } from "../../utils/format";
 
 export function dayLabel(iso: string): string {

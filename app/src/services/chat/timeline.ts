@@ -1,5 +1,5 @@
 import type { CarCard, Message } from "@shelfpark/contract";
-import { isSameDay } from "date-fns";
+import { isSameDay } from "date-fns/isSameDay";
 import type { UnsentMessage } from "./outbox";
 
 export type Delivery = "sending" | "failed" | "sent" | "read";

@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { parseISO } from "date-fns";
+import { parseISO } from "date-fns/parseISO";
 import { useState, type CSSProperties, type ReactElement } from "react";
 import { Keyboard, Platform, StyleSheet } from "react-native";
 import { fieldBox, FieldFrame, type FieldProps } from "../../components/fields/FieldFrame";

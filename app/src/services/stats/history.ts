@@ -1,5 +1,8 @@
 import type { Stats, StatsRange } from "@shelfpark/contract";
-import { lightFormat, parseISO, sub, type Duration } from "date-fns";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
+import { sub } from "date-fns/sub";
+import type { Duration } from "date-fns";
 
 export type Snapshot = Stats["history"][number];
 

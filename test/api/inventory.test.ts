@@ -48,11 +48,13 @@ test("names are printed as typed, in any script, and never as commands", async (
   await storeCars(
     site,
     ann,
-    [...models, "Two\nlines 🚗"].map((model) => ({ model })),
+    [...models, "Two\nlines 🚗 \u{13000}", "Ambassador हिंद"].map((model) => ({ model })),
   );
   const pdf = await exported(ann, "pdf");
   const [page] = await pagesOf(pdf);
-  for (const model of [...models, "Two lines \ufffd"]) expect(page).toContain(model);
+  for (const model of [...models, "Two lines 🚗 \ufffd"]) expect(page).toContain(model);
+  // Shaped, this vowel sign stands before its consonant.
+  expect(page).toMatch(/\u093f.{0,3}ह/);
   expect(pdf.includes("JavaScript")).toBe(false);
 });
 

@@ -8,6 +8,10 @@ const { resolve } = createRequire(import.meta.url);
 const UNSHAPED =
   /^[\p{sc=Latn}\p{sc=Grek}\p{sc=Cyrl}\p{sc=Hani}\p{sc=Hira}\p{sc=Kana}\p{sc=Hang}\p{sc=Zyyy}]*$/u;
 
+export function needsShaping(text: string): boolean {
+  return !UNSHAPED.test(text);
+}
+
 interface Glyph {
   id: number;
   advanceWidth: number;
@@ -32,21 +36,18 @@ function glyphFinder(font: Font): Typeface["glyphOf"] {
   };
 }
 
-function sideBySide(glyphs: Glyph[]): GlyphRun {
-  const positions = glyphs.map(({ advanceWidth }) => ({
-    xAdvance: advanceWidth,
-    yAdvance: 0,
-    xOffset: 0,
-    yOffset: 0,
-  }));
-  return {
-    glyphs,
-    positions,
-    // pdfkit scales the positions before it asks.
-    get advanceWidth() {
-      return positions.reduce((sum, { xAdvance }) => sum + xAdvance, 0);
-    },
-  } as GlyphRun;
+/** As much of fontkit's GlyphRun as pdfkit needs. */
+class UnshapedRun {
+  readonly positions: { xAdvance: number; advanceWidth: number }[];
+
+  constructor(readonly glyphs: Glyph[]) {
+    this.positions = glyphs.map(({ advanceWidth }) => ({ xAdvance: advanceWidth, advanceWidth }));
+  }
+
+  /** pdfkit scales the positions before it asks. */
+  get advanceWidth(): number {
+    return this.positions.reduce((sum, { xAdvance }) => sum + xAdvance, 0);
+  }
 }
 
 /**
@@ -56,15 +57,16 @@ function sideBySide(glyphs: Glyph[]): GlyphRun {
 async function openFont(file: string): Promise<Typeface> {
   const font = create(await readFile(resolve(file))) as Font;
   const glyphOf = glyphFinder(font);
-  const layout = (text: string): GlyphRun =>
-    UNSHAPED.test(text) ? sideBySide([...text].map(glyphOf) as Glyph[]) : font.layout(text);
+  const layout = (text: string): GlyphRun | UnshapedRun =>
+    needsShaping(text) ? font.layout(text) : new UnshapedRun([...text].map(glyphOf) as Glyph[]);
   const { unitsPerEm } = font;
   return { font: Object.create(font, { layout: { value: layout } }) as Font, unitsPerEm, glyphOf };
 }
 
-const [regular, bold, everyScript] = await Promise.all([
+const [regular, bold, emoji, everyScript] = await Promise.all([
   openFont("@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf"),
   openFont("@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf"),
+  openFont("@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf"),
   // Whatever its name says, this file holds all of Unicode's basic plane.
   openFont("@fontsource/unifont/files/unifont-latin-400-normal.woff"),
 ]);
@@ -78,7 +80,7 @@ export interface Letter {
 
 /** In the first font that has it, or else as the replacement mark. */
 export function toLetter(character: string, isBold: boolean): Letter {
-  for (const { font, unitsPerEm, glyphOf } of [isBold ? bold : regular, everyScript]) {
+  for (const { font, unitsPerEm, glyphOf } of [isBold ? bold : regular, emoji, everyScript]) {
     const glyph = glyphOf(character);
     if (glyph) return { text: character, font, width: glyph.advanceWidth / unitsPerEm };
   }

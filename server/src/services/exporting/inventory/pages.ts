@@ -12,7 +12,7 @@ import {
 import { printLine, type Column } from "./printLine";
 
 /** A table's columns by their titles. */
-export type Headings = Record<string, Column>;
+type Headings = Record<string, Column>;
 
 export interface Pages {
   pdf: PDFKit.PDFDocument;
@@ -52,7 +52,10 @@ export function startPages(pdf: PDFKit.PDFDocument, footer: string, pageCount: n
   const flow = createFlow(addPage);
 
   function addPage(): void {
+    const finished = pdf.page?.dictionary;
     pdf.addPage({ size: "A4" });
+    // Now written out. pdfkit keeps it to the end, for a list of pages that needs only its number.
+    if (finished) finished.data = {} as typeof finished.data;
     printLine(pdf, footer, PAGE, FOOTER_BASELINE, TEXT.note);
     printLine(pdf, `Page ${flow.page} of ${pageCount}`, PAGE_RIGHT, FOOTER_BASELINE, TEXT.note);
     if (table) printHeadings(pdf, table, TOP - HEIGHTS.headings);

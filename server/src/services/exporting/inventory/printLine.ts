@@ -1,4 +1,4 @@
-import { toLetter, type Letter } from "./fonts";
+import { needsShaping, toLetter, type Letter } from "./fonts";
 
 export interface TextStyle {
   size: number;
@@ -14,7 +14,8 @@ export interface Column {
 }
 
 const SMALLEST_WORDS = 6.5;
-const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
+/** With skin tones and key caps, as the parts of an emoji are printed one by one. */
+const INVISIBLE = /\p{Default_Ignorable_Code_Point}|\p{Emoji_Modifier}|\u20e3/gu;
 
 function widthOf(letters: Letter[]): number {
   return letters.reduce((sum, { width }) => sum + width, 0);
@@ -58,7 +59,9 @@ export function printLine(
   for (const run of toRuns(letters)) {
     // pdfkit takes an opened font, though its types don't say so yet.
     pdf.font(run.font as unknown as Buffer, fitted);
-    pdf.text(run.text, x, baseline, { lineBreak: false, baseline: "alphabetic" });
+    // Given features, pdfkit lays out a run at once. Shaping needs each word's own script.
+    const features = needsShaping(run.text) ? undefined : [];
+    pdf.text(run.text, x, baseline, { lineBreak: false, baseline: "alphabetic", features });
     x += run.width * fitted;
   }
 }

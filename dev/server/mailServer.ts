@@ -8,7 +8,7 @@ export interface ReceivedMail extends Email {
   recipients: string[];
 }
 
-export interface MailServer {
+interface MailServer {
   url: string;
   stop(): Promise<void>;
 }

@@ -81,4 +81,4 @@ export async function openSocket(serverUrl: string, accessToken: string) {
   };
 }
 
-export type TestSocket = Awaited<ReturnType<typeof openSocket>>;
+type TestSocket = Awaited<ReturnType<typeof openSocket>>;

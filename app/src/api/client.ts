@@ -12,7 +12,7 @@ export interface ApiClient {
   withToken<Result>(attempt: (accessToken: string) => Promise<Result>): Promise<Result>;
 }
 
-export interface ClientOptions {
+interface ClientOptions {
   serverUrl: string;
   tokens: Tokens;
   /** This account's stored tokens, which another browser tab may have renewed. */

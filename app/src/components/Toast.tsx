@@ -17,7 +17,7 @@ import { Text } from "./Text";
 
 const SHOWN_MS = 5000;
 
-export interface Toast {
+interface Toast {
   show(message: string): void;
   showError(error: unknown): void;
 }

@@ -55,7 +55,7 @@ export const pressedLook = { opacity: 0.6 } as const;
 export const TOUCH_TARGET = 44;
 
 /** On a tablet or desktop, content is centred in a column. Grids take the wide one. */
-export const COLUMN_WIDTH = 640;
+const COLUMN_WIDTH = 640;
 export const WIDE_COLUMN_WIDTH = 1100;
 export const column = { width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" } as const;
 export const wideColumn = { ...column, maxWidth: WIDE_COLUMN_WIDTH } as const;

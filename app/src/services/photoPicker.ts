@@ -11,7 +11,7 @@ export class CameraDeniedError extends ExplainedError {
   }
 }
 
-export interface PickedPhotos {
+interface PickedPhotos {
   /** JPEGs of at most 1600 px. They are temporary: a restart may lose them. */
   uris: string[];
   unreadableCount: number;

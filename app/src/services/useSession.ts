@@ -7,7 +7,7 @@ import { forgetLink } from "./platform/address";
 import { persisted } from "./storage/persistedQueries";
 import { loadSession, saveSession, type Session } from "./storedSession";
 
-export type SessionState =
+type SessionState =
   | { status: "loading" }
   | { status: "guest"; departure?: Departure }
   | { status: "signedIn"; account: Account };

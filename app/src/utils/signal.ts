@@ -1,4 +1,4 @@
-export interface Signal<Value> {
+interface Signal<Value> {
   emit(value: Value): void;
   /** Gives the function that stops listening. */
   subscribe(listener: (value: Value) => void): () => void;

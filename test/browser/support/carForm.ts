@@ -4,7 +4,7 @@ import type { Collector } from "../../support/collectors";
 import { smallPhoto } from "../../support/photos";
 import { button, expect, field, openTab } from "./fixtures";
 
-export interface CarEntry {
+interface CarEntry {
   /** By default, one small photo. */
   photos?: Buffer[];
   /** Null leaves a picker as it is. */

@@ -4,7 +4,7 @@ import type { AddressInfo } from "node:net";
 import { onTestFinished } from "vitest";
 
 /** What becomes of a request: `cut` never reaches the server, and `dropReply` does. */
-export type Fate =
+type Fate =
   | "pass"
   | "cut"
   | "dropReply"

@@ -14,7 +14,7 @@ const TELLING_FIELDS = [
 export type Described = Pick<CarFields, "make" | "model"> &
   Record<(typeof TELLING_FIELDS)[number], string | number | null>;
 
-export type DuplicateIndex = ReadonlyMap<string, OwnCar[]>;
+type DuplicateIndex = ReadonlyMap<string, OwnCar[]>;
 
 function plain(value: string | number | null): string {
   return nameKey(String(value ?? ""));

@@ -9,7 +9,7 @@ import {
 
 const SHOWN = 6;
 
-export interface KnownMake {
+interface KnownMake {
   name: string;
   words: string[];
 }

@@ -15,7 +15,7 @@ export interface View {
   refusals: Refusal[];
 }
 
-export interface Sources {
+interface Sources {
   serverUrl: string;
   copy: Copy;
   lines: ReadonlyMap<string, Line>;

@@ -6,7 +6,7 @@ import type { Duration } from "date-fns";
 
 export type Snapshot = Stats["history"][number];
 
-export interface Timeline {
+interface Timeline {
   /** The day at which the time axis begins. It ends with the last snapshot, which is today's. */
   from: string;
   snapshots: Snapshot[];

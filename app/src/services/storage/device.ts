@@ -36,7 +36,7 @@ export interface Device {
   newId(): string;
 }
 
-export class DeviceFullError extends ExplainedError {
+class DeviceFullError extends ExplainedError {
   constructor(cause: unknown) {
     super("There's no room to save on this device. Free some space, then try again.", { cause });
   }

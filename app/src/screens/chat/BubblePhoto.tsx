@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { Icon } from "../../components/Icon";
 import { PhotoViewer } from "../../components/PhotoViewer";
 import { Touchable } from "../../components/Touchable";
-import { colors, radii, spacing } from "../../constants/theme";
+import { colors, radii } from "../../constants/theme";
 import type { Line } from "../../services/chat/timeline";
 import { usePhotoUri } from "../../services/collection/usePhotoUri";
 

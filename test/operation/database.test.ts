@@ -44,3 +44,20 @@ test("lookups share a query only until it is sent, and a failed one is forgotten
   expect(await double(db, 5)).toBe(10);
   expect(sent).toEqual([[1, 2], [3, 4], [0], [5]]);
 });
+
+test("a moment is read exactly, whatever the database's time zone", async () => {
+  const { db } = connect(databaseUrlFor("postgres"), { connections: 1, timeoutMs: 0 });
+  const moments = [
+    "1970-01-01T00:00:00.000Z",
+    "2026-03-04T23:59:59.500Z",
+    "2026-12-01T00:00:00.020Z",
+    "9999-12-31T23:59:59.007Z",
+  ];
+  for (const zone of ["UTC", "Asia/Kathmandu", "America/St_Johns", "Pacific/Kiritimati"]) {
+    await sql`set time zone ${sql.lit(zone)}`.execute(db);
+    const { rows } = await sql<{
+      at: Date;
+    }>`select unnest(${moments}::timestamptz[]) as at`.execute(db);
+    expect(rows.map(({ at }) => at.toISOString())).toEqual(moments);
+  }
+});

@@ -1,5 +1,5 @@
 import { isToPhotograph } from "@shelfpark/contract";
-import { memo, type ReactElement } from "react";
+import { memo, useDeferredValue, useMemo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { useValueHistory } from "../../api/stats";
 import { Button } from "../../components/Button";
@@ -8,6 +8,7 @@ import { Text } from "../../components/Text";
 import { spacing } from "../../constants/theme";
 import { useAppNavigation } from "../../navigation/types";
 import { useShelf } from "../../services/collection/hooks";
+import { useTotals } from "../../services/stats/useTotals";
 import { ShelfChips, type ShelfChoice } from "./ShelfChips";
 import { TO_PHOTOGRAPH } from "./shelves";
 import { StatTiles } from "./StatTiles";
@@ -17,20 +18,27 @@ interface OverviewProps extends ShelfChoice {
   isFiltered: boolean;
 }
 
-/** The totals and shelves above the grid. They read every car, so a sort must not redraw them. */
+/** The totals and shelves above the grid. */
 export const Overview = memo(function Overview({
   isFiltered,
   ...choice
 }: OverviewProps): ReactElement {
   const navigation = useAppNavigation();
-  const { cars } = useShelf();
+  const latest = useShelf();
+  // A car that was just saved shows first, and the whole collection is read after that.
+  const { cars, isComplete } = useDeferredValue(latest);
+  const hasUnposted = useMemo(() => cars.some(isToPhotograph), [cars]);
+  const hasSales = useMemo(() => cars.some(({ sales }) => sales.length > 0), [cars]);
+  const { totals } = useTotals(cars);
   // Fetched here, so that Stats has its graphs even if it is first opened offline.
   useValueHistory();
   return (
     <>
-      {cars.length > 0 && !isFiltered && <StatTiles />}
-      <ShelfChips {...choice} />
-      {choice.shelf === TO_PHOTOGRAPH && cars.some(isToPhotograph) && (
+      {latest.cars.length > 0 && !isFiltered && (
+        <StatTiles totals={totals} isComplete={isComplete} hasUnposted={hasUnposted} />
+      )}
+      <ShelfChips {...choice} hasUnposted={hasUnposted} hasSales={hasSales} />
+      {choice.shelf === TO_PHOTOGRAPH && hasUnposted && (
         <Card style={styles.prompt}>
           <Text variant="small" color="secondary">
             Only you can see these cars. A photo posts a car and adds it to your totals.

@@ -1,4 +1,3 @@
-import { isToPhotograph } from "@shelfpark/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { cardLook } from "../../components/Card";
@@ -7,8 +6,7 @@ import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { spacing, typography } from "../../constants/theme";
 import { useAppNavigation } from "../../navigation/types";
-import { useShelf } from "../../services/collection/hooks";
-import { useTotals } from "../../services/stats/useTotals";
+import type { Totals } from "../../services/stats/totals";
 import { formatCount, formatMoney } from "../../utils/format";
 
 /** The characters that fit half of a small phone at full size. */
@@ -39,14 +37,20 @@ function Tile({ figure, label }: { figure: string | false; label: string }): Rea
   );
 }
 
-export function StatTiles(): ReactElement {
-  const { cars, isComplete } = useShelf();
-  const { carCount, totalValue, currency, notConverted } = useTotals(cars).totals;
+interface StatTilesProps {
+  totals: Totals;
+  /** Until then the totals are of a part of the collection. */
+  isComplete: boolean;
+  hasUnposted: boolean;
+}
+
+export function StatTiles({ totals, isComplete, hasUnposted }: StatTilesProps): ReactElement {
+  const { carCount, totalValue, currency, notConverted } = totals;
   return (
     <View style={styles.tiles}>
       <Tile
         figure={isComplete && formatCount(carCount)}
-        label={`${carCount === 1 ? "Car" : "Cars"} ${cars.some(isToPhotograph) ? "posted" : "owned"}`}
+        label={`${carCount === 1 ? "Car" : "Cars"} ${hasUnposted ? "posted" : "owned"}`}
       />
       <Tile
         figure={isComplete && formatMoney(totalValue, currency)}

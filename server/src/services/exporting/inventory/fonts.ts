@@ -36,12 +36,20 @@ function glyphFinder(font: Font): Typeface["glyphOf"] {
   };
 }
 
+class Position {
+  readonly advanceWidth: number;
+
+  constructor(readonly xAdvance: number) {
+    this.advanceWidth = xAdvance;
+  }
+}
+
 /** As much of fontkit's GlyphRun as pdfkit needs. */
 class UnshapedRun {
-  readonly positions: { xAdvance: number; advanceWidth: number }[];
+  readonly positions: Position[];
 
   constructor(readonly glyphs: Glyph[]) {
-    this.positions = glyphs.map(({ advanceWidth }) => ({ xAdvance: advanceWidth, advanceWidth }));
+    this.positions = glyphs.map(({ advanceWidth }) => new Position(advanceWidth));
   }
 
   /** pdfkit scales the positions before it asks. */
@@ -79,10 +87,19 @@ export interface Letter {
 }
 
 /** In the first font that has it, or else as the replacement mark. */
-export function toLetter(character: string, isBold: boolean): Letter {
+function findLetter(character: string, isBold: boolean): Letter {
   for (const { font, unitsPerEm, glyphOf } of [isBold ? bold : regular, emoji, everyScript]) {
     const glyph = glyphOf(character);
     if (glyph) return { text: character, font, width: glyph.advanceWidth / unitsPerEm };
   }
-  return toLetter("\ufffd", isBold);
+  return findLetter("\ufffd", isBold);
+}
+
+const letters = { bold: new Map<string, Letter>(), regular: new Map<string, Letter>() };
+
+export function toLetter(character: string, isBold: boolean): Letter {
+  const known = isBold ? letters.bold : letters.regular;
+  const letter = known.get(character) ?? findLetter(character, isBold);
+  known.set(letter.text, letter);
+  return letter;
 }

@@ -1,6 +1,6 @@
 import type { ImportOptions, ImportResult } from "@shelfpark/contract";
 import { useState, type ReactElement } from "react";
-import { useCreateImport, type ImportSource } from "../../api/imports";
+import { useCreateImport, useImportPreview, type ImportSource } from "../../api/imports";
 import { useCollection } from "../../services/collection/hooks";
 import { ImportProgress, type Progress } from "./ImportProgress";
 import { ImportSummary } from "./ImportSummary";
@@ -17,6 +17,8 @@ interface ImportFlowProps {
 export function ImportFlow({ source, onImported, onLeave }: ImportFlowProps): ReactElement {
   const [options, setOptions] = useState<ImportOptions>({});
   const [progress, setProgress] = useState<Progress>();
+  // Held here, so that a failed import needn't send the file again for its preview.
+  const preview = useImportPreview(source, options);
   const creating = useCreateImport();
   const { sync } = useCollection();
 
@@ -38,7 +40,8 @@ export function ImportFlow({ source, onImported, onLeave }: ImportFlowProps): Re
   if (creating.data) return <ImportSummary result={creating.data} onLeave={onLeave} />;
   return (
     <Review
-      source={source}
+      name={source.name}
+      query={preview}
       options={options}
       importError={creating.error}
       onChange={setOptions}

@@ -1,7 +1,7 @@
-import type { ImportOptions } from "@shelfpark/contract";
+import type { ImportOptions, ImportPreview } from "@shelfpark/contract";
+import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { ApiError } from "../../../api/errors";
-import { useImportPreview, type ImportSource } from "../../../api/imports";
 import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
 import { QueryView } from "../../../components/QueryView";
@@ -17,7 +17,8 @@ import { ReviewSkeleton } from "./ReviewSkeleton";
 import { SourceStep } from "./SourceStep";
 
 interface ReviewProps {
-  source: ImportSource;
+  name: string;
+  query: UseQueryResult<ImportPreview>;
   options: ImportOptions;
   importError: Error | null;
   onChange(options: ImportOptions): void;
@@ -26,14 +27,14 @@ interface ReviewProps {
 }
 
 export function Review({
-  source,
+  name,
+  query,
   options,
   importError,
   onChange,
   onImport,
   onLeave,
 }: ReviewProps): ReactElement {
-  const query = useImportPreview(source, options);
   const isOnline = useIsOnline();
   const choose = (choices: ImportOptions): void => onChange({ ...options, ...choices });
 
@@ -61,12 +62,12 @@ export function Review({
   );
   return (
     <Screen title="Import" onBack={onLeave} footer={footer}>
-      <QueryView query={query} skeleton={<ReviewSkeleton name={source.name} onLeave={onLeave} />}>
+      <QueryView query={query} skeleton={<ReviewSkeleton name={name} onLeave={onLeave} />}>
         {(preview) => {
           const step = { preview, options, choose };
           return (
             <ScrollBody>
-              <SourceStep {...step} name={source.name} onLeave={onLeave} />
+              <SourceStep {...step} name={name} onLeave={onLeave} />
               {preview.rowCount > 0 && (
                 <>
                   <ColumnsStep {...step} />

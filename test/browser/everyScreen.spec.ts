@@ -7,7 +7,7 @@ import { furnishedAccount } from "./support/furnishedAccount";
 const SCREENS = new URL("../../app/src/screens/", import.meta.url);
 
 /** An address under /app/, a text that shows once its content is there, and a text tab to open. */
-type Visit = [address: string, content: string, tab?: string];
+type Visit = [address: string, content: string | RegExp, tab?: string];
 
 function visitsTo(account: Awaited<ReturnType<typeof furnishedAccount>>): Visit[] {
   const { ann, bob, eve, album, car, bobsCar, thread } = account;
@@ -44,7 +44,7 @@ function visitsTo(account: Awaited<ReturnType<typeof furnishedAccount>>): Visit[
     ["notifications", "Stunning"],
     ["photograph", "Twin Mill"],
     ["requests", "Atelier Miniatures"],
-    ["settings", "Import"],
+    ["settings", /^Shelfpark \d+\.\d+/],
     ["settings/delete-account", "Export first"],
     ["settings/devices", "This device"],
     ["settings/profile", "Handle"],

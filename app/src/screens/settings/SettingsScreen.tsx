@@ -6,6 +6,7 @@ import { RowGroup } from "../../components/RowGroup";
 import { Screen } from "../../components/Screen";
 import { ScrollBody } from "../../components/ScrollBody";
 import { useAppNavigation } from "../../navigation/types";
+import { AppVersion } from "./AppVersion";
 import { LeavingRows } from "./LeavingRows";
 import { MinimumAge } from "./MinimumAge";
 import { PolicyRows } from "./PolicyRows";
@@ -49,6 +50,7 @@ export function SettingsScreen(): ReactElement {
         <PolicyRows />
         <LeavingRows />
         <MinimumAge />
+        <AppVersion />
       </ScrollBody>
     </Screen>
   );

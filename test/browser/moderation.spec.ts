@@ -62,6 +62,9 @@ test("a moderator removes, dismisses, suspends and tends the catalog", async ({
   const comment = await cheat.call(routes.createComment, { params: car, body: { text: "Rare!" } });
   await report(ann, "comment", comment);
   await report(ann, "user", cheat);
+  const insult = await ann.call(routes.createComment, { params: car, body: { text: "Crook" } });
+  await report(cheat, "comment", insult);
+  await ann.call(routes.deleteComment, { params: { id: car.id, commentId: insult.id } });
 
   const phone = await openApp(ann, `cars/${car.id}`);
   await chooseCarAction(phone, "Report");
@@ -83,6 +86,10 @@ test("a moderator removes, dismisses, suspends and tends the catalog", async ({
 
   const desk = await openApp(admin, "admin");
   await openTab(desk, "Reports");
+  const deleted = `Reported comment, ${ann.handle}`;
+  await expect(card(desk, deleted)).not.toContainText("Remove");
+  await decide(desk, deleted, "Close report");
+  await expect(card(desk, deleted)).toHaveCount(0);
   const reportedCar = `Reported car, ${cheat.handle}`;
   await expect(card(desk, reportedCar)).toContainText("Pay by gift card");
   await expect(card(desk, reportedCar)).toContainText("Scam or fake: Never shipped");

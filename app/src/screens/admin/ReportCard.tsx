@@ -2,6 +2,7 @@ import type { ReportGroup } from "@shelfpark/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Avatar } from "../../components/Avatar";
+import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Notice } from "../../components/Notice";
 import { Text } from "../../components/Text";
@@ -83,12 +84,16 @@ export function ReportCard({ group, onRemove, onDismiss }: ReportCardProps): Rea
           text: reason,
         }))}
       />
-      <Verdict
-        // The list recycles its cards, and a button must not stay busy for the next report.
-        key={group.id}
-        decline={{ label: "Dismiss", onPress: onDismiss }}
-        act={{ label: targetType === "user" ? "Suspend" : "Remove", onPress: onRemove }}
-      />
+      {/* The list recycles its cards, and a button must not stay busy for the next report. */}
+      {group.targetDeleted ? (
+        <Button key={group.id} variant="outlined" label="Close report" onPress={onDismiss} />
+      ) : (
+        <Verdict
+          key={group.id}
+          decline={{ label: "Dismiss", onPress: onDismiss }}
+          act={{ label: targetType === "user" ? "Suspend" : "Remove", onPress: onRemove }}
+        />
+      )}
     </Card>
   );
 }

@@ -33,9 +33,11 @@ export function ReportsTab(): ReactElement {
   const removing = reports.data?.find(({ id }) => id === removingId);
   const close = (): void => setRemovingId(undefined);
 
-  async function dismiss({ id, targetType }: ReportGroup): Promise<void> {
+  async function dismiss({ id, targetType, targetDeleted }: ReportGroup): Promise<void> {
     await call(routes.dismissReport, { params: { id } });
-    toast.show(`Dismissed. The ${TARGET_NOUNS[targetType]} stays.`);
+    toast.show(
+      targetDeleted ? "Report closed." : `Dismissed. The ${TARGET_NOUNS[targetType]} stays.`,
+    );
   }
   return (
     <>

@@ -54,6 +54,7 @@ test("acceptance 9: B follows A and writes, and A sees it unread", async ({ site
   await write(anns, "Thanks, here's my latest");
   await expect(chatOn(bobs)).toContainText("Thanks, here's my latest");
   await expect(button(bobs, "View photo").locator("img")).toHaveJSProperty("naturalWidth", 64);
+  await expect(button(bobs, "View photo").locator("img")).toHaveAttribute("src", /medium\.webp\?/);
   await button(bobs, ann.handle).click();
   await expect(button(bobs, "Unfollow")).toBeVisible();
 

@@ -69,6 +69,7 @@ export function Sheet({
             color="heading"
             centered
             numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
             style={styles.title}
           >
             {title}

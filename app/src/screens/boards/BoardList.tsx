@@ -47,7 +47,7 @@ function BoardCard({ board }: { board: Board }): ReactElement {
           {board.latestTitle ?? "Start the conversation"}
         </Text>
         {board.lastActivityAt ? (
-          <Text variant="caption" color="secondary">
+          <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.3}>
             {formatAge(board.lastActivityAt)}
           </Text>
         ) : null}

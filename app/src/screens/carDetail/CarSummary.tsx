@@ -1,6 +1,6 @@
 import { carTitle } from "@shelfpark/contract";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useCatalogCovering } from "../../api/catalog";
 import { ribbonsOf, type ShownCar } from "../../components/cars/ribbonsOf";
 import { IconDisc } from "../../components/IconDisc";
@@ -16,11 +16,17 @@ function tagsOf({ pending, removed, ...car }: ShownCar): RibbonProps[] {
   return forSale && car.openToTrades ? [...tags, { label: "Open to trades", tone: "grey" }] : tags;
 }
 
+/** Under this width, at the normal text size, two columns would break "Manufacturer" in two. */
+const TWO_COLUMNS_WIDTH = 260;
+
 function KeyFacts({ car }: { car: ShownCar }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < TWO_COLUMNS_WIDTH;
+
   return (
     <View style={styles.facts}>
       {keyFacts(car, useCatalogCovering([car])).map(({ icon, label, value }) => (
-        <View key={label} accessible style={styles.fact}>
+        <View key={label} accessible style={[styles.fact, isStacked && styles.stacked]}>
           <IconDisc icon={icon} size={36} />
           <View style={styles.words}>
             <Text variant="caption" color="secondary">
@@ -72,5 +78,6 @@ const styles = StyleSheet.create({
   facts: { marginTop: spacing.sm, flexDirection: "row", flexWrap: "wrap", rowGap: spacing.md },
   fact: { width: "50%", paddingRight: spacing.sm, flexDirection: "row", gap: spacing.sm },
 
+  stacked: { width: "100%" },
   words: { flex: 1 },
 });

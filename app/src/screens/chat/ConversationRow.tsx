@@ -50,7 +50,11 @@ export function ConversationRow({ conversation, onPress }: ConversationRowProps)
           <Text variant="strong" color="heading" numberOfLines={1} style={styles.fill}>
             {title}
           </Text>
-          <Text variant="caption" color={unreadCount > 0 ? "accent" : "secondary"}>
+          <Text
+            variant="caption"
+            color={unreadCount > 0 ? "accent" : "secondary"}
+            maxFontSizeMultiplier={1.3}
+          >
             {when}
           </Text>
         </View>

@@ -28,7 +28,7 @@ test("at 50 posts a deletion frees none, and the new car waits until one subscri
   await expect(page.getByText("$2.99 a month")).toBeVisible();
 
   await button(page, "Back").click();
-  await expect(button(page, "See plans")).toBeVisible();
+  await expect(button(page, "See the plan")).toBeVisible();
   await page.goto(`${site.url}/app/collection`);
   await expect(card(page, "Stratos")).toContainText("Subscribe to post");
   await card(page, "Stratos").click();

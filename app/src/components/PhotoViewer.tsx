@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { StatusBar } from "expo-status-bar";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, spacing } from "../constants/theme";
 import { AppModal } from "./AppModal";
@@ -24,7 +24,7 @@ function renderUri(uri: string): ReactElement {
 
 /** Its content enlarged, starting at the middle, and panned both ways. */
 function Zoomed({ children }: { children: ReactNode }): ReactElement {
-  const { width, height } = useWindowDimensions();
+  const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
   const down = useRef<ScrollView>(null);
   const across = useRef<ScrollView>(null);
 
@@ -34,7 +34,13 @@ function Zoomed({ children }: { children: ReactNode }): ReactElement {
   }
 
   return (
-    <ScrollView ref={down} tabIndex={0} onContentSizeChange={center}>
+    <ScrollView
+      ref={down}
+      tabIndex={0}
+      onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+      style={styles.fill}
+      onContentSizeChange={center}
+    >
       <ScrollView ref={across} tabIndex={0} horizontal onContentSizeChange={center}>
         <View style={{ width: width * ZOOM, height: height * ZOOM }}>{children}</View>
       </ScrollView>

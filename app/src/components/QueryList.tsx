@@ -7,6 +7,7 @@ import { colors, spacing } from "../constants/theme";
 import { Button } from "./Button";
 import { ErrorState } from "./ErrorState";
 import { RowsSkeleton } from "./Skeleton";
+import { Text } from "./Text";
 import { usePullToRefresh } from "./usePullToRefresh";
 
 interface ListProps<Item> extends Omit<FlashListProps<Item>, "data" | "renderItem"> {
@@ -28,12 +29,12 @@ function NextPage({ query }: { query: PagedQuery<unknown> }): ReactElement | nul
   }
   if (!query.isFetchNextPageError) return null;
   return (
-    <Button
-      variant="text"
-      label="Couldn't load more. Retry"
-      onPress={query.fetchNextPage}
-      style={styles.more}
-    />
+    <View style={[styles.more, styles.failure]}>
+      <Text aria-live="polite" variant="small" color="secondary" centered>
+        Couldn't load more.
+      </Text>
+      <Button variant="outlined" label="Retry" onPress={query.fetchNextPage} />
+    </View>
   );
 }
 
@@ -90,4 +91,5 @@ const styles = StyleSheet.create({
   content: { padding: spacing.lg },
   gap: { height: spacing.md },
   more: { marginTop: spacing.lg },
+  failure: { alignItems: "center", gap: spacing.sm },
 });

@@ -7,7 +7,9 @@ export type PhotoSource = "camera" | "library";
 
 export class CameraDeniedError extends ExplainedError {
   constructor() {
-    super("Shelfpark may not use the camera. Allow it in Settings, or choose from your library.");
+    super(
+      "Shelfpark isn't allowed to use the camera. Turn it on in Settings, or choose from your library.",
+    );
   }
 }
 

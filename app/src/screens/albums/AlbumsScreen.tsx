@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { Button } from "../../components/Button";
 import { AlbumNameDialog } from "../../components/cars/AlbumNameDialog";
+import { OfflineNotice } from "../../components/OfflineNotice";
 import { RefusedChange } from "../../components/RefusedChange";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/types";
@@ -17,6 +18,7 @@ export function AlbumsScreen({ navigation }: ScreenProps<"Albums">): ReactElemen
   return (
     <Screen
       title="Albums"
+      subheader={<OfflineNotice />}
       footer={<Button icon="add" label="New album" onPress={() => setNaming(true)} />}
     >
       <RefusedChange about="albums" />

@@ -1,7 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { OfflineNotice } from "../../components/OfflineNotice";
 import { RowsSkeleton } from "../../components/Skeleton";
 import { usePullToRefresh } from "../../components/usePullToRefresh";
 import { spacing } from "../../constants/theme";
@@ -26,22 +25,19 @@ export function ShelfList<Item extends { id: string }>({
   const { isComplete } = useShelf();
   const refreshControl = usePullToRefresh(() => collection.sync());
   return (
-    <>
-      <OfflineNotice />
-      <FlashList
-        data={isComplete ? items : []}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <View style={styles.block}>{renderItem(item)}</View>}
-        ListHeaderComponent={isComplete ? header : undefined}
-        ListHeaderComponentStyle={styles.block}
-        ListEmptyComponent={
-          <WhenDownloaded skeleton={<RowsSkeleton count={3} />}>{empty}</WhenDownloaded>
-        }
-        refreshControl={refreshControl}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-      />
-    </>
+    <FlashList
+      data={isComplete ? items : []}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <View style={styles.block}>{renderItem(item)}</View>}
+      ListHeaderComponent={isComplete ? header : undefined}
+      ListHeaderComponentStyle={styles.block}
+      ListEmptyComponent={
+        <WhenDownloaded skeleton={<RowsSkeleton count={3} />}>{empty}</WhenDownloaded>
+      }
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+    />
   );
 }
 

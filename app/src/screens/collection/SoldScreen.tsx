@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from "react";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
+import { OfflineNotice } from "../../components/OfflineNotice";
 import { Screen } from "../../components/Screen";
 import type { ScreenProps } from "../../navigation/types";
 import { useShelf } from "../../services/collection/hooks";
@@ -16,7 +17,7 @@ export function SoldScreen({ navigation }: ScreenProps<"Sold">): ReactElement {
   const [undoing, setUndoing] = useState<CarSale>();
 
   return (
-    <Screen title="Sold">
+    <Screen title="Sold" subheader={<OfflineNotice />}>
       <ShelfList
         items={sales}
         header={sales.length > 0 ? <SalesSummary sales={sales} /> : undefined}

@@ -59,6 +59,8 @@ async function showPaywall(
 test("with no store, it says that subscribing is unavailable and that the car is kept", async () => {
   await showPaywall("none");
   expect(screen.getByText("Subscribing is unavailable")).toBeTruthy();
+  // The operator has set no support link, so there is no one to send the collector to.
+  expect(screen.queryByText(/support/i)).toBeNull();
   expect(screen.getByText(/Your new car is saved on this device/)).toBeTruthy();
   expect(screen.queryByRole("button", { name: "Subscribe" })).toBeNull();
 });

@@ -2,6 +2,7 @@ import type { Me, SubscriptionStatus } from "@shelfpark/contract";
 import { skipToken, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useMe, useMeQuery } from "../../api/me";
+import { usePolicies } from "../../api/policies";
 import { useBlockingError } from "../../api/useBlockingError";
 import { EmptyState } from "../../components/EmptyState";
 import { ErrorState } from "../../components/ErrorState";
@@ -44,20 +45,25 @@ function Usage({ me }: { me: Me }): ReactElement {
   );
 }
 
+function Unavailable(): ReactElement {
+  const advice = usePolicies()?.supportUrl
+    ? "Ask Support for one."
+    : "Editing, comments, boards and messages stay free.";
+  return (
+    <EmptyState
+      icon="card-outline"
+      title="Subscribing is unavailable"
+      hint={`Subscriptions can't be bought in the app right now. ${advice}`}
+    />
+  );
+}
+
 function Offer({ plan }: { plan: UseQueryResult<Plan> }): ReactElement {
   const { subscriptions } = useServices();
   const error = useBlockingError(plan);
   const account = useMeQuery();
   const retry = (): Promise<unknown> => Promise.all([plan.refetch(), account.refetch()]);
-  if (!subscriptions) {
-    return (
-      <EmptyState
-        icon="card-outline"
-        title="Subscribing is unavailable"
-        hint="Subscriptions can't be bought in the app right now. Contact support to get one."
-      />
-    );
-  }
+  if (!subscriptions) return <Unavailable />;
   if (error) return <ErrorState error={error} onRetry={retry} />;
   if (!plan.data)
     return (

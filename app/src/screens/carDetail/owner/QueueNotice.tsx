@@ -42,7 +42,7 @@ export function QueueNotice({ carId, pending }: { carId: string; pending: Pendin
     <Button label="Retry" onPress={() => retry(carId)} />
   ) : (
     state === "needsSubscription" && (
-      <Button label="See plans" onPress={() => navigation.navigate("Paywall")} />
+      <Button label="See the plan" onPress={() => navigation.navigate("Paywall")} />
     )
   );
 

@@ -10,7 +10,7 @@ import type { Ask } from "./questions";
 /** How a sheet's clear cells are written, which settles its ambiguous ones. */
 interface Habits {
   decimalMarks: Set<string | undefined>;
-  /** By separator, the orders that fit every date written with it. */
+  /** By style, the orders that fit every date written in it. */
   dateOrders: Map<string, DateOrder[]>;
   signs: Set<string | undefined>;
 }
@@ -28,16 +28,17 @@ const MONEY_USES: ColumnUse[] = ["purchasePrice", "currentValue", "askingPrice"]
 
 const days = new Intl.DateTimeFormat("en-US", { dateStyle: "medium", timeZone: "UTC" });
 
-function separatorOf(date: string): string {
-  return /[-/.]/.exec(date)?.[0] ?? "";
+/** Its separator, unless the month is named, which says nothing of dates in figures alone. */
+function styleOf(date: string): string {
+  return /^\d+[-/.] ?\p{L}/u.test(date) ? "named" : (/[-/.]/.exec(date)?.[0] ?? "");
 }
 
 function narrowOrders({ dateOrders }: Habits, date: string): void {
   const possible = readDate(date).flatMap(({ order }) => order ?? []);
   if (possible.length === 0) return;
-  const soFar = dateOrders.get(separatorOf(date)) ?? possible;
+  const soFar = dateOrders.get(styleOf(date)) ?? possible;
   dateOrders.set(
-    separatorOf(date),
+    styleOf(date),
     soFar.filter((order) => possible.includes(order)),
   );
 }
@@ -65,9 +66,9 @@ function sole<Value>(seen: Set<Value | undefined>): Value | undefined {
 
 /** Those that fit the rest of the column, or all where the column has no one order. */
 function likelyReadings({ dateOrders }: Habits, date: string, all: DateReading[]): DateReading[] {
-  const orders = dateOrders.get(separatorOf(date)) ?? [];
+  const orders = dateOrders.get(styleOf(date)) ?? [];
   // Where dates are written with points, the month comes first only if the day can't.
-  const unlikely = separatorOf(date) === "." && orders.includes("dayFirst") && "monthFirst";
+  const unlikely = styleOf(date) === "." && orders.includes("dayFirst") && "monthFirst";
   const fitting = all.filter(({ order }) => order && order !== unlikely && orders.includes(order));
   return fitting.length > 0 ? fitting : all;
 }
@@ -91,10 +92,12 @@ export function conventionsOf(
       const likely = likelyReadings(habits, date, readings);
       const agreed = sole(new Set(likely.map(({ day }) => day)));
       if (agreed) return agreed;
+      const distinct = likely.filter((one) => likely.find(({ day }) => day === one.day) === one);
+      // An answer holds only for the dates that leave the same orders open.
       const answer = ask(
-        likely.some(({ order }) => order === "yearFirst") ? "shortDateOrder" : "dateOrder",
+        distinct.map(({ order }) => order).join("/"),
         `Which day is ${excerpt(date)}?`,
-        likely.map(({ order = "", day }) => [order, days.format(new Date(day))]),
+        distinct.map(({ order = "", day }) => [order, days.format(new Date(day))]),
       );
       return likely.find(({ order }) => order === answer)?.day;
     },

@@ -167,11 +167,13 @@ describe("what is ambiguous", () => {
     const open = await read(text);
     expect(open.questions).toMatchObject([
       { id: "point", answer: null },
-      { id: "dateOrder", answer: null },
+      { id: "dayFirst/monthFirst", answer: null },
     ]);
     expect(open.rows[0]!.outcome).toBe("problem");
 
-    const answered = await read(text, { answers: { point: "decimals", dateOrder: "monthFirst" } });
+    const answered = await read(text, {
+      answers: { point: "decimals", "dayFirst/monthFirst": "monthFirst" },
+    });
     expect(answered.cars).toMatchObject([{ purchasePrice: "1.25", purchaseDate: "2024-03-04" }]);
   });
 
@@ -187,18 +189,40 @@ describe("what is ambiguous", () => {
       (await read(...sheet)).cars.slice(0, 2).map((car) => car.purchaseDate);
     expect((await read(short)).questions).toEqual([
       {
-        id: "shortDateOrder",
+        id: "dayFirst/yearFirst",
         prompt: "Which day is 24-03-25?",
         choices: { dayFirst: "Mar 24, 2025", yearFirst: "Mar 25, 2024" },
         answer: null,
       },
     ]);
     const yearFirst = ["2024-03-25", "2023-11-02"];
-    expect(await days(short, { answers: { shortDateOrder: "yearFirst" } })).toEqual(yearFirst);
+    expect(await days(short, { answers: { "dayFirst/yearFirst": "yearFirst" } })).toEqual(
+      yearFirst,
+    );
     expect(await days(`${short}\nGT,99-12-24`)).toEqual(yearFirst);
     expect(await days(`${short}\nGT,24-12-99`)).toEqual(["2025-03-24", "2002-11-23"]);
     expect(await days(`${short}\nGT,24/12/1999`)).toEqual([null, null]);
   });
+
+  test.each(["05/05/24", "15-Mar-24", "15-Mar-2024"])(
+    "%s settles no other date's day and month",
+    async (first) => {
+      const text = `Name,Bought\nDeora,${first}\nMini,03-04-24`;
+      const answers = { "dayFirst/yearFirst": "dayFirst" };
+      const { questions, cars } = await read(text, { answers });
+      expect(questions.filter(({ answer }) => !answer)).toMatchObject([
+        { id: "dayFirst/monthFirst/yearFirst" },
+      ]);
+      expect(cars[1]!.purchaseDate).toBeNull();
+      const settled = await read(text, {
+        answers: { ...answers, "dayFirst/monthFirst/yearFirst": "monthFirst" },
+      });
+      expect(settled.cars.map((car) => car.purchaseDate)).toEqual([
+        first === "05/05/24" ? "2024-05-05" : "2024-03-15",
+        "2024-03-04",
+      ]);
+    },
+  );
 
   test.each([
     ["BMW,2002,red\nRover,2000,blue", "model", { model: "2002", year: null }],

@@ -29,6 +29,7 @@ test.each([
   ["24 Ours", { model: "24 Ours" }],
   ["BMW 2002", { make: "BMW", model: "2002" }],
   ["2002 Turbo", { model: "2002 Turbo" }],
+  ["2008 Lancer Evolution", { model: "Lancer Evolution", year: 2008 }],
   ["2002 Audi TT", { make: "Audi", model: "TT", year: 2002 }],
   ["1500 Spider", { model: "1500 Spider" }],
   ["Bone Shaker", { model: "Bone Shaker" }],

@@ -41,6 +41,10 @@ export function isModelNumber(text: string): boolean {
   return /^(?:1900|200[028])\b/.test(text);
 }
 
+/** What follows a model's number, and names no car by itself: the "Turbo" of "2002 Turbo". */
+const TRIM =
+  /^(?:turbo|tii?|gtv?|cs|ss?|tc|touring|sprint|spider|coup[eé]|roadster|cabrio(?:let)?)$/i;
+
 const YEAR_BEFORE = /^(?<year>\d{4}|['’‘`´]\d\d) (?<rest>.+)$/;
 // A bare number at the end is as likely a model: BMW 2002, Peugeot 2008.
 const YEAR_AFTER = /^(?<rest>.+) (?<year>\(\d{4}\)|['’‘`´]\d\d)$/;
@@ -63,6 +67,5 @@ export function splitName(name: string): NameParts {
   const lostApostrophe = /^\d\d /.test(name) && takeLeading(name.slice(3), makeNamed)[0];
   const [year, undated] = takeYear(lostApostrophe ? `'${name}` : name);
   const [make, model] = takeLeading(undated, makeNamed);
-  // With no make after it, the 2002 of "2002 Turbo" is as likely the model.
-  return !make && isModelNumber(name) ? { model: name } : { make, model, year };
+  return isModelNumber(name) && TRIM.test(undated) ? { model: name } : { make, model, year };
 }

@@ -276,5 +276,5 @@ test("Photograph next posts unposted cars one by one, up to the Paywall", async 
   await expectCar(ann, second.id).toMatchObject({ make: "Dodge", photoKeys: [expect.any(String)] });
   await button(page, "Back").click();
   await expect(button(page, new RegExp(`^${last.model}`))).toBeVisible();
-  await expect(button(page, "See plans")).toBeVisible();
+  await expect(button(page, "See the plan")).toBeVisible();
 });

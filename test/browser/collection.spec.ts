@@ -173,4 +173,14 @@ test("under a screen or a search, a grid keeps its place and mounts no more card
 
   await expect(card(page, "Car 30.")).toBeInViewport();
   expect(await cards(page).count()).toBeLessThan(30);
+
+  await search.fill("car");
+  await card(page, "Car 1.").hover();
+  await expect(card(page, "Car 8.")).toHaveCount(1);
+  await page.mouse.wheel(0, 2000);
+  await expect(card(page, "Car 1.")).not.toBeInViewport();
+  await button(page, "Filters").click();
+  await page.getByRole("dialog").getByText("Carded").click();
+  await button(page, "Apply").click();
+  await expect(card(page, "Car 1.")).toBeInViewport();
 });

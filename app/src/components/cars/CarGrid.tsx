@@ -1,16 +1,15 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import { useCallback, useMemo, useState, type ReactElement } from "react";
 import { useCatalog } from "../../api/catalog";
 import type { PagedQuery } from "../../api/pages";
-import { useDebounced } from "../../utils/useDebounced";
 import { QueryList } from "../QueryList";
 import type { CarTaps } from "./carButton";
 import { CarGridSkeleton } from "./CarGridSkeleton";
 import { GridCard } from "./GridCard";
 import { gridStyles, useColumnCount } from "./gridLayout";
-import { LIST_AT_HAND, PAUSE_MS } from "./listAtHand";
 import type { ShownCar } from "./ribbonsOf";
+import { useListAtHand } from "./useListAtHand";
 
 interface GridProps<Item> extends CarTaps<Item> {
   /** Scrolls with the cars, and reaches from edge to edge. */
@@ -75,11 +74,8 @@ export function CarGrid<Item extends ShownCar>({
 }: CarGridProps<Item>): ReactElement {
   const { look, renderCard } = useGrid(grid);
   const renderItem = useCallback(({ item }: { item: Item }) => renderCard(item), [renderCard]);
-  const list = useRef<FlashListRef<Item>>(null);
-  useScrollToTop(list);
-  useEffect(() => list.current?.scrollToTop(), [topic]);
-  // A new order may replace every card, so those off the screen wait for a pause.
-  const isSettled = useDebounced(topic, PAUSE_MS) === topic;
+  const { isSettled, list } = useListAtHand<Item>(topic);
+  useScrollToTop(list.ref);
   const [topRows, setTopRows] = useState(Infinity);
   const screenful = topRows * useColumnCount();
   const shown = useMemo(
@@ -88,15 +84,13 @@ export function CarGrid<Item extends ShownCar>({
   );
   return (
     <FlashList
-      {...LIST_AT_HAND}
+      {...list}
       {...look}
-      ref={list}
       data={shown}
       renderItem={renderItem}
       ListEmptyComponent={grid.empty}
       refreshControl={refreshControl}
-      onCommitLayoutEffect={() => setTopRows(rowsUnderHeader(list.current) ?? topRows)}
-      tabIndex={0}
+      onCommitLayoutEffect={() => setTopRows(rowsUnderHeader(list.ref.current) ?? topRows)}
     />
   );
 }

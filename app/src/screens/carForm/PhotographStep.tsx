@@ -68,7 +68,7 @@ export function PhotographStep({
 
   function mainButton(): ReactElement {
     if (postsLeft === 0)
-      return <Button label="See plans" onPress={() => navigation.navigate("Paywall")} />;
+      return <Button label="See the plan" onPress={() => navigation.navigate("Paywall")} />;
     if (hasPhoto)
       return (
         <Button

@@ -9,7 +9,7 @@ import { useCarIndex } from "./useCarIndex";
 
 /** While no word is typed, every car is a hit. */
 export interface Search extends Hits<ShelfCar> {
-  query: string;
+  question: { query: string; filters: CarFilters };
   setQuery(query: string): void;
   setFocused(isFocused: boolean): void;
   hasWords: boolean;
@@ -36,14 +36,15 @@ export function CarSearch({ cars, filters = NO_FILTERS, children }: CarSearchPro
   const [query, setQuery] = useState("");
   const [isFocused, setFocused] = useState(false);
   const index = useCarIndex(cars);
+  const question = useMemo(() => ({ query, filters }), [query, filters]);
   const search = useMemo((): Search => {
-    const box = { query, setQuery, setFocused };
-    const hits = index.search(cars, query);
+    const box = { question, setQuery, setFocused };
+    const hits = index.search(cars, question.query);
     if (!hits) return { ...box, hasWords: false, cars, areNear: false, filteredOut: 0 };
-    const kept = withinFilters(hits.cars, filters);
+    const kept = withinFilters(hits.cars, question.filters);
     const filteredOut = hits.cars.length - kept.length;
     return { ...box, hasWords: true, cars: kept, areNear: hits.areNear, filteredOut };
-  }, [index, cars, query, filters]);
+  }, [index, cars, question]);
   const idle = isFocused ? "entered" : "idle";
   return (
     <SearchContext value={search}>
@@ -55,6 +56,13 @@ export function CarSearch({ cars, filters = NO_FILTERS, children }: CarSearchPro
 }
 
 export function CarSearchBar({ label }: { label: string }): ReactElement {
-  const { query, setQuery, setFocused } = useProvided(SearchContext);
-  return <SearchBar label={label} value={query} onChange={setQuery} onFocusChange={setFocused} />;
+  const { question, setQuery, setFocused } = useProvided(SearchContext);
+  return (
+    <SearchBar
+      label={label}
+      value={question.query}
+      onChange={setQuery}
+      onFocusChange={setFocused}
+    />
+  );
 }

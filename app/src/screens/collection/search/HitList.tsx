@@ -1,11 +1,11 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { memo, useEffect, useMemo, useRef, type ReactElement, type Ref } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { memo, useMemo, type ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
 import { useCatalog } from "../../../api/catalog";
 import type { CarTaps } from "../../../components/cars/carButton";
-import { LIST_AT_HAND, PAUSE_MS } from "../../../components/cars/listAtHand";
+import { useListAtHand, type ListProps } from "../../../components/cars/useListAtHand";
 import type { ShelfCar } from "../../../services/collection/types";
-import { useDebounced } from "../../../utils/useDebounced";
 import { useLastGiven } from "../../../utils/useLastGiven";
 import { useProvided } from "../../../utils/useProvided";
 import { SearchContext } from "./CarSearch";
@@ -24,16 +24,17 @@ export interface HitListProps
 
 interface AllHitsProps extends HitListProps {
   cars: ShelfCar[] | undefined;
-  ref: Ref<FlashListRef<ShelfCar>>;
+  list: ListProps<ShelfCar>;
 }
 
 const AllHits = memo(function AllHits({
   cars,
   summary,
   refreshControl,
-  ref,
+  list,
   ...taps
 }: AllHitsProps): ReactElement {
+  useScrollToTop(list.ref);
   const row = { ...taps, catalog: useCatalog() };
   const screenful = Math.max(
     1,
@@ -42,8 +43,7 @@ const AllHits = memo(function AllHits({
   const rest = useMemo(() => cars?.slice(screenful), [cars, screenful]);
   return (
     <FlashList
-      {...LIST_AT_HAND}
-      ref={ref}
+      {...list}
       data={rest}
       renderItem={({ item }) => <HitRow {...row} car={item} />}
       ListHeaderComponent={<FirstHits {...row} count={screenful} summary={summary} />}
@@ -54,16 +54,13 @@ const AllHits = memo(function AllHits({
 
 /** The first screenful follows every key. The other hits, and photos, wait for a pause. */
 export function HitList(props: HitListProps): ReactElement {
-  const { query, hasWords, cars } = useProvided(SearchContext);
-  // An object, so that a letter that is typed and rubbed out still counts as typing.
-  const keystroke = useMemo(() => ({ query }), [query]);
-  const isTyping = useDebounced(keystroke, PAUSE_MS) !== keystroke || !hasWords;
+  const { question, hasWords, cars } = useProvided(SearchContext);
+  const { isSettled, list } = useListAtHand<ShelfCar>(question);
+  const isTyping = !isSettled || !hasWords;
   const settled = useLastGiven(isTyping ? undefined : cars);
-  const list = useRef<FlashListRef<ShelfCar>>(null);
-  useEffect(() => list.current?.scrollToTop(), [query]);
   return (
     <TypingContext value={isTyping}>
-      <AllHits {...props} ref={list} cars={settled} />
+      <AllHits {...props} list={list} cars={settled} />
     </TypingContext>
   );
 }

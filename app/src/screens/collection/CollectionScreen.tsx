@@ -52,9 +52,9 @@ export function CollectionScreen(): ReactElement {
   const { selection, gridProps } = useOwnGrid();
   const [filters, setFilters] = useState<CarFilters>({});
 
-  const { sorted, ordering, setOrdering } = useSortedCars(cars);
-  const shelved = useMemo(() => sorted.filter((car) => isOnShelf(car, shelf)), [sorted, shelf]);
-  const shown = useMemo(() => withinFilters(shelved, filters), [shelved, filters]);
+  const shelved = useMemo(() => cars.filter((car) => isOnShelf(car, shelf)), [cars, shelf]);
+  const kept = useMemo(() => withinFilters(shelved, filters), [shelved, filters]);
+  const { sorted: shown, sort, ordering, setOrdering } = useSortedCars(kept);
 
   const topic = useMemo(() => ({ shelf, filters, ordering }), [shelf, filters, ordering]);
   const onSelect = cars.length > 0 ? selection.start : undefined;
@@ -90,7 +90,7 @@ export function CollectionScreen(): ReactElement {
 
   return (
     // "Do I have this?" asks about every car, whichever shelf is open.
-    <CarSearch cars={sorted} filters={filters}>
+    <CarSearch cars={cars} filters={filters} sort={sort}>
       <SelectableScreen
         title="Collection"
         selection={selection}

@@ -28,11 +28,17 @@ const NO_FILTERS: CarFilters = {};
 interface CarSearchProps {
   cars: ShelfCar[];
   filters?: CarFilters;
+  sort?(hits: ShelfCar[]): ShelfCar[];
   children: ReactNode;
 }
 
 /** Holds a search of the cars, so that a key redraws the box and the hits, and not their screen. */
-export function CarSearch({ cars, filters = NO_FILTERS, children }: CarSearchProps): ReactElement {
+export function CarSearch({
+  cars,
+  filters = NO_FILTERS,
+  sort,
+  children,
+}: CarSearchProps): ReactElement {
   const [query, setQuery] = useState("");
   const [isFocused, setFocused] = useState(false);
   const index = useCarIndex(cars);
@@ -43,8 +49,14 @@ export function CarSearch({ cars, filters = NO_FILTERS, children }: CarSearchPro
     if (!hits) return { ...box, hasWords: false, cars, areNear: false, filteredOut: 0 };
     const kept = withinFilters(hits.cars, question.filters);
     const filteredOut = hits.cars.length - kept.length;
-    return { ...box, hasWords: true, cars: kept, areNear: hits.areNear, filteredOut };
-  }, [index, cars, question]);
+    return {
+      ...box,
+      hasWords: true,
+      cars: sort?.(kept) ?? kept,
+      areNear: hits.areNear,
+      filteredOut,
+    };
+  }, [index, cars, question, sort]);
   const idle = isFocused ? "entered" : "idle";
   return (
     <SearchContext value={search}>

@@ -1,4 +1,4 @@
-import { createContext, use, useState, type ReactElement } from "react";
+import { createContext, memo, use, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { CarPhoto } from "../../../components/CarPhoto";
 import { colors, radii, spacing } from "../../../constants/theme";
@@ -8,13 +8,15 @@ export const HIT_PHOTO = { width: 88, height: 80 };
 /** While true, a photo that is showing stays, but no other is loaded. */
 export const TypingContext = createContext(false);
 
+const Photo = memo(CarPhoto);
+
 /** Sits at the left of its row. */
 export function HitPhoto({ photoKey }: { photoKey: string | undefined }): ReactElement {
   const isTyping = use(TypingContext);
   const [shownKey, setShownKey] = useState(isTyping ? undefined : photoKey);
   if (!isTyping && shownKey !== photoKey) setShownKey(photoKey);
   if (photoKey && shownKey !== photoKey) return BLANK;
-  return <CarPhoto photoKey={photoKey} size="thumb" iconSize={32} style={styles.photo} />;
+  return <Photo photoKey={photoKey} size="thumb" iconSize={32} style={styles.photo} />;
 }
 
 const styles = StyleSheet.create({

@@ -80,5 +80,3 @@ export async function openSocket(serverUrl: string, accessToken: string) {
     },
   };
 }
-
-type TestSocket = Awaited<ReturnType<typeof openSocket>>;

@@ -1,4 +1,5 @@
 import { execFileSync } from "node:child_process";
+import { availableParallelism } from "node:os";
 import { fileURLToPath } from "node:url";
 
 const devProject = fileURLToPath(new URL("../../../dev", import.meta.url));
@@ -14,6 +15,8 @@ export default function buildApp() {
     "web",
     "--output-dir",
     browserBuild,
+    // Metro would leave one of two cores idle.
+    `--max-workers=${availableParallelism()}`,
   ];
   execFileSync(process.execPath, command, {
     cwd: devProject,

@@ -12,6 +12,8 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   use: {
     ...PHONE,
+    // On a busy machine, a tap can miss a sheet that is still rising.
+    contextOptions: { reducedMotion: "reduce" },
     actionTimeout: 30_000,
     launchOptions: chromiumOptions(),
     screenshot: "only-on-failure",

@@ -11,6 +11,7 @@ import {
 } from "react";
 import { Modal, Platform, type ModalProps } from "react-native";
 import { ToastHost } from "./Toast";
+import { useReducedMotion } from "./useReducedMotion";
 
 /** Unlike `useIsFocused`, this also works outside a navigator, as in Create Profile. */
 function useIsScreenCovered(): boolean {
@@ -31,6 +32,7 @@ const CoverContext = createContext<((isCovered: boolean) => void) | undefined>(u
 /** A modal over the whole display, system bars and tab bar included. */
 export function AppModal({
   visible = true,
+  animationType,
   children,
   ...modal
 }: Omit<ModalProps, "onShow">): ReactElement {
@@ -38,6 +40,7 @@ export function AppModal({
   // On iOS it stays up, as it may hold another, and two that close at once freeze the app.
   const isWaiting = useIsScreenCovered() && Platform.OS !== "ios";
   const isShown = visible && !isWaiting;
+  const isStill = useReducedMotion();
 
   const [isCovered, setCovered] = useState(false);
   const coverOuter = use(CoverContext);
@@ -48,6 +51,7 @@ export function AppModal({
       statusBarTranslucent
       navigationBarTranslucent
       visible={isShown}
+      animationType={isStill ? "none" : animationType}
       aria-hidden={isCovered}
       onShow={() => coverOuter?.(true)}
       {...modal}

@@ -7,6 +7,7 @@ import { Overlay } from "./Overlay";
 import { ScrollBody } from "./ScrollBody";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useReducedMotion } from "./useReducedMotion";
 
 interface SheetProps {
   title: string;
@@ -39,12 +40,13 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(RISE));
+  const rises = !useReducedMotion();
   useEffect(() => {
     const useNativeDriver = Platform.OS !== "web";
-    if (visible)
+    if (visible && rises)
       Animated.timing(translateY, { toValue: 0, duration: 180, useNativeDriver }).start();
     return () => translateY.setValue(RISE);
-  }, [visible, translateY]);
+  }, [visible, rises, translateY]);
 
   return (
     <Overlay
@@ -54,7 +56,9 @@ export function Sheet({
       onClose={onClose}
       onDismiss={onDismiss}
     >
-      <Animated.View style={[styles.sheet, { paddingBottom: bottom, transform: [{ translateY }] }]}>
+      <Animated.View
+        style={[styles.sheet, { paddingBottom: bottom }, rises && { transform: [{ translateY }] }]}
+      >
         <View style={styles.top}>
           <View style={styles.side}>
             {onBack ? (

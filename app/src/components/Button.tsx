@@ -28,6 +28,8 @@ interface ButtonProps {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
+  /** For a button in a bar that can't grow with large text. */
+  maxTextScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -39,6 +41,7 @@ export function Button({
   icon,
   busy,
   disabled,
+  maxTextScale,
   style,
 }: ButtonProps): ReactElement {
   const toast = useToast();
@@ -63,6 +66,7 @@ export function Button({
             variant={variant === "link" ? "smallStrong" : "strong"}
             color={color}
             centered
+            maxFontSizeMultiplier={maxTextScale}
             style={styles.label}
           >
             {label}

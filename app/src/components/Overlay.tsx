@@ -28,7 +28,6 @@ export function Overlay({
   return (
     <AppModal
       transparent
-
       animationType="fade"
       aria-label={label}
       visible={visible}

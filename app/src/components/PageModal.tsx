@@ -11,12 +11,7 @@ interface PageModalProps extends Pick<PageProps, "footer" | "children"> {
 /** A white page that slides over a screen, for a list too long for a Sheet. */
 export function PageModal({ title, onClose, ...page }: PageModalProps): ReactElement {
   return (
-    <AppModal
-      animationType="slide"
-
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <AppModal animationType="slide" aria-label={title} onRequestClose={onClose}>
       <Page {...page} background="card" header={<Header title={title} onBack={onClose} />} />
     </AppModal>
   );

@@ -60,12 +60,7 @@ export function PhotoViewer({
   const [isZoomed, setZoomed] = useState(false);
   const shown = photos[index];
   return (
-    <AppModal
-      animationType="fade"
-
-      aria-label="Photos"
-      onRequestClose={onClose}
-    >
+    <AppModal animationType="fade" aria-label="Photos" onRequestClose={onClose}>
       <StatusBar style="light" />
       <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
         <View style={styles.bar}>

@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { Animated, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { colors, column, radii, spacing, TOUCH_TARGET } from "../constants/theme";
+import { colors, column, radii, spacing } from "../constants/theme";
+import { Button } from "./Button";
 import { IconButton } from "./IconButton";
 import { Overlay } from "./Overlay";
 import { ScrollBody } from "./ScrollBody";
 import { Text } from "./Text";
-import { Touchable } from "./Touchable";
 import { useReducedMotion } from "./useReducedMotion";
 
 interface SheetProps {
@@ -80,11 +80,7 @@ export function Sheet({
           </Text>
           <View style={styles.side}>
             {onReset && (
-              <Touchable onPress={() => onReset()} style={styles.reset}>
-                <Text variant="smallStrong" color="accent" maxFontSizeMultiplier={1.4}>
-                  Reset
-                </Text>
-              </Touchable>
+              <Button variant="link" label="Reset" maxTextScale={1.4} onPress={onReset} />
             )}
           </View>
         </View>
@@ -112,7 +108,6 @@ const styles = StyleSheet.create({
   },
   side: { width: 64 },
   title: { flex: 1, paddingVertical: spacing.sm },
-  reset: { minHeight: TOUCH_TARGET, alignItems: "center", justifyContent: "center" },
   flush: { padding: 0, paddingBottom: spacing.sm, gap: 0 },
   footer: {
     padding: spacing.lg,

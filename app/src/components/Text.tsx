@@ -12,12 +12,13 @@ export const Text = memo(function Text({
   variant = "body",
   color = "text",
   centered,
+  maxFontSizeMultiplier = 2,
   style,
   ...rest
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[styles[variant], inks[color], centered && styles.centered, style]}
       {...rest}
     />

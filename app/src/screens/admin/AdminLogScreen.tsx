@@ -52,8 +52,6 @@ export function AdminLogScreen(): ReactElement {
   return (
     <Screen title="Admin log">
       <QueryList
-        // No entry is a control, so a keyboard could else not scroll them.
-        tabIndex={0}
         query={log}
         renderItem={renderEntry}
         empty={

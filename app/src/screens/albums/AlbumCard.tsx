@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { cardLook } from "../../components/Card";
 import { CarPhoto } from "../../components/CarPhoto";
 import { ALBUM_ICONS } from "../../components/cars/albumIcons";
+import { PHOTO_ASPECT } from "../../components/cars/gridLayout";
 import { Icon } from "../../components/Icon";
 import { IconDisc } from "../../components/IconDisc";
 import { Text } from "../../components/Text";
@@ -58,7 +59,7 @@ export function AlbumCard({
 const styles = StyleSheet.create({
   card: { ...cardLook, overflow: "hidden" },
   cover: { flexDirection: "row", gap: 2 },
-  slot: { flex: 1, aspectRatio: 5 / 4 },
+  slot: { flex: 1, aspectRatio: PHOTO_ASPECT },
   free: { ...centered, backgroundColor: colors.field },
   line: { padding: spacing.md, flexDirection: "row", alignItems: "center", gap: spacing.md },
   words: { flex: 1 },

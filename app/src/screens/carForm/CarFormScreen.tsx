@@ -1,12 +1,11 @@
 import { useStore } from "@tanstack/react-form";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { Button } from "../../components/Button";
 import { Dialog } from "../../components/Dialog";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
-import { Text } from "../../components/Text";
-import { Touchable } from "../../components/Touchable";
-import { spacing, TOUCH_TARGET } from "../../constants/theme";
+import { spacing } from "../../constants/theme";
 import { CarFormBody } from "./CarFormBody";
 import type { CarForm } from "./useCarForm";
 
@@ -21,11 +20,13 @@ function DiscardDraft({ form, onDiscarded }: DraftProps): ReactElement | null {
   if (!isDirty && !form.isResumed) return null;
   return (
     <>
-      <Touchable onPress={() => setAsking(true)} style={styles.startOver}>
-        <Text variant="smallStrong" color="accent" maxFontSizeMultiplier={1.1}>
-          Start over
-        </Text>
-      </Touchable>
+      <Button
+        variant="link"
+        label="Start over"
+        maxTextScale={1.1}
+        onPress={() => setAsking(true)}
+        style={styles.startOver}
+      />
       {asking && (
         <Dialog
           destructive
@@ -68,5 +69,5 @@ export function CarFormScreen({
 }
 
 const styles = StyleSheet.create({
-  startOver: { minHeight: TOUCH_TARGET, paddingRight: spacing.md, justifyContent: "center" },
+  startOver: { marginRight: spacing.md },
 });

@@ -22,12 +22,7 @@ function QuotedCar({ car }: { car: CarCard }): ReactElement {
   const openCar = useOpenCar();
   return (
     <Touchable aria-label={`About ${car.title}`} onPress={() => openCar(car)} style={styles.car}>
-      <PublicPhoto
-        photoKey={car.photoKey ?? undefined}
-
-        iconSize={20}
-        style={styles.carPhoto}
-      />
+      <PublicPhoto photoKey={car.photoKey ?? undefined} iconSize={20} style={styles.carPhoto} />
       <Text variant="label" numberOfLines={1} style={styles.carTitle}>
         {car.title}
       </Text>

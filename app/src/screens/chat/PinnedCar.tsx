@@ -16,12 +16,7 @@ export function PinnedCar({ car }: { car: CarCard }): ReactElement {
   return (
     <View style={styles.band}>
       <Touchable onPress={() => openCar(car)} style={styles.card}>
-        <PublicPhoto
-          photoKey={car.photoKey ?? undefined}
-
-          iconSize={24}
-          style={styles.photo}
-        />
+        <PublicPhoto photoKey={car.photoKey ?? undefined} iconSize={24} style={styles.photo} />
         <View style={styles.words}>
           <Text variant="smallStrong" color="heading" numberOfLines={1}>
             {car.title}

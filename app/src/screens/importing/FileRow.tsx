@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { Button } from "../../components/Button";
 import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
-import { Touchable } from "../../components/Touchable";
-import { spacing, TOUCH_TARGET } from "../../constants/theme";
+import { spacing } from "../../constants/theme";
 
 interface FileRowProps {
   name: string;
@@ -24,11 +24,7 @@ export function FileRow({ name, detail, action, onPress }: FileRowProps): ReactE
           {detail}
         </Text>
       </View>
-      <Touchable aria-label={`${action} ${name}`} onPress={() => onPress()} style={styles.action}>
-        <Text variant="smallStrong" color="accent">
-          {action}
-        </Text>
-      </Touchable>
+      <Button variant="link" label={action} spokenLabel={`${action} ${name}`} onPress={onPress} />
     </View>
   );
 }
@@ -36,10 +32,4 @@ export function FileRow({ name, detail, action, onPress }: FileRowProps): ReactE
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   words: { flex: 1 },
-  action: {
-    minWidth: TOUCH_TARGET,
-    minHeight: TOUCH_TARGET,
-    alignItems: "flex-end",
-    justifyContent: "center",
-  },
 });

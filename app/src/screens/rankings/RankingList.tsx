@@ -51,7 +51,7 @@ export function RankingList({ query }: { query: RankingQuery }): ReactElement {
       {(shown) => (
         <FlashList
           data={shown.items}
-          tabIndex={shown.items.length > 0 ? undefined : 0}
+          tabIndex={0}
           keyExtractor={({ place }) => String(place)}
           renderItem={({ item }) => <RankingRow entry={item} unit={unit} />}
           ListHeaderComponent={

@@ -1,7 +1,6 @@
-import type { RankingType } from "@shelfpark/contract";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Chip, ChipWrap } from "../../components/Chip";
+import { ChoiceChips } from "../../components/ChoiceChips";
 import { EmptyState } from "../../components/EmptyState";
 import { ManufacturerField } from "../../components/fields/ManufacturerField";
 import { spacing } from "../../constants/theme";
@@ -14,27 +13,14 @@ const SEGMENTS = {
   liked: "Most liked",
   manufacturer: "Largest collections",
 };
-const PERIODS = [
-  { type: "liked_30_days", label: "Last 30 days" },
-  { type: "liked_all_time", label: "All time" },
-] as const;
+const PERIODS = { liked_30_days: "Last 30 days", liked_all_time: "All time" };
 
 function MostLiked(): ReactElement {
-  const [period, setPeriod] = useState<RankingType>("liked_30_days");
+  const [period, setPeriod] = useState<keyof typeof PERIODS>("liked_30_days");
   return (
     <>
-      <View role="radiogroup" aria-label="Period" style={styles.narrowing}>
-        <ChipWrap>
-          {PERIODS.map(({ type, label }) => (
-            <Chip
-              key={type}
-              exclusive
-              label={label}
-              selected={type === period}
-              onPress={() => setPeriod(type)}
-            />
-          ))}
-        </ChipWrap>
+      <View style={styles.narrowing}>
+        <ChoiceChips label="Period" choices={PERIODS} value={period} onChange={setPeriod} />
       </View>
       <RankingList key={period} query={{ type: period }} />
     </>

@@ -8,7 +8,7 @@ export interface ChoiceChipsProps<Value extends string> {
   /** Each choice with its words. */
   choices: Record<Value, string>;
   value: Value | null | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 interface ChoiceProps {

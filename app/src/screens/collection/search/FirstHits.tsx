@@ -1,4 +1,4 @@
-import { memo, use, useDeferredValue, type ReactElement, type ReactNode } from "react";
+import { memo, use, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import type { CarItemProps } from "../../../components/cars/carButton";
 import { Notice } from "../../../components/Notice";
@@ -8,9 +8,6 @@ import { useProvided } from "../../../utils/useProvided";
 import { SearchContext, type Search } from "./CarSearch";
 import { TypingContext } from "./HitPhoto";
 import { HitRow, ROW_PITCH } from "./HitRow";
-
-/** As many rows as show above a phone's keyboard. The others follow them by a frame. */
-const ROWS_AT_ONCE = 3;
 
 const NEAR = <Notice slim message="No exact match. These are spelled nearly the same." />;
 
@@ -31,8 +28,8 @@ export interface FirstHitsProps extends RowProps {
 /** The hits that fill the screen, and so all that a key has to redraw. */
 export function FirstHits({ count, summary, ...row }: FirstHitsProps): ReactElement {
   const latest = useProvided(SearchContext);
-  const lagging = useDeferredValue(latest);
-  const search = latest.hasWords ? latest : lagging;
+  // An emptied box uncovers the grid, and the rows under that needn't change.
+  const search = useLastGiven(latest.hasWords ? latest : undefined) ?? latest;
   // Keeps the rest of the list, which waits for a pause, off the screen.
   const minHeight = use(TypingContext) ? count * ROW_PITCH : 0;
   return (
@@ -40,7 +37,7 @@ export function FirstHits({ count, summary, ...row }: FirstHitsProps): ReactElem
       {search.areNear && search.cars.length > 0 && NEAR}
       {summary(search)}
       {Array.from({ length: count }, (_, place) => (
-        <Slot key={place} {...row} car={(place < ROWS_AT_ONCE ? search : lagging).cars[place]} />
+        <Slot key={place} {...row} car={search.cars[place]} />
       ))}
     </View>
   );

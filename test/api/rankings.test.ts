@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { RANKING_SIZE, routes } from "@shelfpark/contract";
 import { jobs } from "@shelfpark/server/jobs/index";
+import { selectRankedUsers } from "@shelfpark/server/models/community/rankings";
 import { recomputeRankings } from "@shelfpark/server/services/community/rankings";
 import { sql } from "kysely";
 import { beforeEach, expect, test, vi } from "vitest";
@@ -128,17 +129,36 @@ test("a collection that turns private sinks, and then leaves, before the next ru
   await expectRanked(cat, HOT_WHEELS, [bob, 2]);
 });
 
-test("one's own place is known far below the top, and a purged user's rows go with them", async () => {
-  await follow(bob, ann);
-  await sql`
+const addStars = () =>
+  sql`
     insert into users (email, handle, "followerCount")
     select n || '@example.test', 'star_' || n, n + 1 from generate_series(1, 400) as n
   `.execute(site.db);
+const deleteStars = () => site.db.deleteFrom("users").where("handle", "like", "star%").execute();
+
+test("a read looks up only the collectors it shows, even under a plan that has to sort", async () => {
+  await addStars();
+  await recomputeRankings(site);
+  const lookups = await site.db.transaction().execute(async (tx) => {
+    const scans = sql`select seq_scan + idx_scan as n from pg_stat_xact_user_tables where relname = 'users'`;
+    const count = async () => (await scans.execute(tx)).rows[0].n;
+    await sql`set local enable_indexscan = off; discard plans`.execute(tx);
+    const before = await count();
+    await selectRankedUsers(tx, { viewerId: ann.id, list: "accounts" });
+    return (await count()) - before;
+  });
+  await deleteStars();
+  expect(lookups).toBe(RANKING_SIZE);
+});
+
+test("one's own place is known far below the top, and a purged user's rows go with them", async () => {
+  await follow(bob, ann);
+  await addStars();
   await Promise.all([recomputeRankings(site), recomputeRankings(site)]);
   const { items, own } = await ranking(ann);
   expect([items.length, own.place, own.score]).toEqual([RANKING_SIZE, 401, 1]);
 
-  await site.db.deleteFrom("users").where("handle", "like", "star%").execute();
+  await deleteStars();
   const left = await site.db.selectFrom("rankings").select("userId").execute();
   expect(left).toEqual([{ userId: ann.id }]);
 });

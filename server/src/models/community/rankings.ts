@@ -26,12 +26,17 @@ function rankingRead<Row>(
   shown: (db: Database, viewerId: string) => Expression<Row>,
 ): RankingRead<Row> {
   return preparedQuery((db, { viewerId, list }: WantedRanking) => {
-    const entries = sql`place, score, shown.* from rankings, lateral ${shown(db, viewerId)} as shown
-      where run = ${currentRun} and list = ${list} and score > 0`;
+    // Ordered before the look-ups, so that under any plan they stop once there are enough.
+    const first = (count: number, among: Expression<unknown>): Expression<unknown> => sql`
+      place, score, shown.* from (
+        select * from rankings
+        where run = ${currentRun} and list = ${list} and score > 0 and ${among} order by place
+      ) as rankings, lateral ${shown(db, viewerId)} as shown
+      order by place limit ${sql.lit(count)}`;
     return sql<Row & Placing>`
-      (select 'top' as part, ${entries} and top order by place limit ${sql.lit(RANKING_SIZE)})
+      (select 'top' as part, ${first(RANKING_SIZE, sql`top`)})
       union all
-      (select 'own', ${entries} and "userId" = ${viewerId} order by place limit 1)
+      (select 'own', ${first(1, sql`"userId" = ${viewerId}`)})
       order by place`;
   });
 }

@@ -1,6 +1,7 @@
 import { sql, type SelectQueryBuilder } from "kysely";
 
-const QUERY_ROWS = 200;
+/** Few enough that even a PDF is done with them while they are cheap to collect. */
+const QUERY_ROWS = 100;
 /** Few enough that their text stays out of V8's space for large objects, which is rarely freed. */
 const BATCH_ROWS = 50;
 
@@ -15,8 +16,7 @@ export async function* inBatches<Schema, From extends keyof Schema, Row>(
   const columns = sql.join(key.map(sql.ref));
   const first = query.orderBy(columns).limit(QUERY_ROWS);
   for (let next = first; ;) {
-    // Moved out of pg's result, which only a full collection frees, so that they die young.
-    const rows = (await next.execute()).splice(0) as Row[];
+    const rows = (await next.execute()) as Row[];
     const last = rows[QUERY_ROWS - 1];
     while (rows.length > 0) yield rows.splice(0, BATCH_ROWS);
     if (!last) return;

@@ -1,7 +1,7 @@
 import { Kysely, PostgresDialect, type Transaction as KyselyTransaction } from "kysely";
 import pg from "pg";
 import type { Logger } from "pino";
-import { PreparingClient } from "./prepared";
+import { pooledClient } from "./pooledClient";
 import type { Tables } from "./tables";
 
 export type Database = Kysely<Tables>;
@@ -23,20 +23,6 @@ interface PoolLimits {
 
 const CONNECT_TIMEOUT_MS = 20_000;
 
-/**
- * pg stops waiting for a silent server but keeps the connection, which would go back to the pool
- * mute, or inside a transaction that swallows the next caller's writes.
- */
-class PooledClient extends PreparingClient {
-  override query(text: unknown, ...rest: unknown[]): never {
-    const result: unknown = super.query(text, ...rest);
-    Promise.resolve(result).catch(({ message }: Error) => {
-      if (message === "Query read timeout") void this.end();
-    });
-    return result as never;
-  }
-}
-
 export function createPool(
   url: string,
   log: Logger,
@@ -44,7 +30,8 @@ export function createPool(
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString: url,
-    Client: PooledClient,
+    // A server that has gone silent can't enforce its own limit.
+    Client: pooledClient(timeoutMs * 2),
     types,
     max: connections,
     application_name: "shelfpark",
@@ -57,8 +44,6 @@ export function createPool(
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     statement_timeout: timeoutMs,
     idle_in_transaction_session_timeout: timeoutMs,
-    // For a server that has gone silent, and so can't enforce its own limit.
-    query_timeout: timeoutMs * 2,
   });
   const report = (err: Error): void => log.warn({ err }, "A database connection was lost");
   pool.on("error", report);

@@ -1,15 +1,12 @@
 import type { Compilable, CompiledQuery, RawBuilder } from "kysely";
-import pg from "pg";
 import type { Database } from "./database";
 
 const statementNames = new Map<unknown, string>();
 
 /** Kysely passes pg a query's text alone, so the name is looked up by that text. */
-export class PreparingClient extends pg.Client {
-  override query(text: unknown, ...rest: unknown[]): never {
-    const name = statementNames.get(text);
-    return Reflect.apply(super.query, this, [name ? { name, text } : text, ...rest]) as never;
-  }
+export function asStatement(text: unknown): unknown {
+  const name = statementNames.get(text);
+  return name ? { name, text } : text;
 }
 
 class Placeholder<Arguments> {

@@ -14,7 +14,7 @@ import { ApiError, RuleError } from "../../errors";
 import { deleteCars, insertCars, updateCars, type CarColumns } from "../../models/cars/cars";
 import { refreshChatsAbout } from "../../models/chat/chatChanges";
 import { addToTotals, writeSnapshots } from "../../models/cars/totals";
-import { updateUser } from "../../models/accounts/users";
+import { updateUser, type UserRow } from "../../models/accounts/users";
 import { placeWaitingCars } from "../catalog/awaitedManufacturers";
 import { prepareColumns } from "./carColumns";
 import type { CarChange, OpenCollection } from "./collection";
@@ -27,8 +27,10 @@ function netCount(changes: CarChange[], test: (car: CarRecord) => boolean): numb
   return changes.reduce((sum, { before, after }) => sum + one(after) - one(before), 0);
 }
 
-async function updateCounters(collection: OpenCollection, changes: CarChange[]): Promise<void> {
-  const { tx, owner, revision } = collection;
+type Counters = Pick<UserRow, "postCount" | "unpostedCarCount" | "carCount" | "listedCarCount">;
+
+/** Refuses changes that would take the owner past a limit. */
+function countersAfter(owner: UserRow, changes: CarChange[]): Counters {
   // A deletion gives no post back.
   const newPosts = netCount(
     changes.filter(({ after }) => after),
@@ -43,13 +45,12 @@ async function updateCounters(collection: OpenCollection, changes: CarChange[]):
     const limit = MAX_UNPOSTED_CARS.toLocaleString("en");
     throw new RuleError("too_many_unposted", `An account holds up to ${limit} cars with no photo.`);
   }
-  collection.owner = await updateUser(tx, owner.id, {
-    revision,
+  return {
     unpostedCarCount,
     postCount: owner.postCount + newPosts,
     carCount: owner.carCount + netCount(changes, isCounted),
     listedCarCount: owner.listedCarCount + netCount(changes, isListed),
-  });
+  };
 }
 
 async function updatePhotos({ tx, owner }: OpenCollection, changes: CarChange[]): Promise<void> {
@@ -116,14 +117,8 @@ function changeInTotals(userId: string, changes: CarChange[]): Tables["collectio
   }));
 }
 
-/**
- * The one way that cars are added, changed and deleted. It keeps the quota, counters, photos,
- * totals, snapshot and search index in step, at a cost that the collection's size has no part in.
- */
-export async function writeCars(collection: OpenCollection, asked: CarChange[]): Promise<void> {
+async function writeBatch(collection: OpenCollection, changes: CarChange[]): Promise<void> {
   const { tx, owner } = collection;
-  const changes = await placeWaitingCars(tx, asked);
-  await updateCounters(collection, changes);
   await updatePhotos(collection, changes);
   // While a deleted car's messages still point to it.
   await refreshChatsAbout(
@@ -132,7 +127,31 @@ export async function writeCars(collection: OpenCollection, asked: CarChange[]):
   );
   await updateRows(collection, changes);
   await addToTotals(tx, changeInTotals(owner.id, changes));
-  await writeSnapshots(tx, [owner.id]);
   await updateListings(collection, changes);
   await updateCollectionScores(collection, changes);
+}
+
+/**
+ * The one way that cars are added, changed and deleted. It keeps the quota, counters, photos,
+ * totals, snapshot and search index in step, at a cost that the collection's size has no part in.
+ */
+export async function writeCarBatches(
+  collection: OpenCollection,
+  batches: Iterable<CarChange[]> | AsyncIterable<CarChange[]>,
+): Promise<void> {
+  const { tx, owner, revision } = collection;
+  let counters: Counters | undefined;
+  for await (const asked of batches) {
+    const changes = await placeWaitingCars(tx, asked);
+    counters = countersAfter({ ...owner, ...counters }, changes);
+    await writeBatch(collection, changes);
+  }
+  if (!counters) return;
+  // Once: each new car's foreign key check walks every version of this row that the transaction made.
+  collection.owner = await updateUser(tx, owner.id, { ...counters, revision });
+  await writeSnapshots(tx, [owner.id]);
+}
+
+export function writeCars(collection: OpenCollection, changes: CarChange[]): Promise<void> {
+  return writeCarBatches(collection, [changes]);
 }

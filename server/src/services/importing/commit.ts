@@ -6,8 +6,13 @@ import type { CarRecord } from "../../db/tables/collections";
 import { insertAlbum } from "../../models/cars/albums";
 import { insertImport, insertImportedRows } from "../../models/imports";
 import { markAlbumsChanged } from "../cars/albums";
-import { writeCars } from "../cars/carWrites";
-import { changeCollection, wishlistIdOf, type OpenCollection } from "../cars/collection";
+import { writeCarBatches } from "../cars/carWrites";
+import {
+  changeCollection,
+  wishlistIdOf,
+  type CarChange,
+  type OpenCollection,
+} from "../cars/collection";
 import { albumKey } from "./albumNames";
 import { batchesOf } from "./batches";
 import { readSheetFile } from "./files/readSheetFile";
@@ -49,6 +54,23 @@ function recordMaker(collection: OpenCollection, plan: Plan): (car: SheetCar) =>
   };
 }
 
+/** Makes a batch of cars at a time, and notes which row of the sheet each came from. */
+async function* newCars(
+  collection: OpenCollection,
+  plan: Plan,
+  importId: string,
+): AsyncIterable<CarChange[]> {
+  const toRecord = recordMaker(collection, plan);
+  for (const batch of batchesOf(plan.newRows)) {
+    const added = batch.map(({ car, identity }) => ({ after: toRecord(car), identity }));
+    await insertImportedRows(
+      collection.tx,
+      added.map(({ after, identity }) => ({ importId, carId: after.id, ...identity })),
+    );
+    yield added;
+  }
+}
+
 async function carryOut(collection: OpenCollection, plan: Plan, fileName: string): Promise<string> {
   const { tx, owner, revision } = collection;
   const { id: importId } = await insertImport(tx, {
@@ -59,16 +81,7 @@ async function carryOut(collection: OpenCollection, plan: Plan, fileName: string
     albumIds: await createAlbums(collection, plan.newAlbums),
     revision,
   });
-
-  const toRecord = recordMaker(collection, plan);
-  for (const batch of batchesOf(plan.newRows)) {
-    const added = batch.map(({ car, identity }) => ({ after: toRecord(car), identity }));
-    await writeCars(collection, added);
-    await insertImportedRows(
-      tx,
-      added.map(({ after, identity }) => ({ ...identity, importId, carId: after.id })),
-    );
-  }
+  await writeCarBatches(collection, newCars(collection, plan, importId));
   return importId;
 }
 

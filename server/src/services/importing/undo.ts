@@ -10,8 +10,8 @@ import {
   selectUndoableImports,
 } from "../../models/imports";
 import { markAlbumsChanged } from "../cars/albums";
-import { writeCars } from "../cars/carWrites";
-import { changeCollection, type OpenCollection } from "../cars/collection";
+import { writeCarBatches } from "../cars/carWrites";
+import { changeCollection, type CarChange, type OpenCollection } from "../cars/collection";
 import { batchesOf } from "./batches";
 import { inTurn } from "./plan";
 
@@ -28,6 +28,15 @@ export async function listImports({ db }: Context, ownerId: string): Promise<Pag
   return { items, nextCursor: null };
 }
 
+async function* deletionsOf(
+  { tx, owner }: OpenCollection,
+  carIds: string[],
+): AsyncIterable<CarChange[]> {
+  for (const ids of batchesOf(carIds)) {
+    yield (await findOwnCars(tx, owner.id, ids)).map((before) => ({ before }));
+  }
+}
+
 async function undo(collection: OpenCollection, importId: string): Promise<UndoResult> {
   const { tx, owner } = collection;
   const past = await findOwnImport(tx, owner.id, importId);
@@ -36,13 +45,7 @@ async function undo(collection: OpenCollection, importId: string): Promise<UndoR
   const cars = await selectImportedCars(tx, importId);
   const untouched = cars.filter(({ revision }) => revision === past.revision).map(({ id }) => id);
   const kept = cars.filter(({ revision }) => revision !== past.revision).map(({ id }) => id);
-  for (const ids of batchesOf(untouched)) {
-    const rows = await findOwnCars(tx, owner.id, ids);
-    await writeCars(
-      collection,
-      rows.map((before) => ({ before })),
-    );
-  }
+  await writeCarBatches(collection, deletionsOf(collection, untouched));
   if ((await deleteEmptyAlbums(tx, past)) > 0) await markAlbumsChanged(collection);
   await markUndone(tx, importId, kept);
   return { removed: untouched.length, kept: kept.length };

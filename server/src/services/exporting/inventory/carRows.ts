@@ -16,7 +16,7 @@ import { THUMBNAIL } from "./thumbnails";
 import { formatAmount, formatCount, formatDay, joinFacts } from "./wording";
 
 export const CAR_COLUMNS = {
-  "No.": figures(42, 60),
+  "No.": figures(40, 61),
   Photo: { left: 66, width: THUMBNAIL.width },
   Car: { left: 130, width: 206 },
   Qty: figures(338, 356),
@@ -30,7 +30,6 @@ const NAME = { left: 130, width: 419 };
 
 function printPhoto({ pdf }: Pages, thumbnail: Buffer | undefined, top: number): void {
   const { left, width } = CAR_COLUMNS.Photo;
-  pdf.rect(left, top, width, THUMBNAIL.height).fill(COLORS.fill);
   if (thumbnail) {
     pdf.image(thumbnail, left, top, {
       fit: [width, THUMBNAIL.height],
@@ -38,7 +37,8 @@ function printPhoto({ pdf }: Pages, thumbnail: Buffer | undefined, top: number):
       valign: "center",
     });
   } else {
-    printLine(pdf, "No photo", { left: left + 12, width }, top + 24, TEXT.note);
+    pdf.rect(left, top, width, THUMBNAIL.height).stroke(COLORS.rule);
+    printLine(pdf, "No photo", { left: left + 11, width }, top + 24, TEXT.note);
   }
 }
 
@@ -55,8 +55,8 @@ function printDescription({ pdf }: Pages, car: CarRow, names: NamesById, top: nu
     car.variation,
   );
   printLine(pdf, `${car.year ?? ""} ${carTitle(car)}`.trim(), NAME, top + 16, TEXT.strong);
-  printLine(pdf, release, CAR_COLUMNS.Car, top + 28.5, TEXT.body);
-  printLine(pdf, details, NAME, top + 40, TEXT.note);
+  printLine(pdf, release, CAR_COLUMNS.Car, top + 29, TEXT.body);
+  printLine(pdf, details, NAME, top + 41, TEXT.note);
 }
 
 function printFigures({ pdf }: Pages, car: CarRow, baseline: number): void {
@@ -92,8 +92,8 @@ export function printCar(
   names: NamesById,
 ): void {
   const top = pages.addRow(HEIGHTS.car);
-  printLine(pages.pdf, String(number), CAR_COLUMNS["No."], top + 28.5, TEXT.note);
+  printLine(pages.pdf, formatCount(number), CAR_COLUMNS["No."], top + 29, TEXT.note);
   printPhoto(pages, thumbnail, top + 4);
   printDescription(pages, car, names, top);
-  printFigures(pages, car, top + 28.5);
+  printFigures(pages, car, top + 29);
 }

@@ -1,4 +1,5 @@
-// Measures are in points, on an A4 page of 595 by 842.
+// Measures are in points, on an A4 page. Those that repeat with each car are whole numbers: V8 keeps
+// the text of a fraction until a full garbage collection, which a long export never causes.
 import type { Column, TextStyle } from "./printLine";
 
 export const COLORS = { accent: "#CD0100", rule: "#DDDDDD", fill: "#F5F5F5" } as const;
@@ -6,14 +7,15 @@ export const COLORS = { accent: "#CD0100", rule: "#DDDDDD", fill: "#F5F5F5" } as
 export const TEXT = {
   brand: { size: 12, color: COLORS.accent, bold: true },
   title: { size: 24, color: "#000000", bold: true },
-  lead: { size: 10, color: "#333333" },
-  strong: { size: 9.5, color: "#000000", bold: true },
-  body: { size: 8.5, color: "#333333" },
-  sum: { size: 8.5, color: "#000000", bold: true },
-  label: { size: 7.5, color: "#333333", bold: true },
-  note: { size: 7.5, color: "#666666" },
+  lead: { size: 10, color: "#000000" },
+  strong: { size: 10, color: "#000000", bold: true },
+  body: { size: 9, color: "#000000" },
+  sum: { size: 9, color: "#000000", bold: true },
+  label: { size: 8, color: "#000000", bold: true },
+  note: { size: 8, color: "#666666" },
 } as const satisfies Record<string, TextStyle>;
 
+export const PAGE_SIZE = [595, 842];
 export const PAGE: Column = { left: 40, width: 515 };
 export const PAGE_RIGHT: Column = { ...PAGE, isFigure: true };
 

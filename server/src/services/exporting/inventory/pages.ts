@@ -5,6 +5,7 @@ import {
   HEIGHTS,
   PAGE,
   PAGE_RIGHT,
+  PAGE_SIZE,
   TEXT,
   TOP,
   type Flow,
@@ -53,7 +54,7 @@ export function startPages(pdf: PDFKit.PDFDocument, footer: string, pageCount: n
 
   function addPage(): void {
     const finished = pdf.page?.dictionary;
-    pdf.addPage({ size: "A4" });
+    pdf.addPage({ size: PAGE_SIZE });
     // Now written out. pdfkit keeps it to the end, for a list of pages that needs only its number.
     if (finished) finished.data = {} as typeof finished.data;
     printLine(pdf, footer, PAGE, FOOTER_BASELINE, TEXT.note);
@@ -70,7 +71,7 @@ export function startPages(pdf: PDFKit.PDFDocument, footer: string, pageCount: n
     },
     addRow(height) {
       const top = flow.place(height);
-      pdf.rect(PAGE.left, top + height, PAGE.width, 0.5).fill(COLORS.rule);
+      pdf.rect(PAGE.left, top + height, PAGE.width, 1).fill(COLORS.rule);
       return top;
     },
     addNotes() {

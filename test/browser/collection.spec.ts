@@ -77,8 +77,11 @@ test("search and filters cover every car, offline after a restart", async ({ sit
   const search = page.getByRole("searchbox", { name: "Do I have this?" });
   await search.fill("gtr");
   await expectGrid(page, ["Nissan Skyline GT-R"]);
+  const notFound = page.getByRole("heading", { name: "Not in your collection" });
+  await expect(notFound).toBeHidden();
   await search.fill("hkg35");
-  await expect(page.getByText("Not in your collection")).toBeVisible();
+  await expect(notFound).toBeVisible();
+  await expectGrid(page, []);
   await search.fill("camero");
   await expect(page.getByText("No exact match")).toBeVisible();
   await expect(card(page, "'67 Camaro")).toContainText("Owned");

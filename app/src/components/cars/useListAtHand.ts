@@ -16,11 +16,12 @@ export function useListAtHand<Item extends { id: string }>(
   topic: unknown,
 ): { isSettled: boolean; list: ListProps<Item> } {
   const ref = useRef<FlashListRef<Item>>(null);
+  const isScrolled = useRef(false);
   const settle = useRef<() => void>(undefined);
   const [settledTopic, setSettledTopic] = useState(topic);
 
   useEffect(() => {
-    ref.current?.scrollToTop();
+    if (isScrolled.current) ref.current?.scrollToTop();
     settle.current = () => setSettledTopic(topic);
     const timer = setTimeout(settle.current, PAUSE_MS);
     return () => clearTimeout(timer);
@@ -37,7 +38,10 @@ export function useListAtHand<Item extends { id: string }>(
       keyboardShouldPersistTaps: "handled",
       tabIndex: 0,
       onScrollBeginDrag: Keyboard.dismiss,
-      onScroll: ({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && settle.current?.(),
+      onScroll({ nativeEvent }) {
+        isScrolled.current = nativeEvent.contentOffset.y > 0;
+        if (isScrolled.current) settle.current?.();
+      },
     }),
     [],
   );

@@ -73,11 +73,7 @@ export function AddToAlbumScreen({ navigation, route }: ScreenProps<"AddToAlbum"
         <View style={styles.search}>
           <CarSearchBar label="Search your cars" />
         </View>
-        <HitsOver
-          selectedIds={ids}
-          onPress={toggle}
-          summary={(search) => search.cars.length === 0 && NOTHING_FOUND}
-        >
+        <HitsOver selectedIds={ids} onPress={toggle} nothing={() => NOTHING_FOUND}>
           <CarGrid cars={outside} selectedIds={ids} onPress={toggle} empty={NONE_OUTSIDE} />
         </HitsOver>
       </Screen>

@@ -9,7 +9,7 @@ import { useShelf } from "../../services/collection/hooks";
 import { AllFilteredOut, AllPhotographed, EmptyAlbum, NoCars, NoHits } from "./emptyStates";
 import { FindBar } from "./FindBar";
 import { Overview } from "./Overview";
-import { CarSearch, type Search } from "./search/CarSearch";
+import { CarSearch } from "./search/CarSearch";
 import { HitsOver } from "./search/HitsOver";
 import { SelectableScreen } from "./selection/SelectableScreen";
 import { isOnShelf, withinFilters } from "./shelves";
@@ -44,8 +44,6 @@ function SomeMissing(): ReactElement {
   );
 }
 
-const NO_HITS = <NoHits />;
-
 export function CollectionScreen(): ReactElement {
   const { cars, isComplete, error } = useShelf();
   const { shelf, album, onChoose } = useChosenShelf();
@@ -78,15 +76,12 @@ export function CollectionScreen(): ReactElement {
     return shelf ? <AllPhotographed onShowAll={() => onChoose(undefined)} /> : <NoCars />;
   }
 
-  function summary(search: Search): ReactElement {
-    if (search.cars.length === 0) return nothing(search.filteredOut, NO_HITS);
-    return (
-      <>
-        {!isComplete && <SomeMissing />}
-        {sortBar(search.cars.length)}
-      </>
-    );
-  }
+  const summary = (hitCount: number): ReactElement => (
+    <>
+      {!isComplete && <SomeMissing />}
+      {sortBar(hitCount)}
+    </>
+  );
 
   return (
     // "Do I have this?" asks about every car, whichever shelf is open.
@@ -99,7 +94,11 @@ export function CollectionScreen(): ReactElement {
         actions={actions}
       >
         <FindBar filters={filters} onFilters={setFilters} />
-        <HitsOver {...gridProps} summary={summary}>
+        <HitsOver
+          {...gridProps}
+          summary={summary}
+          nothing={(filteredOut) => nothing(filteredOut, <NoHits />)}
+        >
           <CarGrid
             {...gridProps}
             topic={topic}

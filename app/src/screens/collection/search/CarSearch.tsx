@@ -17,11 +17,17 @@ export interface Search extends Hits<ShelfCar> {
   filteredOut: number;
 }
 
+/** "entered": the box has the focus, but no word. */
+type Stage = "idle" | "entered" | "found" | "notFound";
+
 export const SearchContext = createContext<Search | undefined>(undefined);
-/** For what needn't be redrawn with every key. "entered": the box has the focus, but no word. */
-export const SearchStageContext = createContext<"idle" | "entered" | "searching" | undefined>(
-  undefined,
-);
+/** For what needn't be redrawn with every key. */
+export const SearchStageContext = createContext<Stage | undefined>(undefined);
+
+function stageOf({ hasWords, cars }: Search, isFocused: boolean): Stage {
+  if (hasWords) return cars.length > 0 ? "found" : "notFound";
+  return isFocused ? "entered" : "idle";
+}
 
 const NO_FILTERS: CarFilters = {};
 
@@ -57,12 +63,9 @@ export function CarSearch({
       filteredOut,
     };
   }, [index, cars, question, sort]);
-  const idle = isFocused ? "entered" : "idle";
   return (
     <SearchContext value={search}>
-      <SearchStageContext value={search.hasWords ? "searching" : idle}>
-        {children}
-      </SearchStageContext>
+      <SearchStageContext value={stageOf(search, isFocused)}>{children}</SearchStageContext>
     </SearchContext>
   );
 }

@@ -5,7 +5,7 @@ import { Notice } from "../../../components/Notice";
 import type { ShelfCar } from "../../../services/collection/types";
 import { useLastGiven } from "../../../utils/useLastGiven";
 import { useProvided } from "../../../utils/useProvided";
-import { SearchContext, type Search } from "./CarSearch";
+import { SearchContext, SearchStageContext } from "./CarSearch";
 import { TypingContext } from "./HitPhoto";
 import { HitRow, ROW_PITCH } from "./HitRow";
 
@@ -21,23 +21,23 @@ const Slot = memo(function Slot({ car, ...row }: RowProps & { car?: ShelfCar }):
 
 export interface FirstHitsProps extends RowProps {
   count: number;
-  /** What stands over the hits, or in their place when there are none. */
-  summary(search: Search): ReactNode;
+  /** What stands over the hits. */
+  summary?(hitCount: number): ReactNode;
 }
 
 /** The hits that fill the screen, and so all that a key has to redraw. */
 export function FirstHits({ count, summary, ...row }: FirstHitsProps): ReactElement {
   const latest = useProvided(SearchContext);
-  // An emptied box uncovers the grid, and the rows under that needn't change.
-  const search = useLastGiven(latest.hasWords ? latest : undefined) ?? latest;
+  const isCovered = useProvided(SearchStageContext) !== "found";
+  const { cars, areNear } = useLastGiven(isCovered ? undefined : latest) ?? latest;
   // Keeps the rest of the list, which waits for a pause, off the screen.
   const minHeight = use(TypingContext) ? count * ROW_PITCH : 0;
   return (
     <View style={{ minHeight }}>
-      {search.areNear && search.cars.length > 0 && NEAR}
-      {summary(search)}
+      {areNear && NEAR}
+      {summary?.(cars.length)}
       {Array.from({ length: count }, (_, place) => (
-        <Slot key={place} {...row} car={search.cars[place]} />
+        <Slot key={place} {...row} car={cars[place]} />
       ))}
     </View>
   );

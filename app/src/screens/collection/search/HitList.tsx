@@ -13,8 +13,8 @@ import { FirstHits, type FirstHitsProps } from "./FirstHits";
 import { TypingContext } from "./HitPhoto";
 import { HitRow, ROW_PITCH } from "./HitRow";
 
-/** The least that a header, the search box and a bar at the foot take of the window. */
-const BARS_HEIGHT = 170;
+/** What a header, the search box, the count and a bar at the foot take of the window. */
+const BARS_HEIGHT = 220;
 
 export interface HitListProps
   extends

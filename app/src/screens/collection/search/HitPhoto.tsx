@@ -15,8 +15,13 @@ export function HitPhoto({ photoKey }: { photoKey: string | undefined }): ReactE
   const isTyping = use(TypingContext);
   const [shownKey, setShownKey] = useState(isTyping ? undefined : photoKey);
   if (!isTyping && shownKey !== photoKey) setShownKey(photoKey);
-  if (photoKey && shownKey !== photoKey) return BLANK;
-  return <Photo photoKey={photoKey} size="thumb" iconSize={32} style={styles.photo} />;
+  // Covering the last car's photo is quicker than taking it down.
+  return (
+    <>
+      <Photo photoKey={shownKey} size="thumb" iconSize={32} style={styles.photo} />
+      {shownKey !== photoKey && BLANK}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -12,12 +12,15 @@ export interface Job<Payload = unknown> {
   run(ctx: Context, payload: Payload): Promise<void>;
 }
 
-/** Inside a transaction, the job exists only if that commits. */
+/** Queues a run for each payload. Inside a transaction, they exist only if that commits. */
 export async function enqueue<Payload>(
   db: Database,
   job: Job<Payload>,
-  payload: Payload,
+  ...payloads: Payload[]
 ): Promise<void> {
-  const json = JSON.stringify(payload);
-  await sql`select from graphile_worker.add_job(${job.name}, ${json}::json)`.execute(db);
+  if (payloads.length === 0) return;
+  await sql`
+    select from json_array_elements(${JSON.stringify(payloads)}) as payload,
+      graphile_worker.add_job(${job.name}, payload)
+  `.execute(db);
 }

@@ -1,4 +1,4 @@
-import type { Notification, ServerFrame } from "@shelfpark/contract";
+import type { ServerFrame } from "@shelfpark/contract";
 import DataLoader from "dataloader";
 import type { Context } from "../context";
 import { toMessage } from "../services/chat/chatViews";
@@ -10,35 +10,21 @@ import type { ServerEvent } from "./events";
 
 type EventOf<Kind> = Extract<ServerEvent, { kind: Kind }>;
 
-/** One commit may notify a user of many cars: those cost one query. */
-async function loadNotified(
-  ctx: Context,
-  events: readonly EventOf<"notification">[],
-): Promise<(Notification | undefined)[]> {
-  const loaded = new Map<string, Notification>();
-  for (const userId of new Set(events.map((event) => event.userId))) {
-    const ids = events.flatMap((event) => (event.userId === userId ? event.notificationId : []));
-    for (const notification of await loadNotifications(ctx, userId, ids)) {
-      loaded.set(notification.id, notification);
-    }
-  }
-  return events.map(({ notificationId }) => loaded.get(notificationId));
-}
-
 /** Turns each event into frames for this process's sockets. Nothing is loaded for absent users. */
 export function createDelivery(
   ctx: Context,
   connections: Connections,
 ): (event: ServerEvent) => void {
-  const notifications = new DataLoader(
-    (events: readonly EventOf<"notification">[]) => loadNotified(ctx, events),
-    { cache: false, maxBatchSize: 100 },
-  );
+  // One commit may notify many users: those cost one query.
+  const notifications = new DataLoader((ids: readonly string[]) => loadNotifications(ctx, ids), {
+    cache: false,
+    maxBatchSize: 100,
+  });
 
   async function notificationFrame(
     event: EventOf<"notification">,
   ): Promise<ServerFrame | undefined> {
-    const notification = await notifications.load(event);
+    const notification = await notifications.load(event.notificationId);
     return notification && { type: "notification.new", notification };
   }
 

@@ -27,16 +27,17 @@ export async function selectAlbumCarIds(
   return new Map(rows.map(({ albumId, carIds }) => [albumId, carIds]));
 }
 
-export function insertAlbum(
+/** Gives those that are new, which one isn't when its id is in use. */
+export function insertAlbums(
   tx: Transaction,
-  album: Insertable<Tables["albums"]>,
-): Promise<AlbumRow | undefined> {
+  albums: Insertable<Tables["albums"]>[],
+): Promise<AlbumRow[]> {
   return tx
     .insertInto("albums")
-    .values(album)
+    .values(albums)
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
-    .executeTakeFirst();
+    .execute();
 }
 
 export async function updateAlbumName(tx: Transaction, id: string, name: string): Promise<void> {

@@ -4,7 +4,7 @@ import type { Database } from "../../db/database";
 import { preparedQuery } from "../../db/prepared";
 import { MAX_CARRIED_BYTES, publishing } from "../../realtime/events";
 import { otherMemberId } from "./conversations";
-import { notificationInsert } from "../social/notifications";
+import { notificationAnnouncement, notificationInsert } from "../social/notifications";
 import { carVisibleTo, userVisibleTo } from "../visibility";
 
 const messageEvent = sql`json_build_object(
@@ -15,10 +15,6 @@ const messageEvent = sql`json_build_object(
   end
 )`;
 
-const notificationEvent = sql`json_build_object(
-  'kind', 'notification', 'userId', "recipientId", 'notificationId', notification.id
-)`;
-
 const insertQuery = preparedQuery((_db, message: SendFrame & { senderId: string }) => {
   const { id, conversationId, senderId, text, imageKey, carId } = message;
   // A car that has gone since the message was written costs the card, not the message.
@@ -27,7 +23,7 @@ const insertQuery = preparedQuery((_db, message: SendFrame & { senderId: string 
     select cars.id from cars join users owner on owner.id = cars."ownerId"
     where cars.id = (select ${carId}::uuid) and ${carVisibleTo(senderId)} for key share of cars
   )`;
-  const notification = notificationInsert(sql<string>`(select "recipientId" from turn)`, {
+  const notification = notificationInsert(sql`id = (select "recipientId" from turn)`, {
     type: "message",
     actorId: senderId,
     targetId: conversationId,
@@ -50,7 +46,7 @@ const insertQuery = preparedQuery((_db, message: SendFrame & { senderId: string 
       set "activeAt" = at, "unreadCount" = "unreadCount" + ("userId" = "recipientId")::int
       from turn where "conversationId" = turn.id
     ), notification as (${notification})
-    select ${publishing(messageEvent)}, (select ${publishing(notificationEvent)} from notification)
+    select ${publishing(messageEvent)}, (select ${notificationAnnouncement} from notification)
     from turn, message
   `;
 });

@@ -10,19 +10,27 @@ export async function setMediaHidden(
   await tx.updateTable("media").set({ hidden }).where(isAmong("key", keys)).execute();
 }
 
+export interface PhotoCopy {
+  key: string;
+  copyKey: string;
+}
+
 /**
- * Registers a report's copy of a photo as an unattached upload of the same owner. It so goes with
- * the owner's account, and is swept once no open report holds it. False if the photo is gone.
+ * Registers a report's copies of photos as unattached uploads of the same owner. They so go with the
+ * owner's account, and are swept once no open report holds them. Gives the keys of the copies whose
+ * photos still exist.
  */
-export async function upsertHiddenCopy(
-  db: Database,
-  key: string,
-  copyKey: string,
-): Promise<boolean> {
-  const { numAffectedRows } = await sql`
+export async function upsertHiddenCopies(db: Database, copies: PhotoCopy[]): Promise<string[]> {
+  const { rows } = await sql<{ key: string }>`
     insert into media (key, "ownerId", purpose, hidden)
-    select ${copyKey}, "ownerId", purpose, true from media where key = ${key}
+    select "copyKey", "ownerId", purpose, true
+    from unnest(
+      ${copies.map(({ key }) => key)}::text[], ${copies.map(({ copyKey }) => copyKey)}::text[]
+    ) as copies (key, "copyKey")
+    join media using (key)
+    order by "copyKey"
     on conflict (key) do update set "createdAt" = now()
+    returning key
   `.execute(db);
-  return numAffectedRows === 1n;
+  return rows.map(({ key }) => key);
 }

@@ -5,7 +5,7 @@ import type { SeqWindow } from "../../db/newestFirst";
 import { preparedQuery } from "../../db/prepared";
 import type { Tables } from "../../db/tables";
 import { userOf, type AuthorColumns } from "../accounts/users";
-import { carVisibleTo, userVisibleTo } from "../visibility";
+import { carVisibleTo, userVisibleTo, type ViewerId } from "../visibility";
 
 export interface NotificationRow extends Selectable<Tables["notifications"]>, AuthorColumns {
   make: string | null;
@@ -16,12 +16,12 @@ export interface NotificationRow extends Selectable<Tables["notifications"]>, Au
   readSeq: number;
 }
 
-function readSeqOf(userId: string): RawBuilder<number> {
+function readSeqOf(userId: ViewerId): RawBuilder<number> {
   return sql`coalesce((select "readSeq" from "notificationMarks" where "userId" = ${userId}), 0)`;
 }
 
 /** Filtered when read, so that an actor or a car that has been hidden since is gone at once. */
-function fromVisibleNotifications(userId: string): RawBuilder<unknown> {
+function fromVisibleNotifications(userId: ViewerId): RawBuilder<unknown> {
   // The `case` keeps the planner from guessing that no row passes, and then sorting them all.
   return sql`
     from notifications
@@ -36,7 +36,7 @@ function fromVisibleNotifications(userId: string): RawBuilder<unknown> {
         else not cars.removed and ${carVisibleTo(userId)} end`;
 }
 
-function visibleNotifications(userId: string): RawBuilder<unknown> {
+function visibleNotifications(userId: ViewerId): RawBuilder<unknown> {
   return sql`
     select notifications.*, actor.handle, actor."avatarKey", actor.country,
       coalesce(comments.text, replies.body) as text,
@@ -57,23 +57,15 @@ export async function selectNotifications(
   return rows;
 }
 
-// The ids narrow the table first, or the one shared plan could walk a popular user's whole list.
-const byIdsQuery = preparedQuery(
-  (_db, { userId, ids }: { userId: string; ids: string[] }) => sql<NotificationRow>`
+/** Each as its own user sees it. The ids narrow the table first, whatever the one shared plan is. */
+export const findNotifications = preparedQuery(
+  (_db, { ids }: { ids: readonly string[] }) => sql<NotificationRow>`
     with notifications as materialized (
       select * from notifications where id = any((select ${ids}::uuid[])::uuid[])
     )
-    ${visibleNotifications(userId)} order by notifications.seq
+    ${visibleNotifications(sql.ref("notifications.userId"))}
   `,
 );
-
-export function findNotifications(
-  db: Database,
-  userId: string,
-  ids: string[],
-): Promise<NotificationRow[]> {
-  return byIdsQuery(db, { userId, ids });
-}
 
 export function countUnread(db: Database, userId: string): Promise<number> {
   return countForBadge(

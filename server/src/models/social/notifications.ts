@@ -1,6 +1,8 @@
 import type { NotificationType } from "@shelfpark/contract";
 import { sql, type Expression, type RawBuilder } from "kysely";
 import type { Database } from "../../db/database";
+import { isAmong } from "../../db/expressions";
+import { publishing } from "../../realtime/events";
 import { userVisibleTo } from "../visibility";
 
 export interface NewNotification {
@@ -12,18 +14,37 @@ export interface NewNotification {
   commentId?: string;
 }
 
-/** Inserts nothing for a muted kind, across a block, or where it has been sent already. */
+/**
+ * For the rows of `users` that meet `isRecipient`. Inserts nothing for a muted kind, across a block,
+ * or where it has been sent already.
+ */
 export function notificationInsert(
-  userId: string | Expression<string>,
+  isRecipient: Expression<unknown>,
   { type, actorId, targetId, commentId }: NewNotification,
-): RawBuilder<{ id: string; userId: string }> {
+): RawBuilder<unknown> {
   return sql`
     insert into notifications ("userId", type, "actorId", "targetId", "commentId")
     select id, ${type}, ${actorId}, ${targetId}, ${commentId ?? null} from users
-    where id = ${userId} and ${type} <> all("mutedNotifications")
+    where ${isRecipient} and ${type} <> all("mutedNotifications")
       and ${userVisibleTo(actorId, "users")}
     on conflict do nothing
     returning id, "userId"`;
+}
+
+/** Selected from what `notificationInsert` returns, it tells each recipient's sockets. */
+export const notificationAnnouncement = publishing(
+  sql`json_build_object('kind', 'notification', 'userId', "userId", 'notificationId', id)`,
+);
+
+export async function insertNotifications(
+  db: Database,
+  userIds: string[],
+  notification: NewNotification,
+): Promise<void> {
+  await sql`
+    with sent as (${notificationInsert(isAmong("id", userIds), notification)})
+    select ${notificationAnnouncement} from sent
+  `.execute(db);
 }
 
 export async function markNotificationsRead(

@@ -4,7 +4,7 @@ import type { Transaction } from "../../db/database";
 import { IdTakenError, NotFoundError, RuleError } from "../../errors";
 import {
   deleteAlbumRow,
-  insertAlbum,
+  insertAlbums,
   selectAlbumCarIds,
   selectAlbums,
   updateAlbumName,
@@ -20,7 +20,10 @@ const DEFAULT_ALBUMS = [
 ] as const;
 
 export async function createDefaultAlbums(tx: Transaction, ownerId: string): Promise<void> {
-  for (const album of DEFAULT_ALBUMS) await insertAlbum(tx, { ownerId, ...album });
+  await insertAlbums(
+    tx,
+    DEFAULT_ALBUMS.map((album) => ({ ownerId, ...album })),
+  );
 }
 
 export function toAlbumInfo({ id, ownerId, name, kind, createdAt }: AlbumRow): AlbumInfo {
@@ -62,7 +65,7 @@ export function createAlbum(
       throw new RuleError("too_many_albums", `You can have up to ${MAX_ALBUMS} albums.`);
     }
 
-    const album = await insertAlbum(tx, { ...input, ownerId, kind: "custom" });
+    const [album] = await insertAlbums(tx, [{ ...input, ownerId, kind: "custom" }]);
     if (!album) throw new IdTakenError("album");
     await markAlbumsChanged(collection);
     return toAlbum(album);

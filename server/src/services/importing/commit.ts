@@ -3,7 +3,7 @@ import { unescape } from "node:querystring";
 import type { ImportOptions, ImportResult, SheetCar } from "@shelfpark/contract";
 import type { Context } from "../../context";
 import type { CarRecord } from "../../db/tables/collections";
-import { insertAlbum } from "../../models/cars/albums";
+import { insertAlbums } from "../../models/cars/albums";
 import { insertImport, insertImportedRows } from "../../models/imports";
 import { markAlbumsChanged } from "../cars/albums";
 import { writeCarBatches } from "../cars/carWrites";
@@ -20,14 +20,15 @@ import { excerpt } from "./lineNotes";
 import { inTurn, planImport, type Plan } from "./plan";
 
 async function createAlbums(collection: OpenCollection, names: string[]): Promise<string[]> {
+  if (names.length === 0) return [];
   const { tx, owner, albums } = collection;
-  const before = albums.length;
-  for (const name of names) {
-    const album = await insertAlbum(tx, { ownerId: owner.id, name, kind: "custom" });
-    if (album) albums.push(album);
-  }
-  if (names.length > 0) await markAlbumsChanged(collection);
-  return albums.slice(before).map(({ id }) => id);
+  const added = await insertAlbums(
+    tx,
+    names.map((name) => ({ ownerId: owner.id, name, kind: "custom" })),
+  );
+  albums.push(...added);
+  await markAlbumsChanged(collection);
+  return added.map(({ id }) => id);
 }
 
 function recordMaker(collection: OpenCollection, plan: Plan): (car: SheetCar) => CarRecord {

@@ -1,6 +1,6 @@
 import type { PhotoFile } from "@shelfpark/contract";
 import type { Context } from "../../context";
-import { upsertHiddenCopy } from "../../models/media/hiddenMedia";
+import { upsertHiddenCopies, type PhotoCopy } from "../../models/media/hiddenMedia";
 import { selectHeldPhotoKeys } from "../../models/moderation/reports";
 import { keyedHash } from "../accounts/tokens";
 
@@ -12,8 +12,7 @@ function copyKeyOf({ secret }: Context, key: string): string {
 }
 
 /** False if the photo was deleted meanwhile. */
-async function copyPhoto({ db, photos }: Context, key: string, copyKey: string): Promise<boolean> {
-  if (!(await upsertHiddenCopy(db, key, copyKey))) return false;
+async function copyPhoto({ photos }: Context, { key, copyKey }: PhotoCopy): Promise<boolean> {
   for (const file of SHOWN_TO_ADMINS) {
     const bytes = await photos.get(key, file);
     if (!bytes) return false;
@@ -29,10 +28,15 @@ export async function copyReportedPhotos(
   keys: string[],
 ): Promise<string[]> {
   if (keys.length === 0) return [];
-  const held = await selectHeldPhotoKeys(ctx.db, targetId);
-  const copies = keys.map(async (key) => {
-    const copyKey = copyKeyOf(ctx, key);
-    return held.includes(copyKey) || (await copyPhoto(ctx, key, copyKey)) ? [copyKey] : [];
-  });
-  return (await Promise.all(copies)).flat();
+  const held = new Set(await selectHeldPhotoKeys(ctx.db, targetId));
+  const copies = keys.map((key) => ({ key, copyKey: copyKeyOf(ctx, key) }));
+  const missing = copies.filter(({ copyKey }) => !held.has(copyKey));
+  const registered = await upsertHiddenCopies(ctx.db, missing);
+  await Promise.all(
+    missing.map(async (copy) => {
+      const isCopied = registered.includes(copy.copyKey) && (await copyPhoto(ctx, copy));
+      if (isCopied) held.add(copy.copyKey);
+    }),
+  );
+  return copies.map(({ copyKey }) => copyKey).filter((copyKey) => held.has(copyKey));
 }

@@ -50,9 +50,7 @@ export const alertWishersJob: Job<Offer> = {
     db.transaction().execute(async (tx) => {
       const [car] = await findOwnCars(tx, sellerId, [carId]);
       const wishers = await selectWishers(tx, wishesGrantedBy(car), toldUpTo, WISHERS_PER_RUN);
-      for (const userId of wishers) {
-        await notify(tx, userId, { type: "wishlist", actorId: sellerId, targetId: carId });
-      }
+      await notify(tx, wishers, { type: "wishlist", actorId: sellerId, targetId: carId });
       if (wishers.length === WISHERS_PER_RUN) {
         await enqueue(tx, alertWishersJob, { sellerId, carId, toldUpTo: wishers.at(-1) });
       }
@@ -65,10 +63,10 @@ export async function queueWishlistAlerts(
   sellerId: string,
   changes: CarChange[],
 ): Promise<void> {
-  for (const { before, after } of changes) {
+  const offers = changes.flatMap(({ before, after }) => {
     const announced = wishesGrantedBy(before);
-    if (after && wishesGrantedBy(after).some((wish) => !announced.includes(wish))) {
-      await enqueue(tx, alertWishersJob, { sellerId, carId: after.id });
-    }
-  }
+    const isNews = wishesGrantedBy(after).some((wish) => !announced.includes(wish));
+    return after && isNews ? { sellerId, carId: after.id } : [];
+  });
+  await enqueue(tx, alertWishersJob, ...offers);
 }

@@ -9,23 +9,21 @@ import {
   type NotificationRow,
 } from "../../models/social/notificationReads";
 import {
+  insertNotifications,
   markAllNotificationsRead,
   markNotificationsRead,
-  notificationInsert,
   type NewNotification,
 } from "../../models/social/notifications";
-import { publish } from "../../realtime/events";
 import { publicPhoto } from "../media/photoAccess";
 import { toUserSummary } from "../accounts/userViews";
 
 export async function notify(
   tx: Transaction,
-  userId: string,
+  userIds: string | string[],
   notification: NewNotification,
 ): Promise<void> {
-  if (userId === notification.actorId) return;
-  const [inserted] = (await notificationInsert(userId, notification).execute(tx)).rows;
-  if (inserted) await publish(tx, { kind: "notification", userId, notificationId: inserted.id });
+  const others = [userIds].flat().filter((id) => id !== notification.actorId);
+  if (others.length > 0) await insertNotifications(tx, others, notification);
 }
 
 function toNotification(ctx: Context, row: NotificationRow): Notification {
@@ -47,14 +45,14 @@ function toNotification(ctx: Context, row: NotificationRow): Notification {
   };
 }
 
-/** Those of the given notifications that their user may still see, oldest first. */
+/** Each of the given notifications, or undefined where its user may no longer see it. */
 export async function loadNotifications(
   ctx: Context,
-  userId: string,
-  ids: string[],
-): Promise<Notification[]> {
-  const rows = await findNotifications(ctx.db, userId, ids);
-  return rows.map((row) => toNotification(ctx, row));
+  ids: readonly string[],
+): Promise<(Notification | undefined)[]> {
+  const rows = await findNotifications(ctx.db, { ids });
+  const byId = new Map(rows.map((row) => [row.id, toNotification(ctx, row)]));
+  return ids.map((id) => byId.get(id));
 }
 
 export function listNotifications(

@@ -6,6 +6,7 @@ import { strToU8, unzipSync, Zip, zipSync, type ZipInputFile } from "fflate";
 import Papa from "papaparse";
 import { describe, expect, test } from "vitest";
 import writeExcelFile from "write-excel-file/node";
+import { signUpAdmin } from "../support/admins";
 import { signUp, type Collector } from "../support/collectors";
 import { siteForTests } from "../support/siteForTests";
 
@@ -137,6 +138,18 @@ test("Undo spares what was edited or posted since, and is its owner's alone", as
   expect(albums.slice(3).map(({ name }) => name)).toEqual(["Rally"]);
   expect((await ann.call(routes.listImports)).items).toEqual([]);
   expect((await bringIn(ann, LIST)).created).toBe(1);
+});
+
+test("Undo takes neither a deleted album nor a newly listed manufacturer for an edit", async () => {
+  const ann = await signUpAdmin(site);
+  const params = await bringIn(ann, "Maker,Model,Album\nZed,Edited,Box\nZed,Both,Box\n,Filed,Box");
+  const [edited] = await carsOf(ann);
+  await ann.call(routes.updateCar, { params: edited!, body: { color: "pink" } });
+  await ann.call(routes.deleteAlbum, { params: { id: edited!.albumIds[0]! } });
+  const { id } = await ann.call(routes.addManufacturer, { body: { name: "Zed" } });
+
+  expect(await ann.call(routes.undoImport, { params })).toEqual({ removed: 2, kept: 1 });
+  expect(await carsOf(ann)).toMatchObject([{ model: "Edited", manufacturerId: id }]);
 });
 
 test("our own sheet is known by its ids, and a copied row is a new car", async () => {

@@ -4,6 +4,14 @@ import { sql, type SelectQueryBuilder } from "kysely";
 const QUERY_ROWS = 100;
 /** Few enough that their text stays out of V8's space for large objects, which is rarely freed. */
 const BATCH_ROWS = 50;
+const STATEMENT_ROWS = 500;
+
+/** Gives a long list in parts that suit one statement each. */
+export function* batchesOf<Item>(items: readonly Item[]): Generator<Item[]> {
+  for (let start = 0; start < items.length; start += STATEMENT_ROWS) {
+    yield items.slice(start, start + STATEMENT_ROWS);
+  }
+}
 
 /**
  * All of a query's rows in the order of `key`, which must be unique among them. They are read by

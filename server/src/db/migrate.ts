@@ -16,6 +16,7 @@ import * as subscriptions from "./migrations/009_subscriptions";
 import * as imports from "./migrations/010_imports";
 import * as offers from "./migrations/011_offers";
 import * as jobRunners from "./migrations/012_jobRunners";
+import * as importedRevisions from "./migrations/013_importedRevisions";
 
 const migrations = {
   "001_accounts": accounts,
@@ -30,6 +31,7 @@ const migrations = {
   "010_imports": imports,
   "011_offers": offers,
   "012_jobRunners": jobRunners,
+  "013_importedRevisions": importedRevisions,
 };
 
 /** Safe to run from several processes at once: they take turns. */

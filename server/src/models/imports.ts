@@ -1,4 +1,4 @@
-import { sql, type Insertable, type Selectable } from "kysely";
+import { sql, type Expression, type Insertable, type Selectable } from "kysely";
 import type { Database, Transaction } from "../db/database";
 import { isAmong } from "../db/expressions";
 import type { Tables } from "../db/tables";
@@ -76,15 +76,36 @@ export async function selectOwnCarIds(
   return rows.map(({ id }) => id);
 }
 
+/** For a row of `importedRows`: the revision that its car has until it is edited. */
+const untouchedRevision = sql`coalesce(
+  "importedRows".revision, (select revision from imports where id = "importId")
+)`;
+
+/** Call before some cars get `revision` by no edit of their owner's, so that Undo still takes them. */
+export async function keepUndoable(
+  tx: Transaction,
+  ownerId: string,
+  isAffected: Expression<boolean>,
+  revision: number,
+): Promise<void> {
+  // The `case` keeps this a look-up by key, also while a new import has no statistics.
+  await sql`
+    update "importedRows" set revision = ${revision}
+    where "importId" = any(array(select id from imports where "ownerId" = ${ownerId} and not undone))
+      and ${untouchedRevision} =
+        (select case when ${isAffected} then revision end from cars where id = "carId")
+  `.execute(tx);
+}
+
 /** The cars of an import that still exist. */
 export function selectImportedCars(
   db: Database,
   importId: string,
-): Promise<{ id: string; revision: number }[]> {
+): Promise<{ id: string; untouched: boolean }[]> {
   return db
     .selectFrom("importedRows")
     .innerJoin("cars", "cars.id", "importedRows.carId")
-    .select(["cars.id", "cars.revision"])
+    .select(["cars.id", sql<boolean>`cars.revision = ${untouchedRevision}`.as("untouched")])
     .where("importId", "=", importId)
     .execute();
 }

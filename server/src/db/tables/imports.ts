@@ -24,5 +24,10 @@ export interface ImportTables {
     undone: Generated<boolean>;
     createdAt: Generated<Date>;
   };
-  importedRows: RowIdentity & { importId: string; carId: string };
+  importedRows: RowIdentity & {
+    importId: string;
+    carId: string;
+    /** Stands in for the import's, once the car was written again without being edited. */
+    revision?: number | null;
+  };
 }

@@ -1,6 +1,7 @@
 import { sql, type Insertable, type Selectable } from "kysely";
 import type { Database, Transaction } from "../../db/database";
 import type { Tables } from "../../db/tables";
+import { keepUndoable } from "../imports";
 
 export type AlbumRow = Selectable<Tables["albums"]>;
 
@@ -49,11 +50,13 @@ export async function deleteAlbumRow(
   album: AlbumRow,
   revision: number,
 ): Promise<void> {
+  const isInAlbum = sql<boolean>`${album.id} = any("albumIds")`;
+  await keepUndoable(tx, album.ownerId, isInAlbum, revision);
   await tx
     .updateTable("cars")
     .set({ albumIds: sql`array_remove("albumIds", ${album.id})`, revision })
     .where("ownerId", "=", album.ownerId)
-    .where(sql<boolean>`${album.id} = any("albumIds")`)
+    .where(isInAlbum)
     .execute();
   await tx.deleteFrom("albums").where("id", "=", album.id).execute();
 }

@@ -1,7 +1,6 @@
-import { sql } from "kysely";
+import { sql, type Expression } from "kysely";
 import type { Database } from "../../db/database";
 import { isAmong } from "../../db/expressions";
-import type { CarRow } from "../cars/cars";
 
 interface ListedName {
   nameKey: string;
@@ -34,25 +33,31 @@ export async function selectNameKeys(db: Database, manufacturerId: string): Prom
   return rows.map(({ nameKey }) => nameKey);
 }
 
+/** For a row of `cars`. */
+export function isWaitingFor(keys: string[]): Expression<boolean> {
+  return isAmong("awaitedKey", keys);
+}
+
 export async function selectWaitingOwnerIds(db: Database, keys: string[]): Promise<string[]> {
   const rows = await db
     .selectFrom("cars")
     .select("ownerId")
     .distinct()
-    .where(isAmong("awaitedKey", keys))
+    .where(isWaitingFor(keys))
     .execute();
   return rows.map(({ ownerId }) => ownerId);
 }
 
-export function selectWaitingCars(
+export async function selectWaitingCarIds(
   db: Database,
   ownerId: string,
   keys: string[],
-): Promise<CarRow[]> {
-  return db
+): Promise<string[]> {
+  const rows = await db
     .selectFrom("cars")
-    .selectAll()
-    .where(isAmong("awaitedKey", keys))
+    .select("id")
+    .where(isWaitingFor(keys))
     .where("ownerId", "=", ownerId)
     .execute();
+  return rows.map(({ id }) => id);
 }

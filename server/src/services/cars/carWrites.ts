@@ -8,10 +8,18 @@ import {
   postsLeft,
   worthInCents,
 } from "@shelfpark/contract";
+import { batchesOf } from "../../db/batches";
 import type { Tables } from "../../db/tables";
 import type { CarRecord } from "../../db/tables/collections";
 import { ApiError, RuleError } from "../../errors";
-import { deleteCars, insertCars, updateCars, type CarColumns } from "../../models/cars/cars";
+import {
+  deleteCars,
+  findOwnCars,
+  insertCars,
+  updateCars,
+  type CarColumns,
+  type CarRow,
+} from "../../models/cars/cars";
 import { refreshChatsAbout } from "../../models/chat/chatChanges";
 import { addToTotals, writeSnapshots } from "../../models/cars/totals";
 import { updateUser, type UserRow } from "../../models/accounts/users";
@@ -154,4 +162,18 @@ export async function writeCarBatches(
 
 export function writeCars(collection: OpenCollection, changes: CarChange[]): Promise<void> {
   return writeCarBatches(collection, [changes]);
+}
+
+/** For any number of the owner's cars, of which only a batch is in memory at a time. */
+export function changeCars(
+  collection: OpenCollection,
+  carIds: string[],
+  toChange: (car: CarRow) => CarChange,
+): Promise<void> {
+  async function* batches(): AsyncIterable<CarChange[]> {
+    for (const ids of batchesOf(carIds)) {
+      yield (await findOwnCars(collection.tx, collection.owner.id, ids)).map(toChange);
+    }
+  }
+  return writeCarBatches(collection, batches());
 }

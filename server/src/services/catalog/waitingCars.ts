@@ -1,11 +1,13 @@
 import type { Job } from "../../jobs/job";
 import { lockUser } from "../../models/accounts/users";
 import {
+  isWaitingFor,
   selectNameKeys,
-  selectWaitingCars,
+  selectWaitingCarIds,
   selectWaitingOwnerIds,
 } from "../../models/catalog/waitingCars";
-import { writeCars } from "../cars/carWrites";
+import { keepUndoable } from "../../models/imports";
+import { changeCars } from "../cars/carWrites";
 import { openCollection } from "../cars/collection";
 
 /** Saves again the cars that wait for a manufacturer, which is what moves them to it. */
@@ -16,9 +18,11 @@ export const moveWaitingCarsJob: Job<{ manufacturerId: string }> = {
     for (const ownerId of await selectWaitingOwnerIds(db, keys)) {
       await db.transaction().execute(async (tx) => {
         if (!(await lockUser(tx, ownerId))) return;
-        const cars = await selectWaitingCars(tx, ownerId, keys);
-        const changes = cars.map((car) => ({ before: car, after: car }));
-        if (changes.length > 0) await writeCars(await openCollection(tx, ownerId), changes);
+        const carIds = await selectWaitingCarIds(tx, ownerId, keys);
+        if (carIds.length === 0) return;
+        const collection = await openCollection(tx, ownerId);
+        await keepUndoable(tx, ownerId, isWaitingFor(keys), collection.revision);
+        await changeCars(collection, carIds, (car) => ({ before: car, after: car }));
       });
     }
   },

@@ -1,6 +1,6 @@
 import { foldText, MAX_ALBUMS } from "@shelfpark/contract";
 import type { AlbumRow } from "../../models/cars/albums";
-import { forEachPaced } from "./batches";
+import { forEachPaced } from "./pacing";
 import type { SheetReading } from "./readSheet";
 
 /** Our own export spells an album exactly, so two whose names differ only in case stay two. */

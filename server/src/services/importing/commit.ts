@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { unescape } from "node:querystring";
 import type { ImportOptions, ImportResult, SheetCar } from "@shelfpark/contract";
 import type { Context } from "../../context";
+import { batchesOf } from "../../db/batches";
 import type { CarRecord } from "../../db/tables/collections";
 import { insertAlbums } from "../../models/cars/albums";
 import { insertImport, insertImportedRows } from "../../models/imports";
@@ -14,7 +15,6 @@ import {
   type OpenCollection,
 } from "../cars/collection";
 import { albumKey } from "./albumNames";
-import { batchesOf } from "./batches";
 import { readSheetFile } from "./files/readSheetFile";
 import { excerpt } from "./lineNotes";
 import { inTurn, planImport, type Plan } from "./plan";

@@ -1,5 +1,5 @@
 import type { ColumnUse, ImportOptions } from "@shelfpark/contract";
-import { forEachPaced } from "./batches";
+import { forEachPaced } from "./pacing";
 import { currenciesSigned, decimalMarkOf, signInTitle, splitAmount } from "./cells/amounts";
 import { readDate, type DateOrder, type DateReading } from "./cells/dates";
 import type { Column } from "./columns/matchColumns";

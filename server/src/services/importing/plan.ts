@@ -11,7 +11,7 @@ import type { AlbumRow } from "../../models/cars/albums";
 import { selectManufacturers, selectScales } from "../../models/catalog/catalog";
 import type { UserRow } from "../../models/accounts/users";
 import { planAlbums } from "./albumNames";
-import { forEachPaced } from "./batches";
+import { forEachPaced } from "./pacing";
 import { indexCatalog } from "./catalog";
 import type { Sheet } from "./files/sheet";
 import { lineNote } from "./lineNotes";

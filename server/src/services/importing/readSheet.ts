@@ -7,7 +7,7 @@ import {
   type LineNote,
 } from "@shelfpark/contract";
 import { InputError } from "../../errors";
-import { forEachPaced } from "./batches";
+import { forEachPaced } from "./pacing";
 import type { Catalog } from "./catalog";
 import { readYesNo, stateNamed } from "./cells/words";
 import { recognizer } from "./columns/contents";

@@ -1,7 +1,6 @@
 import type { Page, PastImport, UndoResult } from "@shelfpark/contract";
 import type { Context } from "../../context";
 import { NotFoundError } from "../../errors";
-import { findOwnCars } from "../../models/cars/cars";
 import {
   deleteEmptyAlbums,
   findOwnImport,
@@ -10,9 +9,8 @@ import {
   selectUndoableImports,
 } from "../../models/imports";
 import { markAlbumsChanged } from "../cars/albums";
-import { writeCarBatches } from "../cars/carWrites";
-import { changeCollection, type CarChange, type OpenCollection } from "../cars/collection";
-import { batchesOf } from "./batches";
+import { changeCars } from "../cars/carWrites";
+import { changeCollection, type OpenCollection } from "../cars/collection";
 import { inTurn } from "./plan";
 
 const LISTED_IMPORTS = 10;
@@ -28,24 +26,15 @@ export async function listImports({ db }: Context, ownerId: string): Promise<Pag
   return { items, nextCursor: null };
 }
 
-async function* deletionsOf(
-  { tx, owner }: OpenCollection,
-  carIds: string[],
-): AsyncIterable<CarChange[]> {
-  for (const ids of batchesOf(carIds)) {
-    yield (await findOwnCars(tx, owner.id, ids)).map((before) => ({ before }));
-  }
-}
-
 async function undo(collection: OpenCollection, importId: string): Promise<UndoResult> {
   const { tx, owner } = collection;
   const past = await findOwnImport(tx, owner.id, importId);
   if (!past) throw new NotFoundError("import");
 
   const cars = await selectImportedCars(tx, importId);
-  const untouched = cars.filter(({ revision }) => revision === past.revision).map(({ id }) => id);
-  const kept = cars.filter(({ revision }) => revision !== past.revision).map(({ id }) => id);
-  await writeCarBatches(collection, deletionsOf(collection, untouched));
+  const untouched = cars.filter((car) => car.untouched).map(({ id }) => id);
+  const kept = cars.filter((car) => !car.untouched).map(({ id }) => id);
+  await changeCars(collection, untouched, (before) => ({ before }));
   if ((await deleteEmptyAlbums(tx, past)) > 0) await markAlbumsChanged(collection);
   await markUndone(tx, importId, kept);
   return { removed: untouched.length, kept: kept.length };

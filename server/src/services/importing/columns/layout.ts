@@ -1,5 +1,5 @@
 import type { LineNote } from "@shelfpark/contract";
-import { forEachPaced } from "../batches";
+import { forEachPaced } from "../pacing";
 import { splitName } from "../cells/names";
 import type { SheetRow } from "../files/sheet";
 import { lineNote } from "../lineNotes";

@@ -6,7 +6,7 @@ import {
 } from "@shelfpark/contract";
 import { InputError } from "../../../errors";
 import { OWN_COLUMNS } from "../../ownSheet";
-import { forEachPaced } from "../batches";
+import { forEachPaced } from "../pacing";
 import { startQuestions, type Ask } from "../questions";
 import type { Recognize } from "./contents";
 import type { Table } from "./layout";

@@ -1,7 +1,8 @@
+import { batchesOf } from "../../../db/batches";
 import type { Database } from "../../../db/database";
 import type { RowIdentity } from "../../../db/tables/imports";
 import { selectEarlierRows, selectOwnCarIds, type EarlierRow } from "../../../models/imports";
-import { batchesOf, forEachPaced } from "../batches";
+import { forEachPaced } from "../pacing";
 import { identityOfExported } from "./identity";
 import type { PlannedRow } from "./readRow";
 

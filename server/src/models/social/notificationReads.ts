@@ -57,13 +57,12 @@ export async function selectNotifications(
   return rows;
 }
 
-/** Each as its own user sees it. The ids narrow the table first, whatever the one shared plan is. */
+/** Each as its own user sees it. The limit keeps each a look-up by key, on a site of any size. */
 export const findNotifications = preparedQuery(
   (_db, { ids }: { ids: readonly string[] }) => sql<NotificationRow>`
-    with notifications as materialized (
-      select * from notifications where id = any((select ${ids}::uuid[])::uuid[])
-    )
-    ${visibleNotifications(sql.ref("notifications.userId"))}
+    select found.* from unnest((select ${ids}::uuid[])) as asked, lateral (
+      ${visibleNotifications(sql.ref("notifications.userId"))} and notifications.id = asked limit 1
+    ) as found
   `,
 );
 

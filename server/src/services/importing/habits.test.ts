@@ -81,6 +81,19 @@ test.each([
     [{ model: "NSX" }, { model: "Riviera" }],
   ],
   [
+    "an untitled count with a decimal point is no price",
+    "Ford,Capri,2.0,1.5,12.0\nOpel,Manta,1.0,3.0,7.25",
+    [
+      { purchasePrice: "1.50", currentValue: "12.00", privateNote: "2.0" },
+      { purchasePrice: "3.00", currentValue: "7.25" },
+    ],
+  ],
+  [
+    "our own titles may be in capitals",
+    "MODEL,DATE ADDED,SHELFPARK ID\nGT,2026-03-31,",
+    [{ model: "GT", privateNote: null }],
+  ],
+  [
     "a model may start like a year",
     "Make,Name,Year\nBMW,2002 Turbo,1973",
     [{ model: "2002 Turbo", year: 1973, releaseYear: null }],

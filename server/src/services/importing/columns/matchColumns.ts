@@ -1,5 +1,6 @@
 import {
   isSharedUse,
+  nameKey,
   type ColumnUse,
   type ImportOptions,
   type SheetField,
@@ -85,7 +86,7 @@ export async function matchColumns(
   const columns = await listColumns(table);
   if (isOwnSheet(table)) {
     for (const column of columns) {
-      const own = OWN_COLUMNS.find(({ title }) => title === column.title);
+      const own = OWN_COLUMNS.find(({ title }) => nameKey(title) === nameKey(column.title));
       assign(columns, column, own?.use ?? fieldsTitled(column.title)[0] ?? "extra");
     }
   } else {

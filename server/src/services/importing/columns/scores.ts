@@ -12,6 +12,7 @@ const UNMISTAKABLE: SheetField[] = ["manufacturer", "make", "scale", "condition"
 /** Their titles also stand above other things, as "Status" does above "On display". */
 const WORD_FIELDS: SheetField[] = ["packaging", "state", "chaseKind"];
 const YES_NO_FIELDS: SheetField[] = ["forSale", "openToTrades", "private"];
+const AMOUNT_FIELDS: SheetField[] = ["purchasePrice", "currentValue"];
 
 /** How well each field that a column may hold fits it. The higher claim gets the field. */
 export function scoreColumn(
@@ -55,6 +56,10 @@ export function scoreColumn(
       const counts = !hasKnownTitles || !column.title || UNMISTAKABLE.includes(field);
       // One score for all, so that the columns' order decides: paid comes before value.
       if (counts && share(field) >= MOST) scores.set(field, MOST);
+    }
+    // Some programs write every whole number so, and a count of 2.0 is no price.
+    if (sample.every((cell) => /^\d+[.,]0$/.test(cell))) {
+      for (const field of AMOUNT_FIELDS) scores.delete(field);
     }
   }
   return scores;

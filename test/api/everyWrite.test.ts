@@ -6,22 +6,13 @@ import { expect, test, vi } from "vitest";
 import { signUpAdmin } from "../support/admins";
 import { replyTo, startThread } from "../support/boards";
 import { signUp } from "../support/collectors";
+import { jobFinished } from "../support/jobs";
 import { report } from "../support/reportable";
 import { siteForTests } from "../support/siteForTests";
 import { openSocket } from "../support/socket";
 
 const site = await siteForTests();
 const admin = await signUpAdmin(site);
-
-// Jobs run here only when they are called, so that none adds to another write's count.
-await sql`
-  create function postpone() returns trigger language plpgsql
-    as $$ begin new.run_at = now() + interval '1 day'; return new; end $$;
-  create trigger postpone before insert on graphile_worker._private_jobs
-    for each row execute function postpone()
-`.execute(site.db);
-const dueJobs = sql`select from graphile_worker.jobs where run_at <= now()`;
-await vi.waitUntil(async () => (await dueJobs.execute(site.db)).rows.length === 0, 60_000);
 
 const times = (count, make) => Promise.all(Array.from({ length: count }, (_, n) => make(n)));
 const OFFER = { forSale: true, askingPrice: "5" };
@@ -126,5 +117,15 @@ async function queriesByWrite(size) {
 }
 
 test("no write, frame or job makes more queries for more rows", async () => {
-  expect(await queriesByWrite(4)).toEqual(await queriesByWrite(2));
+  // The runner, which has a context of its own, would else add its queries to a write's count.
+  for (const job of jobs) {
+    const { run } = job;
+    vi.spyOn(job, "run").mockImplementation(async (ctx, payload) => {
+      if (ctx === site.ctx) await run(ctx, payload);
+    });
+    await jobFinished(site.db, job);
+  }
+  const few = await queriesByWrite(2);
+  expect(few.filter((count) => count.endsWith(": 0"))).toEqual([]);
+  expect(await queriesByWrite(4)).toEqual(few);
 });

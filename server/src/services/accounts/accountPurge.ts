@@ -52,7 +52,7 @@ async function purgeAccount(ctx: Context, userId: string): Promise<void> {
   });
 }
 
-/** Each deletion queues it. The schedule is for a run that was killed, which stays locked for hours. */
+/** Each deletion queues it. The schedule takes up what a failed or killed run has left. */
 export const purgeAccountsJob: Job = {
   name: "purgeAccounts",
   schedule: "50 * * * *",

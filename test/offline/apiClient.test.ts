@@ -14,13 +14,17 @@ async function clientWithExpiredToken() {
   const device = {
     tokens: { ...owner, accessToken: "expired" } as Tokens,
     refusals: [] as string[],
+    isFull: false,
   };
   const open = () =>
     createApiClient({
       serverUrl: network.url,
       tokens: device.tokens,
       loadTokens: async () => device.tokens,
-      saveTokens: async (tokens) => void (device.tokens = tokens),
+      async saveTokens(tokens) {
+        if (device.isFull) throw new Error("No space left on device");
+        device.tokens = tokens;
+      },
       onRefused: ({ code }) => device.refusals.push(code),
     });
   const api = open();
@@ -67,6 +71,14 @@ test("a tab refreshes with the token that other tabs have renewed since it opene
   const { owner, open } = await clientWithExpiredToken();
   for (const tab of [open(), open(), open()]) {
     expect((await tab.call(routes.getMe, {})).id).toBe(owner.id);
+  }
+});
+
+test("a device with no room for new tokens stays signed in and keeps working", async () => {
+  const { owner, device, open } = await clientWithExpiredToken();
+  for (const isFull of [true, true, true, false]) {
+    device.isFull = isFull;
+    expect((await open().call(routes.getMe, {})).id).toBe(owner.id);
   }
 });
 

@@ -42,7 +42,8 @@ export function createApiClient({
       if (!stored) throw new ApiError(401, "signed_out", "Sign in to continue.");
       const body = { refreshToken: stored.refreshToken };
       const renewed = await send(serverUrl, undefined, routes.refresh, { body });
-      await saveTokens(renewed);
+      // A full device must go on sending, and the server takes the stored token again.
+      await saveTokens(renewed).catch(() => undefined);
       accessToken = renewed.accessToken;
     } catch (error) {
       if (isRefusal(error)) onRefused(error);

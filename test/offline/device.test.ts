@@ -9,7 +9,7 @@ import {
 } from "../../app/src/services/storage/persistedQueries";
 import { openStorage } from "../../app/src/services/storage/storage";
 import { openStoredValues } from "../../app/src/services/storage/storedValues";
-import { addUnpostedCars } from "../support/collections";
+import { addUnpostedCars, setPostCount } from "../support/collections";
 import { siteForTests } from "../support/siteForTests";
 import { deviceOn, failWhenFull, newDisk, type Disk } from "./support/memoryDevice";
 import { newPhone } from "./support/phone";
@@ -99,6 +99,22 @@ test("a full disk refuses a save in plain words, and what was queued still goes 
   expect(await onServer()).toMatchObject([{ id: queued, widths: [10] }]);
   expect(app.cars()).toMatchObject([{ id: queued }]);
   expect(app.events).toContainEqual({ type: "problem", message: expect.stringContaining("full") });
+});
+
+test("on a full disk a parked car holds up no other, and is not sent again and again", async () => {
+  const { app, disk, owner, network } = await newPhone(site);
+  await setPostCount(site, owner, 50);
+  const ids = [await app.save(), await app.save({}, [])];
+  disk.before = failWhenFull;
+  await app.flush();
+  await app.flush();
+  expect(ids.map((id) => app.car(id)!.pending?.state)).toEqual(["needsSubscription", undefined]);
+  expect(network.count("POST /media")).toBe(1);
+
+  await setPostCount(site, owner, 49);
+  await app.retry(ids[0]!);
+  await app.flush();
+  expect(keysOf(disk, "queue/")).toEqual([]);
 });
 
 test("a change in a format that isn't known stays on the device and holds up no other", async () => {

@@ -97,23 +97,6 @@ describe("a queued change", () => {
     expect(await phone.onServer()).toMatchObject([{ id: edited, color: "Teal", widths: [33] }]);
   });
 
-  test("takes a draft that is saved twice as one car", async () => {
-    const { app, onServer } = await newPhone(site);
-    const id = await app.save();
-    await app.save({ id, color: "Red" }, [20]);
-    await app.flush();
-    expect(await onServer()).toMatchObject([{ id, color: "Red", widths: [20] }]);
-  });
-
-  test("from either of two tabs is sent, once", async () => {
-    const { app, restart, network, onServer } = await newPhone(site);
-    const otherTab = await restart();
-    await Promise.all([app.save(), otherTab.save(), app.save(), otherTab.save()]);
-    await Promise.all([app.flush(), otherTab.flush()]);
-    expect(await onServer()).toHaveLength(4);
-    expect([network.count("POST /cars"), network.count("POST /media")]).toEqual([4, 4]);
-  });
-
   test("to 1,000 cars writes each once and redraws once", async () => {
     const { app, owner, disk } = await newPhone(site);
     const ids = await addUnpostedCars(site, owner, 1000);

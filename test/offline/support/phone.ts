@@ -52,9 +52,7 @@ export async function startApp(disk: Disk, serverUrl: string, owner: Collector) 
     /** Saves a new car with a photo of each width, and gives its id. */
     async save(fields: Partial<NewCar> = {}, widths = [10]) {
       const photoKeys = await Promise.all(widths.map(takePhoto));
-      const car = (await owner.carInput({ photoKeys, ...fields })) as NewCar;
-      await actions.addCar(car);
-      return car.id;
+      return actions.addCar((await owner.carInput({ photoKeys, ...fields })) as NewCar);
     },
   };
 }

@@ -3,12 +3,14 @@ import { setImmediate as settle } from "node:timers/promises";
 import type { SendFrame } from "@shelfpark/contract";
 import { expect, test, vi } from "vitest";
 import { ApiError } from "../../api/errors";
+import { createLock } from "../../utils/lock";
 import type { Storage } from "../storage/storage";
 import { openStoredValues } from "../storage/storedValues";
 import { keepSendingMessages, OUTBOX, type OutboxParts, type UnsentMessage } from "./outbox";
 
 function startOutbox(messages: Partial<UnsentMessage>[]) {
-  const values = openStoredValues({ write: async () => {} } as unknown as Storage);
+  const storage = { lock: createLock, readOne: async () => {}, write: async () => {} };
+  const values = openStoredValues(storage as unknown as Storage);
   void values.set(
     OUTBOX,
     messages.map((message) => ({ conversationId: "chat", ...message })),

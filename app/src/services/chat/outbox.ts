@@ -31,8 +31,24 @@ export function isAddressedTo(
 
 export interface OutboxParts extends RetryParts {
   socket: Pick<Socket, "isConnected" | "send" | "on">;
-  values: Pick<StoredValues, "get" | "set" | "subscribe">;
+  values: Pick<StoredValues, "get" | "update" | "subscribe">;
   uploadPhoto(photoKey: string): Promise<string>;
+}
+
+type Replacement = (message: UnsentMessage) => UnsentMessage | [];
+
+export function addUnsent(values: OutboxParts["values"], added: UnsentMessage[]): Promise<void> {
+  return values.update<UnsentMessage[]>(OUTBOX, (all = []) => [...all, ...added]);
+}
+
+export function replaceUnsent(
+  values: OutboxParts["values"],
+  id: string,
+  by: Replacement,
+): Promise<void> {
+  return values.update<UnsentMessage[]>(OUTBOX, (all = []) =>
+    all.flatMap((message) => (message.id === id ? by(message) : message)),
+  );
 }
 
 /** Resolves with the acknowledgement or with the end of the line, and rejects with a refusal. */
@@ -61,11 +77,10 @@ export function keepSendingMessages(parts: OutboxParts): () => void {
   let isSending = false;
   let isStopped = false;
 
-  function replace(id: string, by: (message: UnsentMessage) => UnsentMessage | []): void {
+  function replace(id: string, by: Replacement): void {
     if (!unsent().some((message) => message.id === id)) return;
-    const changed = unsent().flatMap((message) => (message.id === id ? by(message) : message));
     // If the device is full, the worst that follows is a resend, which the server recognizes.
-    values.set(OUTBOX, changed).catch(noop);
+    replaceUnsent(values, id, by).catch(noop);
   }
 
   async function conversationOf({ conversationId, userId = "" }: ChatTarget): Promise<string> {

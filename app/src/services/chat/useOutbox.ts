@@ -1,5 +1,7 @@
+import { useToast } from "../../components/Toast";
+import { useAccount } from "../account";
 import { useStoredState } from "../storage/useStoredState";
-import { OUTBOX, type UnsentMessage } from "./outbox";
+import { addUnsent, OUTBOX, replaceUnsent, type UnsentMessage } from "./outbox";
 
 interface Outbox {
   /** Of every conversation, oldest first. */
@@ -10,12 +12,14 @@ interface Outbox {
 }
 
 export function useOutbox(): Outbox {
-  const [unsent, change] = useStoredState<UnsentMessage[]>(OUTBOX, []);
+  const { values } = useAccount();
+  const { showError } = useToast();
+  const [unsent] = useStoredState<UnsentMessage[]>(OUTBOX, []);
   return {
     unsent,
-    add: (messages) => change((all) => [...all, ...messages]),
+    add: (messages) => addUnsent(values, messages).catch(showError),
     retry: (id) =>
-      change((all) => all.map((it) => (it.id === id ? { ...it, failure: undefined } : it))),
-    discard: (id) => change((all) => all.filter((it) => it.id !== id)),
+      replaceUnsent(values, id, (it) => ({ ...it, failure: undefined })).catch(showError),
+    discard: (id) => replaceUnsent(values, id, () => []).catch(showError),
   };
 }

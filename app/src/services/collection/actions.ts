@@ -14,8 +14,8 @@ import type { ShelfCar } from "./types";
 
 /** Each resolves once the change is on the device, and fails with a message if it can't be. */
 export interface CollectionActions {
-  /** With no photos the car is unposted. */
-  addCar(car: NewCar): Promise<void>;
+  /** With no photos the car is unposted. Gives its id, which is new if another car has `car.id`. */
+  addCar(car: NewCar): Promise<string>;
   editCars(ids: readonly string[], patch: CarPatch | ((car: ShelfCar) => CarPatch)): Promise<void>;
   deleteCars(ids: readonly string[]): Promise<void>;
   recordSale(id: string, sale: Sale): Promise<void>;
@@ -49,6 +49,11 @@ function changedFields(car: OwnCar, patch: CarPatch, wishlistId: string | undefi
   return Object.fromEntries(changed.map((name) => [name, after[name]]));
 }
 
+/** Photos and albums aside, which saving gives other keys and a place in Wishlist. */
+function describes({ photoKeys, albumIds, ...fields }: CarPatch, car: OwnCar): boolean {
+  return Object.keys(changedFields(car, fields, undefined)).length === 0;
+}
+
 export function actionsOn(collection: Collection, defaultCurrency: string): CollectionActions {
   const { ownerId, cache, queue, photos, view, newId } = collection;
   const wishlistId = (): string | undefined =>
@@ -76,13 +81,16 @@ export function actionsOn(collection: Collection, defaultCurrency: string): Coll
     queue.append(ids.map((id) => ({ kind: "deleteCar", id })));
 
   return {
-    async addCar({ id, ...fields }) {
+    async addCar({ id: draftId, ...fields }) {
       await cache.restore();
-      // A draft that outlived its save, as when the app was killed between the two.
-      if (view().car(id)) return editCars([id], fields);
+      // A draft can outlive its save, in another tab or after a kill, and be typed over.
+      const saved = view().car(draftId);
+      if (saved && describes(fields, saved)) return editCars([draftId], fields).then(() => draftId);
+      const id = saved ? newId() : draftId;
       const blank = blankCar(id, ownerId, defaultCurrency);
       const car = { ...blank, ...changedFields(blank, fields, wishlistId()) };
       await queue.append([{ kind: "addCar", id, car }]);
+      return id;
     },
     editCars,
     deleteCars,

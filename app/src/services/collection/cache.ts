@@ -17,6 +17,8 @@ export interface Cache {
   copy(): Copy;
   /** Resolves once the device's copy has been read. */
   restore(): Promise<void>;
+  /** Takes over the copy that another tab has stored. */
+  reread(): Promise<void>;
   /** Fetches all that the server had when this was called. */
   pull(): Promise<void>;
   subscribe(listener: () => void): () => void;
@@ -55,7 +57,16 @@ export function openCache({ api, storage, queryClient, report }: CacheParts): Ca
 
   // An unreadable copy has no cursor, so the next pull downloads everything.
   const restore = (): Promise<void> =>
-    (restoring ??= readCopy(storage, show).then(show, () => show(EMPTY_COPY)));
+    (restoring ??= readCopy(storage, [], show).then(show, () => show(EMPTY_COPY)));
+
+  async function reread(): Promise<void> {
+    await restore();
+    const stored = await readCopy(storage, copy().chunks).catch(() => EMPTY_COPY);
+    // What a full device holds is older than this one.
+    if (!isStored || !stored.isComplete || stored.cursor === copy().cursor) return;
+    show(stored);
+    report({ type: "synced" });
+  }
 
   // A full device must not stop syncing, which is what empties the queue.
   async function store(): Promise<void> {
@@ -83,5 +94,5 @@ export function openCache({ api, storage, queryClient, report }: CacheParts): Ca
     while ((await pullPage()).hasMore);
   }
 
-  return { copy, restore, pull: () => oneAtATime(pullAll), subscribe: changed.subscribe };
+  return { copy, restore, reread, pull: () => oneAtATime(pullAll), subscribe: changed.subscribe };
 }

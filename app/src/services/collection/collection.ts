@@ -38,7 +38,7 @@ export function openCollection(options: CollectionOptions): Collection {
   const events = createSignal<CollectionEvent>();
   const changed = createSignal();
   const cache = openCache({ ...options, report: events.emit });
-  const queue = openQueue(storage);
+  const queue = openQueue(storage, cache.reread);
   const photos = openKeptPhotos(storage, api);
   const progress = new Map<string, number>();
 

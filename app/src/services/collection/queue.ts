@@ -56,9 +56,12 @@ function toLines(changes: Map<string, Change>, parkings: Map<string, Parking>): 
   return lines;
 }
 
-export function openQueue(storage: Storage): Queue {
+/** `fetchResults` runs before a change that another tab has sent stops being shown. */
+export function openQueue(storage: Storage, fetchResults: () => Promise<void>): Queue {
   const lock = storage.lock("queue");
   const changed = createSignal();
+  // Those that a full device had no room for. Without them, their lines would be sent without end.
+  const unwrittenParkings = new Map<string, Parking>();
   let known = new Map<string, Change>();
   let lines = new Map<string, Line>();
 
@@ -69,13 +72,15 @@ export function openQueue(storage: Storage): Queue {
     const fresh = await storage.read<Change>(
       keys.filter((key) => !isParking(key) && !known.has(key)),
     );
-    known = new Map(
+    const current = new Map(
       keys.flatMap((key) => {
         const change = known.get(key) ?? fresh.get(key);
         return change ? [[key, change]] : [];
       }),
     );
-    lines = toLines(known, parkings);
+    if ([...known.keys()].some((key) => !current.has(key))) await fetchResults();
+    known = current;
+    lines = toLines(known, new Map([...parkings, ...unwrittenParkings]));
     changed.emit();
   }
 
@@ -86,6 +91,20 @@ export function openQueue(storage: Storage): Queue {
     const keyAt = (position: number): string =>
       `${QUEUE_PREFIX}${String(position).padStart(POSITION_DIGITS, "0")}-${unique}`;
     await storage.write(changes.map((change, index) => [keyAt(next + index), change]));
+  }
+
+  function writeParkings(records: [string, Parking][]): Promise<void> {
+    return storage.write(records).catch(() => {
+      for (const [key, why] of records) unwrittenParkings.set(key, why);
+    });
+  }
+
+  async function erase(keys: string[]): Promise<void> {
+    await storage.remove(keys);
+    for (const key of keys) {
+      known.delete(key);
+      unwrittenParkings.delete(key);
+    }
   }
 
   async function update<Item>(
@@ -103,16 +122,16 @@ export function openQueue(storage: Storage): Queue {
     remove: (keys) =>
       update(
         keys.flatMap((key) => [key + PARKED, key]),
-        storage.remove,
+        erase,
       ),
     park: (parked) =>
       update(
-        parked.map(([line, why]): [string, unknown] => [parkingKey(line), why]),
-        storage.write,
+        parked.map(([line, why]): [string, Parking] => [parkingKey(line), why]),
+        writeParkings,
       ),
     unpark(which) {
       const chosen = [...lines.values()].filter((line) => line.parking && which(line));
-      return update(chosen.map(parkingKey), storage.remove);
+      return update(chosen.map(parkingKey), erase);
     },
   };
 }

@@ -17,8 +17,15 @@ export const EMPTY_COPY: Copy = { albums: [], chunks: [], isComplete: false };
 
 type Index = Omit<Copy, "chunks"> & { chunkIds: string[] };
 
-/** Fails if a part can't be read. `onNewest` gets the newest cars ahead of the rest. */
-export function readCopy(storage: Storage, onNewest: (part: Copy) => void): Promise<Copy> {
+/**
+ * Reads the chunks that aren't `held` already, and fails if one can't be read. `onNewest` gets the
+ * newest cars ahead of the rest.
+ */
+export function readCopy(
+  storage: Storage,
+  held: Chunk[],
+  onNewest?: (part: Copy) => void,
+): Promise<Copy> {
   return storage.lock("copy")(async () => {
     const index = await storage.readOne<Index>(INDEX_KEY);
     if (!index) return EMPTY_COPY;
@@ -26,8 +33,10 @@ export function readCopy(storage: Storage, onNewest: (part: Copy) => void): Prom
     const chunks: Chunk[] = [];
     for (const id of chunkIds) {
       if (chunks.length === 1)
-        onNewest({ ...EMPTY_COPY, albums: rest.albums, chunks: [...chunks] });
-      const cars = await storage.readOne<OwnCar[]>(CHUNK_PREFIX + id);
+        onNewest?.({ ...EMPTY_COPY, albums: rest.albums, chunks: [...chunks] });
+      const cars =
+        held.find((chunk) => chunk.id === id)?.cars ??
+        (await storage.readOne<OwnCar[]>(CHUNK_PREFIX + id));
       if (!cars) throw new Error(`Chunk ${id} can't be read.`);
       chunks.push({ id, cars });
     }

@@ -1,16 +1,19 @@
-import type { MediaPurpose } from "@shelfpark/contract";
+import { routes, type MediaPurpose } from "@shelfpark/contract";
+import type { ApiClient } from "../api/client";
 import { ApiError } from "../api/errors";
-import { uploadPhoto } from "../api/media";
-import type { Account } from "./account";
-import { keptPhotoName } from "./collection/keptPhotos";
+import { keptPhotoName } from "./collection/localKeys";
+import type { Storage } from "./storage/storage";
 
-/** Takes the local key of a draft's photo, and gives the server's. */
+/** Takes a photo's local key, and gives the server's. */
 export async function uploadKeptPhoto(
-  { api, storage }: Account,
+  { api, storage }: { api: ApiClient; storage: Storage },
   purpose: MediaPurpose,
   key: string,
+  onProgress?: (fraction: number) => void,
 ): Promise<string> {
   const photo = await storage.photos.open(keptPhotoName(key));
-  if (!photo) throw new ApiError(400, "photo_lost", "The photo is gone from this device.");
-  return uploadPhoto(api, purpose, photo.uri).finally(photo.close);
+  if (!photo)
+    throw new ApiError(400, "photo_lost", "A photo is gone from this device. Replace it.");
+  const file = await storage.filePart(photo.uri).finally(photo.close);
+  return (await api.call(routes.uploadMedia, { body: { purpose }, file, onProgress })).key;
 }

@@ -1,33 +1,19 @@
 import { routes } from "@shelfpark/contract";
 import type { ApiClient } from "../../api/client";
-import { ApiError } from "../../api/errors";
 import { explainFailedWrite } from "../storage/device";
 import type { Storage } from "../storage/storage";
 import { VALUE_PREFIX } from "../storage/storedValues";
+import { uploadKeptPhoto } from "../uploadKeptPhoto";
 import type { Change } from "./changes";
+import { keptPhotoName, localKeyFrom, localKeysIn } from "./localKeys";
 import { QUEUE_PREFIX } from "./queue";
 
-// Shaped like the server's keys, so that the same schemas take both.
-const LOCAL_MARK = "000000000000";
-const LOCAL_KEYS = new RegExp(`${LOCAL_MARK}[0-9a-f]{20}`, "g");
 const NOTE_PREFIX = "photo/";
 const SPARED_MS = 24 * 60 * 60_000;
 
 interface Note {
   touchedAt: number;
   uploadedAs?: string;
-}
-
-export function isLocalKey(key: string): boolean {
-  return key.startsWith(LOCAL_MARK);
-}
-
-export function keptPhotoName(key: string): string {
-  return `${key}.jpg`;
-}
-
-function localKeysIn(records: unknown[]): string[] {
-  return [...new Set(JSON.stringify(records).match(LOCAL_KEYS))];
 }
 
 /** Photos taken on this device, each under a local key. */
@@ -65,19 +51,15 @@ export function openKeptPhotos(storage: Storage, api: ApiClient): KeptPhotos {
   }
 
   async function send(key: string, onProgress: (fraction: number) => void): Promise<string> {
-    const photo = await storage.photos.open(keptPhotoName(key));
-    if (!photo)
-      throw new ApiError(400, "photo_lost", "A photo is gone from this device. Replace it.");
-    const file = await storage.filePart(photo.uri).finally(photo.close);
-    const sent = await api.call(routes.uploadMedia, { body: { purpose: "car" }, file, onProgress });
+    const sentKey = await uploadKeptPhoto({ api, storage }, "car", key, onProgress);
     // A full device must not stop the upload: without the note, a retry only sends the photo again.
-    await note(key, sent.key).catch(() => undefined);
-    return sent.key;
+    await note(key, sentKey).catch(() => undefined);
+    return sentKey;
   }
 
   return {
     async keep(uri) {
-      const key = LOCAL_MARK + storage.newId().replace(/-/g, "").slice(LOCAL_MARK.length);
+      const key = localKeyFrom(storage.newId());
       await note(key);
       await storage.photos.copy(keptPhotoName(key), uri).catch(explainFailedWrite);
       return key;

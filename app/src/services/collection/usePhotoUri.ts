@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useAccount, type Account } from "../account";
 import type { OpenFile } from "../storage/device";
 import type { Storage } from "../storage/storage";
-import { isLocalKey, keptPhotoName } from "./keptPhotos";
+import { isLocalKey, keptPhotoName } from "./localKeys";
 import { removedCarWith, signedPhoto } from "./removedPhotos";
 import { thumbnailName } from "./thumbnails";
 

@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test";
 import { routes } from "@shelfpark/contract";
 import { signUp } from "../support/collectors";
 import { expectAccessible } from "./support/accessibility";
@@ -11,6 +12,15 @@ import {
   sell,
 } from "./support/collection";
 import { button, expect, field, openTab, test } from "./support/fixtures";
+
+function titlesOnScreen(page: Page) {
+  return cards(page).evaluateAll((elements) =>
+    elements.flatMap((element) => {
+      const { top, bottom } = element.getBoundingClientRect();
+      return bottom > 0 && top < innerHeight ? [element.ariaLabel!.split(", ")[0]] : [];
+    }),
+  );
+}
 
 test("acceptance 1: a new account has no cars and three empty albums", async ({
   site,
@@ -166,6 +176,8 @@ test("under a screen or a search, a grid keeps its place and mounts no more card
   await page.mouse.wheel(0, 9000);
   await expect(card(page, "Car 60.")).toBeInViewport();
   await search.fill("car 6");
+  // Not polled: the last search's rows may not show even until typing pauses.
+  expect(await titlesOnScreen(page)).toEqual(["Car 6.", "Car 60."]);
   await expectGrid(page, ["Car 6.", "Car 60."]);
   await button(page, "Select cars").click();
   await button(page, "Select all").click();

@@ -1,5 +1,5 @@
 import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
-import { useEffect, useMemo, useRef, useState, type RefObject } from "react";
+import { useLayoutEffect, useMemo, useRef, useState, type RefObject } from "react";
 import { Keyboard } from "react-native";
 
 const PAUSE_MS = 350;
@@ -20,8 +20,9 @@ export function useListAtHand<Item extends { id: string }>(
   const settle = useRef<() => void>(undefined);
   const [settledTopic, setSettledTopic] = useState(topic);
 
-  useEffect(() => {
-    if (isScrolled.current) ref.current?.scrollToTop();
+  useLayoutEffect(() => {
+    // A glide would pass by the last topic's cars, and count as the user's scroll.
+    if (isScrolled.current) ref.current?.scrollToTop({ animated: false });
     settle.current = () => setSettledTopic(topic);
     const timer = setTimeout(settle.current, PAUSE_MS);
     return () => clearTimeout(timer);

@@ -9,7 +9,7 @@ import { useCarIndex } from "./useCarIndex";
 
 /** While no word is typed, every car is a hit. */
 export interface Search extends Hits<ShelfCar> {
-  question: { query: string; filters: CarFilters };
+  question: { query: string; filters: CarFilters; sort: CarSearchProps["sort"] };
   setQuery(query: string): void;
   setFocused(isFocused: boolean): void;
   hasWords: boolean;
@@ -48,7 +48,7 @@ export function CarSearch({
   const [query, setQuery] = useState("");
   const [isFocused, setFocused] = useState(false);
   const index = useCarIndex(cars);
-  const question = useMemo(() => ({ query, filters }), [query, filters]);
+  const question = useMemo(() => ({ query, filters, sort }), [query, filters, sort]);
   const search = useMemo((): Search => {
     const box = { question, setQuery, setFocused };
     const hits = index.search(cars, question.query);
@@ -58,11 +58,11 @@ export function CarSearch({
     return {
       ...box,
       hasWords: true,
-      cars: sort?.(kept) ?? kept,
+      cars: question.sort?.(kept) ?? kept,
       areNear: hits.areNear,
       filteredOut,
     };
-  }, [index, cars, question, sort]);
+  }, [index, cars, question]);
   return (
     <SearchContext value={search}>
       <SearchStageContext value={stageOf(search, isFocused)}>{children}</SearchStageContext>

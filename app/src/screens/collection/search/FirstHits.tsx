@@ -7,7 +7,7 @@ import { useLastGiven } from "../../../utils/useLastGiven";
 import { useProvided } from "../../../utils/useProvided";
 import { SearchContext, SearchStageContext } from "./CarSearch";
 import { TypingContext } from "./HitPhoto";
-import { HitRow, ROW_PITCH } from "./HitRow";
+import { HitRow } from "./HitRow";
 
 const NEAR = <Notice slim message="No exact match. These are spelled nearly the same." />;
 
@@ -21,17 +21,18 @@ const Slot = memo(function Slot({ car, ...row }: RowProps & { car?: ShelfCar }):
 
 export interface FirstHitsProps extends RowProps {
   count: number;
+  windowHeight: number;
   /** What stands over the hits. */
   summary?(hitCount: number): ReactNode;
 }
 
 /** The hits that fill the screen, and so all that a key has to redraw. */
-export function FirstHits({ count, summary, ...row }: FirstHitsProps): ReactElement {
+export function FirstHits({ count, windowHeight, summary, ...row }: FirstHitsProps): ReactElement {
   const latest = useProvided(SearchContext);
   const isCovered = useProvided(SearchStageContext) !== "found";
   const { cars, areNear } = useLastGiven(isCovered ? undefined : latest) ?? latest;
   // Keeps the rest of the list, which waits for a pause, off the screen.
-  const minHeight = use(TypingContext) ? count * ROW_PITCH : 0;
+  const minHeight = use(TypingContext) ? windowHeight : 0;
   return (
     <View style={{ minHeight }}>
       {areNear && NEAR}

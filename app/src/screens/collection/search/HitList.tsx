@@ -36,17 +36,17 @@ const AllHits = memo(function AllHits({
 }: AllHitsProps): ReactElement {
   useScrollToTop(list.ref);
   const row = { ...taps, catalog: useCatalog() };
-  const screenful = Math.max(
-    1,
-    Math.ceil((useWindowDimensions().height - BARS_HEIGHT) / ROW_PITCH),
-  );
+  const { height } = useWindowDimensions();
+  const screenful = Math.max(1, Math.ceil((height - BARS_HEIGHT) / ROW_PITCH));
   const rest = useMemo(() => cars?.slice(screenful), [cars, screenful]);
   return (
     <FlashList
       {...list}
       data={rest}
       renderItem={({ item }) => <HitRow {...row} car={item} />}
-      ListHeaderComponent={<FirstHits {...row} count={screenful} summary={summary} />}
+      ListHeaderComponent={
+        <FirstHits {...row} count={screenful} windowHeight={height} summary={summary} />
+      }
       refreshControl={refreshControl}
     />
   );

@@ -4,6 +4,7 @@ import { CarPhoto } from "../../../components/CarPhoto";
 import { colors, radii, spacing } from "../../../constants/theme";
 
 export const HIT_PHOTO = { width: 88, height: 80 };
+const RIM = 2;
 
 /** While true, a photo that is showing stays, but no other is loaded. */
 export const TypingContext = createContext(false);
@@ -33,6 +34,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.hairline,
   },
+  // A cover of the same size would let the photo through at its smoothed corners.
+  rim: {
+    boxSizing: "content-box",
+    margin: -RIM,
+    borderWidth: RIM,
+    borderRadius: radii.control + RIM,
+    borderColor: colors.card,
+  },
 });
 
-const BLANK = <View style={styles.photo} />;
+const BLANK = <View style={[styles.photo, styles.rim]} />;

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { gridStyles } from "../../../components/cars/gridLayout";
 import { ScrollBody } from "../../../components/ScrollBody";
 import { colors } from "../../../constants/theme";
 import { Unreachable } from "../../../services/platform/Unreachable";
@@ -23,7 +24,11 @@ interface NothingProps {
 function Nothing({ nothing }: NothingProps): ReactElement {
   const { filteredOut } = useProvided(SearchContext);
   return useMemo(
-    () => <ScrollBody contentContainerStyle={styles.flush}>{nothing(filteredOut)}</ScrollBody>,
+    () => (
+      <ScrollBody contentContainerStyle={[styles.flush, gridStyles.content]}>
+        {nothing(filteredOut)}
+      </ScrollBody>
+    ),
     [nothing, filteredOut],
   );
 }

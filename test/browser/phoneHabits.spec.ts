@@ -8,10 +8,20 @@ test("a sheet waits behind a tapped push, and a field stays in sight above a key
   openApp,
 }) => {
   const [ann, bob] = await Promise.all([signUp(site), signUp(site)]);
-  const car = await ann.addCar();
+  const car = await ann.addCar({ model: "W".repeat(60) });
   await bob.call(routes.followUser, { params: { id: ann.id } });
   const { items } = await ann.call(routes.listNotifications);
   const page = await openApp(ann, `cars/${car.id}`);
+
+  // One long word stays inside its row, and a sheet's title shows whole lines only.
+  await button(page, "More actions").click();
+  const title = page.getByRole("dialog").getByRole("heading");
+  await expect(title).toBeInViewport({ ratio: 1 });
+  const lines = (text: Element) =>
+    text.clientHeight / parseFloat(getComputedStyle(text).lineHeight);
+  expect(await title.evaluate(lines)).toBe(2);
+  await button(page, "Close").click();
+  await expect(title).toBeHidden();
 
   await button(page, "Mark for sale").click();
   await field(page, "Asking price").fill("40");

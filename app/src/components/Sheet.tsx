@@ -107,7 +107,8 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.hairline,
   },
   side: { width: 64 },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  // In a browser, padding would show the top of a line that is cut off.
+  title: { flex: 1, marginVertical: spacing.sm },
   flush: { padding: 0, paddingBottom: spacing.sm, gap: 0 },
   footer: {
     padding: spacing.lg,

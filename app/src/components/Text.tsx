@@ -19,14 +19,19 @@ export const Text = memo(function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={[styles[variant], inks[color], centered && styles.centered, style]}
+      style={[styles.text, styles[variant], inks[color], centered && styles.centered, style]}
       {...rest}
     />
   );
 });
 
 // A browser turns these into classes once, and would work a plain object out at every render.
-const styles = StyleSheet.create({ ...typography, centered: { textAlign: "center" } });
+const styles = StyleSheet.create({
+  ...typography,
+  // As on a phone. A browser would let one long word push the text out of its row.
+  text: { minWidth: 0 },
+  centered: { textAlign: "center" },
+});
 const inks = StyleSheet.create(
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
 );

@@ -57,6 +57,7 @@ export function GridCard<Item extends ShownCar>(props: CarItemProps<Item>): Reac
           variant={price.length > LONG_PRICE ? "smallStrong" : "strong"}
           color="accent"
           numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
           style={styles.price}
         >
           {price}

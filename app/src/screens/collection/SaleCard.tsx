@@ -7,17 +7,19 @@ import { Card } from "../../components/Card";
 import { CarPhoto } from "../../components/CarPhoto";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
+import { useIsCramped } from "../../components/useIsCramped";
 import { radii, spacing } from "../../constants/theme";
 import { gainInCents, type CarSale } from "../../services/stats/sales";
 import { formatCount, formatDate, formatMoney } from "../../utils/format";
 
 export function SaleCard({ sale, onUndo }: { sale: CarSale; onUndo(): void }): ReactElement {
   const openCar = useOpenCar();
+  const isCramped = useIsCramped();
   const { car, price, currency, soldOn } = sale;
   const gain = gainInCents(sale);
   return (
     <Card flush style={styles.card}>
-      <Touchable onPress={() => openCar(car)} style={styles.car}>
+      <Touchable onPress={() => openCar(car)} style={[styles.car, isCramped && styles.aboveUndo]}>
         <CarPhoto photoKey={car.photoKeys[0]} size="thumb" style={styles.photo} />
         <View style={styles.words}>
           <Text variant="smallStrong" color="heading" numberOfLines={2}>
@@ -52,7 +54,12 @@ export function SaleCard({ sale, onUndo }: { sale: CarSale; onUndo(): void }): R
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center" },
+  card: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    alignItems: "center",
+  },
   car: {
     flex: 1,
     padding: spacing.md,
@@ -61,6 +68,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.md,
   },
+  aboveUndo: { minWidth: "100%", paddingRight: spacing.md, paddingBottom: 0 },
   photo: { width: 80, height: 64, borderRadius: radii.control },
   undo: { alignSelf: "stretch", paddingHorizontal: spacing.lg },
   words: { flex: 1, gap: 2 },

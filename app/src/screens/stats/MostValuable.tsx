@@ -7,6 +7,7 @@ import { CarPhoto } from "../../components/CarPhoto";
 import { makerLine } from "../../components/cars/makerLine";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
+import { useIsCramped } from "../../components/useIsCramped";
 import { radii, spacing } from "../../constants/theme";
 import { formatMoney } from "../../utils/format";
 import { StatsCard } from "./StatsCard";
@@ -14,6 +15,7 @@ import { StatsCard } from "./StatsCard";
 export function MostValuable({ cars }: { cars: OwnCar[] }): ReactElement {
   const openCar = useOpenCar();
   const catalog = useCatalog();
+  const isStacked = useIsCramped();
   return (
     <StatsCard
       title="Most valuable"
@@ -22,17 +24,19 @@ export function MostValuable({ cars }: { cars: OwnCar[] }): ReactElement {
       {cars.map((car) => (
         <Touchable key={car.id} onPress={() => openCar(car)} style={styles.row}>
           <CarPhoto photoKey={car.photoKeys[0]} size="thumb" iconSize={24} style={styles.photo} />
-          <View style={styles.words}>
-            <Text variant="label" color="heading" numberOfLines={2}>
-              {carTitle(car)}
-            </Text>
-            <Text variant="caption" color="secondary" numberOfLines={1}>
-              {makerLine(car, catalog)}
+          <View style={[styles.fill, !isStacked && styles.row]}>
+            <View style={!isStacked && styles.fill}>
+              <Text variant="label" color="heading" numberOfLines={2}>
+                {carTitle(car)}
+              </Text>
+              <Text variant="caption" color="secondary" numberOfLines={1}>
+                {makerLine(car, catalog)}
+              </Text>
+            </View>
+            <Text variant="smallStrong" color="accent">
+              {formatMoney(pieceWorth(car) ?? "0.00", car.currency)}
             </Text>
           </View>
-          <Text variant="smallStrong" color="accent">
-            {formatMoney(pieceWorth(car) ?? "0.00", car.currency)}
-          </Text>
         </Touchable>
       ))}
     </StatsCard>
@@ -42,5 +46,5 @@ export function MostValuable({ cars }: { cars: OwnCar[] }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   photo: { width: 56, height: 44, borderRadius: radii.control },
-  words: { flex: 1 },
+  fill: { flex: 1 },
 });

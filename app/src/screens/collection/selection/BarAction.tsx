@@ -18,7 +18,7 @@ export function BarAction({ icon, label, color, disabled, onPress }: BarActionPr
     <Touchable
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.action, disabled && styles.disabled]}
+      style={[styles.action, label.includes(" ") && styles.wrapping, disabled && styles.disabled]}
     >
       <Icon name={icon} color={color} />
       <Text variant="caption" color={color} centered maxFontSizeMultiplier={1.3}>
@@ -31,11 +31,12 @@ export function BarAction({ icon, label, color, disabled, onPress }: BarActionPr
 const styles = StyleSheet.create({
   action: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     alignItems: "center",
     gap: 2,
   },
+  // With large text, a label of several words makes room, so that no single word is broken.
+  wrapping: { flexShrink: 1 },
   disabled: { opacity: 0.35 },
 });

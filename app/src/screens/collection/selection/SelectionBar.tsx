@@ -129,6 +129,7 @@ export function SelectionBar({ selection, ...grid }: SelectionBarProps): ReactEl
 const styles = StyleSheet.create({
   bar: {
     flexDirection: "row",
+    gap: spacing.sm,
     marginHorizontal: -spacing.md,
     marginTop: -spacing.xs,
     marginBottom: -spacing.sm,

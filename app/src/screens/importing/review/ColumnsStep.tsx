@@ -10,6 +10,7 @@ import { Icon } from "../../../components/Icon";
 import { SearchPicker, type PickerOption } from "../../../components/SearchPicker";
 import { Text } from "../../../components/Text";
 import { Touchable } from "../../../components/Touchable";
+import { useIsCramped } from "../../../components/useIsCramped";
 import { colors, radii, spacing } from "../../../constants/theme";
 import { StepCard } from "../StepCard";
 import { withColumnUse, type StepProps } from "./steps";
@@ -43,9 +44,10 @@ function ColumnRow({ column, onPress }: { column: Column; onPress(): void }): Re
   const { title, examples, use } = column;
   const isMatched = use !== "extra" && use !== "skip";
   const color = isMatched ? "accent" : "text";
+  const stacking = useIsCramped() && styles.stacked;
   return (
     <Touchable aria-label={`${title}: ${LABELS[use]}`} onPress={onPress} style={styles.row}>
-      <View style={styles.words}>
+      <View style={[styles.words, stacking]}>
         <Text variant="smallStrong" color="heading" numberOfLines={1}>
           {title}
         </Text>
@@ -53,7 +55,7 @@ function ColumnRow({ column, onPress }: { column: Column; onPress(): void }): Re
           {examples.join(" · ")}
         </Text>
       </View>
-      <View style={[styles.pill, isMatched && styles.matched]}>
+      <View style={[styles.pill, isMatched && styles.matched, stacking]}>
         <Text variant="label" color={color} numberOfLines={1} style={styles.use}>
           {LABELS[use]}
         </Text>
@@ -96,8 +98,10 @@ const styles = StyleSheet.create({
   row: {
     paddingVertical: spacing.sm,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.md,
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.hairline,
   },
@@ -112,6 +116,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.hairline,
   },
+  stacked: { minWidth: "100%", maxWidth: "100%" },
   matched: { backgroundColor: colors.accentTint },
   use: { flexShrink: 1 },
 });

@@ -37,11 +37,14 @@ function NewCarForm({ draftName, template, onRestart }: NewCarFormProps): ReactE
   const form = useCarForm({ draftName, car: blank, template, needsPhoto: true });
 
   async function save({ addAnother }: { addAnother: boolean }): Promise<void> {
-    const saved = await form.submit(({ car }) => addCar({ ...car, id: form.newCarId }));
+    let id = form.newCarId;
+    const saved = await form.submit(async ({ car }) => {
+      id = await addCar({ ...car, id });
+    });
     if (!saved) return;
     const usesPost = isPosted(saved.car);
     const meetsPaywall = usesPost && postsLeft === 0;
-    if (!addAnother || meetsPaywall) return showSavedCar(form.newCarId, { usesPost });
+    if (!addAnother || meetsPaywall) return showSavedCar(id, { usesPost });
     toast.show(`Saved ${carTitle(saved.car)}.`);
     onRestart(nextInSeries(saved.car));
   }

@@ -139,6 +139,15 @@ test("every device is told, and the address and handle are free at once", async 
   expect(await newcomer.call(routes.getMe)).toMatchObject({ handle: ann.handle });
 });
 
+test("an account that the database lacks, as after a restore, is signed out but not wiped", async () => {
+  const ann = await signUp(site);
+  await site.db.deleteFrom("users").where("id", "=", ann.id).execute();
+  const signedOut = { status: 401, code: "signed_out" };
+  const body = { refreshToken: ann.refreshToken };
+  expect(await ann.refusal(routes.getMe)).toMatchObject(signedOut);
+  expect(await ann.refusal(routes.refresh, { body })).toMatchObject(signedOut);
+});
+
 test("a suspended account, and one with no profile, can be deleted", async () => {
   const [cheat, admin] = await Promise.all([signUp(site), signUpAdmin(site)]);
   await admin.call(routes.removeReported, { params: await report(admin, "user", cheat) });

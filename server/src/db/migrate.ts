@@ -17,6 +17,7 @@ import * as imports from "./migrations/010_imports";
 import * as offers from "./migrations/011_offers";
 import * as jobRunners from "./migrations/012_jobRunners";
 import * as importedRevisions from "./migrations/013_importedRevisions";
+import * as deletedAccounts from "./migrations/014_deletedAccounts";
 
 const migrations = {
   "001_accounts": accounts,
@@ -32,6 +33,7 @@ const migrations = {
   "011_offers": offers,
   "012_jobRunners": jobRunners,
   "013_importedRevisions": importedRevisions,
+  "014_deletedAccounts": deletedAccounts,
 };
 
 /** Safe to run from several processes at once: they take turns. */

@@ -28,6 +28,8 @@ export interface AccountTables {
     deletedAt: Date | null;
     createdAt: Generated<Date>;
   };
+  /** All that outlasts a purge. It tells a deleted account from one that this database never had. */
+  deletedAccounts: { idHash: Buffer };
   signInCodes: {
     id: Generated<number>;
     emailHash: string;

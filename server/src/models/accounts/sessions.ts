@@ -40,7 +40,7 @@ async function selectHolders(
   return asked.map(({ sessionId }) => bySession.get(sessionId));
 }
 
-/** Undefined once the account is deleted. */
+/** Undefined for an account that is deleted or unknown. */
 export const findSessionHolder = sharedLookup(selectHolders);
 
 export function selectSessions(

@@ -10,6 +10,7 @@ import {
   rotateToken,
   type SessionRef,
 } from "../../models/accounts/sessions";
+import { wasAccountDeleted } from "../../models/purge/users";
 import { publish } from "../../realtime/events";
 import { keyedHash, signAccessToken, signRefreshToken, verifyToken } from "./tokens";
 
@@ -24,8 +25,9 @@ export function accountDeleted(): ApiError {
 
 async function viewerOf(db: Database, session: SessionRef): Promise<Viewer> {
   const holder = await findSessionHolder(db, session);
-  if (!holder) throw accountDeleted();
-  if (holder.hasEnded) throw signedOut();
+  // An account may also be missing from a restored database, and its devices must keep unsent cars.
+  if (!holder && (await wasAccountDeleted(db, session.userId))) throw accountDeleted();
+  if (!holder || holder.hasEnded) throw signedOut();
   return {
     id: session.userId,
     sessionId: holder.sessionId,

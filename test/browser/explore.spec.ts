@@ -158,7 +158,19 @@ test("a long feed has an ad after every 12 cars but for subscribers, and keeps i
     .execute();
   const subscriber = await openApp(ann, "explore");
   await scrollDownTo(subscriber, card(subscriber, "#12."));
+  await expect(card(subscriber, "#13.")).toBeInViewport();
   await expect(ads(subscriber)).toHaveCount(0);
+
+  await subscriber.context().setOffline(true);
+  await expect(cards(subscriber)).toHaveCount(0);
+  await subscriber.context().setOffline(false);
+  await expect(card(subscriber, "#12."), "after a spell offline").toBeInViewport();
+
+  await subscriber.setViewportSize({ width: 768, height: 1024 });
+  await expect
+    .poll(async () => (await card(subscriber, "#12.").boundingBox())?.x)
+    .toBeGreaterThan(768 / 2);
+  await expect(card(subscriber, "#12."), "in two columns").toBeInViewport();
 });
 
 test("one's own new car is in Explore on coming back to it", async ({ site, openApp }) => {

@@ -1,8 +1,6 @@
 import type { Car } from "@shelfpark/contract";
-import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
-import { hashKey } from "@tanstack/react-query";
-import { useEffect, useMemo, useRef, type ReactElement } from "react";
+import { useMemo, useRef, type ReactElement } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useMe } from "../../api/me";
 import { QueryRows } from "../../components/QueryList";
@@ -13,6 +11,7 @@ import { FeedCard } from "./FeedCard";
 import { FeedRow, useFeedColumns } from "./FeedRow";
 import { FeedSkeleton } from "./FeedSkeleton";
 import { NoCarsFound } from "./NoCarsFound";
+import { useFeedPlace } from "./useFeedPlace";
 import { useFreshFeed } from "./useFreshFeed";
 import type { SearchControls } from "./useSearchControls";
 
@@ -43,15 +42,12 @@ export function Feed({ controls, header }: FeedProps): ReactElement {
   const { search } = controls;
   const list = useRef<FlashListRef<CarRow>>(null);
   const { query, restart } = useFreshFeed(search, list);
+  const notePlace = useFeedPlace(search, list);
   const columns = useFeedColumns();
   const rows = useMemo(() => rowsOf(query.data ?? [], columns), [query.data, columns]);
   const refreshControl = usePullToRefresh(restart);
   const { AdSlot } = useServices();
   const isSubscriber = useMe().subscriptionStatus === "active";
-
-  const searchHash = hashKey([search]);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchHash]);
-  useScrollToTop(list);
 
   return (
     <QueryRows
@@ -60,6 +56,7 @@ export function Feed({ controls, header }: FeedProps): ReactElement {
       query={query}
       rows={rows}
       refreshControl={refreshControl}
+      onScroll={notePlace}
       onScrollBeginDrag={Keyboard.dismiss}
       ListHeaderComponent={header}
       skeleton={<FeedSkeleton />}

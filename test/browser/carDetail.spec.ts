@@ -100,6 +100,11 @@ test("another's car opens from the list's data, goes on the wishlist, and is got
   await expect(shown(page, "2 / 2")).toBeVisible();
   await button(page, "Close").click();
 
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await expect
+    .poll(() => button(page, "Back").locator("../..").boundingBox(), "the top bar on a tablet")
+    .toMatchObject({ x: 0, width: 1024 });
+
   await chooseCarAction(page, "Add to wishlist");
   await chooseCarAction(page, "On your Wishlist");
   await expect(page).not.toHaveURL(new RegExp(car.id));

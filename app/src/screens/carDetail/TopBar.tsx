@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { IconButton } from "../../components/IconButton";
 import { Text } from "../../components/Text";
-import { colors, shadow, spacing } from "../../constants/theme";
+import { colors, column, shadow, spacing } from "../../constants/theme";
 import { useAppNavigation } from "../../navigation/types";
 
 interface TopBarProps {
@@ -15,21 +15,25 @@ interface TopBarProps {
 
 export function TopBar({ title, isOverPhotos, onShare, onMore }: TopBarProps): ReactElement {
   const navigation = useAppNavigation();
+  const { width } = useWindowDimensions();
   const disc = isOverPhotos ? "card" : undefined;
   return (
-    <View style={[styles.topBar, !isOverPhotos && styles.solid]}>
-      <IconButton icon="arrow-back" label="Back" disc={disc} onPress={navigation.goBack} />
-      <Text
-        variant="title"
-        color="heading"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
-        style={styles.title}
-      >
-        {!isOverPhotos && title}
-      </Text>
-      {onShare && <IconButton icon="share-outline" label="Share" disc={disc} onPress={onShare} />}
-      <IconButton icon="ellipsis-horizontal" label="More actions" disc={disc} onPress={onMore} />
+    // On a tablet it reaches past the page's column, and its buttons stay within that.
+    <View style={[styles.topBar, { width }, !isOverPhotos && styles.solid]}>
+      <View style={styles.line}>
+        <IconButton icon="arrow-back" label="Back" disc={disc} onPress={navigation.goBack} />
+        <Text
+          variant="title"
+          color="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {!isOverPhotos && title}
+        </Text>
+        {onShare && <IconButton icon="share-outline" label="Share" disc={disc} onPress={onShare} />}
+        <IconButton icon="ellipsis-horizontal" label="More actions" disc={disc} onPress={onMore} />
+      </View>
     </View>
   );
 }
@@ -38,9 +42,12 @@ const styles = StyleSheet.create({
   topBar: {
     position: "absolute",
     top: 0,
-    left: 0,
-    right: 0,
+    alignSelf: "center",
     zIndex: 1,
+    pointerEvents: "box-none",
+  },
+  line: {
+    ...column,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.sm,
     flexDirection: "row",

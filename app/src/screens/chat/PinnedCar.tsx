@@ -10,29 +10,39 @@ import { Touchable } from "../../components/Touchable";
 import { colors, column, radii, spacing } from "../../constants/theme";
 import { formatMoney } from "../../utils/format";
 
+/** The band never scrolls away, and must leave room for messages above the keyboard. */
+const MAX_TEXT_SCALE = 1.4;
+
 /** The car under discussion. */
 export function PinnedCar({ car }: { car: CarCard }): ReactElement {
   const openCar = useOpenCar();
   return (
     <View style={styles.band}>
-      <Touchable onPress={() => openCar(car)} style={styles.card}>
-        <PublicPhoto photoKey={car.photoKey ?? undefined} iconSize={24} style={styles.photo} />
-        <View style={styles.words}>
-          <Text variant="smallStrong" color="heading" numberOfLines={1}>
-            {car.title}
-          </Text>
-          {car.askingPrice === null ? (
-            <Text variant="small" color="secondary">
-              Not for sale
+      <View style={styles.inset}>
+        <Touchable onPress={() => openCar(car)} style={styles.card}>
+          <PublicPhoto photoKey={car.photoKey ?? undefined} iconSize={24} style={styles.photo} />
+          <View style={styles.words}>
+            <Text
+              variant="smallStrong"
+              color="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            >
+              {car.title}
             </Text>
-          ) : (
-            <Text variant="strong" color="accent">
-              {formatMoney(car.askingPrice, car.currency)}
-            </Text>
-          )}
-        </View>
-        <Icon name="chevron-forward" size={18} color="secondary" />
-      </Touchable>
+            {car.askingPrice === null ? (
+              <Text variant="small" color="secondary" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+                Not for sale
+              </Text>
+            ) : (
+              <Text variant="strong" color="accent" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+                {formatMoney(car.askingPrice, car.currency)}
+              </Text>
+            )}
+          </View>
+          <Icon name="chevron-forward" size={18} color="secondary" />
+        </Touchable>
+      </View>
     </View>
   );
 }
@@ -53,14 +63,13 @@ export function OpenedCar({ id }: { id: string }): ReactElement | null {
 
 const styles = StyleSheet.create({
   band: {
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     backgroundColor: colors.card,
     borderBottomWidth: 1,
     borderBottomColor: colors.skeleton,
   },
+  inset: { ...column, paddingHorizontal: spacing.lg },
   card: {
-    ...column,
     padding: spacing.xs,
     paddingRight: spacing.sm,
     borderRadius: radii.card,

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import { readdirSync, readFileSync } from "node:fs";
 import { expectAccessible } from "./support/accessibility";
 import { button, expect, openTab, test as base } from "./support/fixtures";
@@ -87,6 +87,19 @@ function stickingOut(page: Page) {
   });
 }
 
+/** A browser has no text size setting, so this doubles the buttons' labels as a phone's would. */
+function outgrownByLargeText(buttons: Locator) {
+  return buttons.evaluateAll((all) => {
+    const labels = all.map((button) => button.lastElementChild as HTMLElement);
+    for (const label of labels) {
+      label.style.fontSize = `calc(2 * ${getComputedStyle(label).fontSize})`;
+    }
+    return labels
+      .filter((label) => label.scrollWidth > label.parentElement!.clientWidth - 4)
+      .map((label) => label.textContent);
+  });
+}
+
 // A worker, and so a site, of its own: other tests count on empty admin queues and rankings.
 const test = base.extend<object, { apart: true }>({ apart: [true, { scope: "worker" }] });
 
@@ -111,6 +124,15 @@ test("every screen is accessible, and fits a 320 pt phone", async ({ site, openA
     await expect(page.getByText(content).filter({ visible: true }).first(), address).toBeVisible();
     expect.soft(await stickingOut(page), address).toEqual([]);
     await expectAccessible(page);
+  }
+
+  for (const [address, names] of [
+    [`collectors/${account.bob.id}`, /^(Unfollow|Message)$/],
+    ["admin", /^(Reject|Approve)$/],
+  ] as const) {
+    await goTo(page, address);
+    await expect(button(page, names)).toHaveCount(2);
+    expect.soft(await outgrownByLargeText(button(page, names)), address).toEqual([]);
   }
 
   await goTo(page, "add");

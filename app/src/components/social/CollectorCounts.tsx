@@ -1,7 +1,7 @@
 import type { User } from "@shelfpark/contract";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { TOUCH_TARGET } from "../../constants/theme";
+import { spacing, TOUCH_TARGET } from "../../constants/theme";
 import { useAppNavigation } from "../../navigation/types";
 import { formatCount } from "../../utils/format";
 import { Text } from "../Text";
@@ -65,6 +65,17 @@ export function CollectorCounts({ user }: CollectorCountsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  counts: { flexDirection: "row" },
-  count: { flex: 1, minHeight: TOUCH_TARGET, alignItems: "center", justifyContent: "center" },
+  counts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-around",
+    columnGap: spacing.sm,
+  },
+  // Of one width, until a long figure needs more.
+  count: {
+    minWidth: "27%",
+    minHeight: TOUCH_TARGET,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

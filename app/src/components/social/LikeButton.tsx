@@ -26,7 +26,7 @@ export function LikeButton({
   const heart = (
     <>
       <Icon name={liked ? "heart" : "heart-outline"} size={24} color={color} />
-      <Text variant="smallStrong" color={color}>
+      <Text variant="smallStrong" color={color} maxFontSizeMultiplier={1.3}>
         {formatCount(likeCount)}
       </Text>
     </>

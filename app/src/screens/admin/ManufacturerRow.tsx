@@ -33,6 +33,7 @@ export function ManufacturerRow({ id, name, country, active }: Manufacturer): Re
           <Button
             key={id}
             variant="link"
+            maxTextScale={1.3}
             label={verb}
             spokenLabel={`${verb} ${name}`}
             onPress={toggle}

@@ -29,6 +29,7 @@ export function SuspendedTab(): ReactElement {
             <Button
               key={user.id}
               variant="link"
+              maxTextScale={1.3}
               label="Lift"
               spokenLabel={`Lift the suspension of ${user.handle}`}
               onPress={() => lift(user)}

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
-import { spacing } from "../../constants/theme";
+import { ButtonPair } from "../../components/social/ButtonPair";
 
 interface Option {
   label: string;
@@ -11,14 +10,9 @@ interface Option {
 /** The two buttons at the foot of a queue's card. */
 export function Verdict({ decline, act }: { decline: Option; act: Option }): ReactElement {
   return (
-    <View style={styles.row}>
-      <Button variant="outlined" {...decline} style={styles.button} />
-      <Button {...act} style={styles.button} />
-    </View>
+    <ButtonPair>
+      <Button variant="outlined" {...decline} />
+      <Button {...act} />
+    </ButtonPair>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: spacing.md },
-  button: { flex: 1 },
-});

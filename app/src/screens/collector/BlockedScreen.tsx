@@ -23,6 +23,7 @@ export function BlockedScreen(): ReactElement {
             action={
               <Button
                 variant="link"
+                maxTextScale={1.3}
                 label="Unblock"
                 spokenLabel={`Unblock ${user.handle}`}
                 onPress={() => setChosen(user)}

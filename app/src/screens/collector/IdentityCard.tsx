@@ -6,6 +6,7 @@ import { Avatar } from "../../components/Avatar";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Bone, Skeleton } from "../../components/Skeleton";
+import { ButtonPair } from "../../components/social/ButtonPair";
 import { CollectorCounts } from "../../components/social/CollectorCounts";
 import { Text } from "../../components/Text";
 import { useToast } from "../../components/Toast";
@@ -25,7 +26,7 @@ function ContactButtons({ user }: { user: CollectorProfile }): ReactElement {
   const toast = useToast();
   const invitation = user.followsYou ? "Follow back" : "Follow";
   return (
-    <View style={styles.buttons}>
+    <ButtonPair>
       <Button
         label={user.followed ? "Unfollow" : invitation}
         variant={user.followed ? "outlined" : "filled"}
@@ -38,7 +39,7 @@ function ContactButtons({ user }: { user: CollectorProfile }): ReactElement {
         onPress={() => navigation.push("Chat", { userId: user.id })}
         style={styles.button}
       />
-    </View>
+    </ButtonPair>
   );
 }
 
@@ -101,6 +102,5 @@ const styles = StyleSheet.create({
   identity: { alignItems: "center", gap: spacing.xs },
   handle: { alignSelf: "stretch", marginTop: spacing.xs },
   details: { width: "100%", maxWidth: DETAILS_WIDTH, alignSelf: "center", gap: spacing.md },
-  buttons: { flexDirection: "row", gap: spacing.md },
-  button: { flex: 1, paddingHorizontal: spacing.xs },
+  button: { paddingHorizontal: spacing.xs },
 });

@@ -32,19 +32,21 @@ export function Byline({ car }: { car: Car }): ReactElement {
           </Text>
         </View>
       </Touchable>
-      {commentCount > 0 && (
-        <Touchable
-          aria-label={plural(commentCount, "comment")}
-          onPress={() => openCar(car)}
-          style={styles.comments}
-        >
-          <Icon name="chatbubble-outline" size={21} color="secondary" />
-          <Text variant="smallStrong" color="secondary">
-            {formatCount(commentCount)}
-          </Text>
-        </Touchable>
-      )}
-      <LikeButton car={car} />
+      <View style={styles.counts}>
+        {commentCount > 0 && (
+          <Touchable
+            aria-label={plural(commentCount, "comment")}
+            onPress={() => openCar(car)}
+            style={styles.comments}
+          >
+            <Icon name="chatbubble-outline" size={21} color="secondary" />
+            <Text variant="smallStrong" color="secondary" maxFontSizeMultiplier={1.3}>
+              {formatCount(commentCount)}
+            </Text>
+          </Touchable>
+        )}
+        <LikeButton car={car} />
+      </View>
     </View>
   );
 }
@@ -52,9 +54,17 @@ export function Byline({ car }: { car: Car }): ReactElement {
 const line = { flexDirection: "row", alignItems: "center", gap: spacing.sm } as const;
 
 const styles = StyleSheet.create({
-  byline: { ...line, gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
-  owner: { ...line, flex: 1, minHeight: TOUCH_TARGET },
+  byline: {
+    ...line,
+    flexWrap: "wrap",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  // Counts that would leave the handle less room than this go on a line of their own.
+  owner: { ...line, flex: 1, minWidth: 128, minHeight: TOUCH_TARGET },
   words: { flex: 1 },
+  counts: { ...line, gap: spacing.xs },
   comments: {
     ...line,
     minWidth: TOUCH_TARGET,

@@ -33,7 +33,10 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
         <Text variant="smallStrong" color="heading" numberOfLines={1}>
           {actor.handle}
         </Text>
-        <Text variant="small">{deed}</Text>
+        {/* Any larger, and "commented" would break in two beside a photo. */}
+        <Text variant="small" maxFontSizeMultiplier={1.8}>
+          {deed}
+        </Text>
         {subject ? (
           <Text variant="small" color="secondary" numberOfLines={thumbUrl ? 1 : 2}>
             {subject}

@@ -49,7 +49,7 @@ export function RankingRow({ entry, unit }: { entry: RankingEntry; unit: string 
         ) : null}
       </View>
       <View style={styles.score}>
-        <Text variant="strong" color="accent">
+        <Text variant="strong" color="accent" maxFontSizeMultiplier={1.3}>
           {formatCount(score)}
         </Text>
         <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.3}>

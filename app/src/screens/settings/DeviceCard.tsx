@@ -19,7 +19,11 @@ export function DeviceCard({ device, onSignOut }: DeviceCardProps): ReactElement
         icon={deviceName?.startsWith("Browser") ? "globe-outline" : "phone-portrait-outline"}
         title={deviceName ?? "Unknown device"}
         detail={`${activity}\nSince ${formatDate(createdAt)}`}
-        trailing={!current && <Button variant="link" label="Sign out" onPress={onSignOut} />}
+        trailing={
+          !current && (
+            <Button variant="link" maxTextScale={1.3} label="Sign out" onPress={onSignOut} />
+          )
+        }
       />
     </Card>
   );

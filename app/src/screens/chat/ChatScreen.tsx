@@ -6,6 +6,7 @@ import { useRefetchOnFocus } from "../../api/useRefetchOnFocus";
 import { ErrorState } from "../../components/ErrorState";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
+import { ScrollBody } from "../../components/ScrollBody";
 import type { ScreenProps } from "../../navigation/types";
 import { useAccount } from "../../services/account";
 import { isAddressedTo } from "../../services/chat/outbox";
@@ -60,7 +61,12 @@ export function ChatScreen({ route, navigation }: ScreenProps<"Chat">): ReactEle
     if (lines.length > 0) {
       return <MessageList lines={lines} query={query} older={older} onReport={report.pick} />;
     }
-    return chat ? <EmptyChat chat={chat} /> : <ErrorState error={error} onRetry={refetch} />;
+    if (chat) return <EmptyChat chat={chat} />;
+    return (
+      <ScrollBody>
+        <ErrorState error={error} onRetry={refetch} />
+      </ScrollBody>
+    );
   }
 
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { ChoiceChips } from "../../components/ChoiceChips";
 import { EmptyState } from "../../components/EmptyState";
 import { ManufacturerField } from "../../components/fields/ManufacturerField";
+import { ScrollBody } from "../../components/ScrollBody";
 import { spacing } from "../../constants/theme";
 import { RankingList } from "./RankingList";
 import { Segments } from "./Segments";
@@ -37,11 +38,13 @@ function LargestCollections(): ReactElement {
       {manufacturer ? (
         <RankingList key={manufacturer} query={{ type: "manufacturer", manufacturer }} />
       ) : (
-        <EmptyState
-          icon="trophy-outline"
-          title="Who has the most?"
-          hint="Choose a manufacturer to see its largest collections."
-        />
+        <ScrollBody>
+          <EmptyState
+            icon="trophy-outline"
+            title="Who has the most?"
+            hint="Choose a manufacturer to see its largest collections."
+          />
+        </ScrollBody>
       )}
     </>
   );

@@ -93,6 +93,7 @@ function outgrownByLargeText(buttons: Locator) {
     const labels = all.map((button) => button.lastElementChild as HTMLElement);
     for (const label of labels) {
       label.style.fontSize = `calc(2 * ${getComputedStyle(label).fontSize})`;
+      label.style.whiteSpace = "nowrap";
     }
     return labels
       .filter((label) => label.scrollWidth > label.parentElement!.clientWidth - 4)

@@ -188,6 +188,11 @@ describe("reading", () => {
     await bob.call(routes.readAllNotifications);
     await ann.socket.say(id, "And again");
     expect((await notificationsOf(bob)).map(({ read }) => read)).toEqual([false, true, true]);
+
+    const [latest] = await notificationsOf(bob);
+    bob.socket.send({ type: "read", conversationId: id });
+    await bob.socket.next("read");
+    expect(await notificationsOf(bob)).toEqual([{ ...latest, read: true }]);
   });
 
   test("muted messages still count as unread", async () => {

@@ -18,6 +18,7 @@ import * as offers from "./migrations/011_offers";
 import * as jobRunners from "./migrations/012_jobRunners";
 import * as importedRevisions from "./migrations/013_importedRevisions";
 import * as deletedAccounts from "./migrations/014_deletedAccounts";
+import * as readMessageNotifications from "./migrations/015_readMessageNotifications";
 
 const migrations = {
   "001_accounts": accounts,
@@ -34,6 +35,7 @@ const migrations = {
   "012_jobRunners": jobRunners,
   "013_importedRevisions": importedRevisions,
   "014_deletedAccounts": deletedAccounts,
+  "015_readMessageNotifications": readMessageNotifications,
 };
 
 /** Safe to run from several processes at once: they take turns. */

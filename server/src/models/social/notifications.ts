@@ -61,6 +61,21 @@ export async function markNotificationsRead(
     .execute();
 }
 
+/** Keeps the latest of those that are read, as a lively chat would else bury all other kinds. */
+export async function thinMessageNotifications(
+  db: Database,
+  userId: string,
+  conversationId: string,
+): Promise<void> {
+  await sql`
+    with seen as materialized (
+      select id, seq from notifications
+      where "targetId" = ${conversationId} and "userId" = ${userId} and type = 'message' and read
+    )
+    delete from notifications where id = any(array(select id from seen order by seq desc offset 1))
+  `.execute(db);
+}
+
 /** Moves one mark, so that it costs the same however many are unread. */
 export async function markAllNotificationsRead(db: Database, userId: string): Promise<void> {
   await sql`

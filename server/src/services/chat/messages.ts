@@ -5,7 +5,7 @@ import { ApiError, IdTakenError, NotFoundError } from "../../errors";
 import { advanceReadSeq, lockConversation } from "../../models/chat/conversations";
 import { findMessage } from "../../models/chat/messages";
 import { insertMessage } from "../../models/chat/newMessages";
-import { markNotificationsRead } from "../../models/social/notifications";
+import { markNotificationsRead, thinMessageNotifications } from "../../models/social/notifications";
 import { publish } from "../../realtime/events";
 import { toMessage } from "./chatViews";
 import { requireConversation } from "./conversations";
@@ -68,6 +68,7 @@ export async function markRead(
     if (unreadCount === undefined) return;
     if (unreadCount === 0) {
       await markNotificationsRead(tx, userId, { type: "message", targetId: conversationId });
+      await thinMessageNotifications(tx, userId, conversationId);
     }
 
     const userIds = conversation.other?.visible ? [userId, conversation.other.id] : [userId];

@@ -5,7 +5,7 @@ import { startConversation } from "@shelfpark/server/services/chat/conversations
 import { followUser } from "@shelfpark/server/services/social/follows";
 import { likeCar } from "@shelfpark/server/services/social/likes";
 import { requestManufacturer } from "@shelfpark/server/services/catalog/manufacturerRequests";
-import { sendMessage } from "@shelfpark/server/services/chat/messages";
+import { markRead, sendMessage } from "@shelfpark/server/services/chat/messages";
 import { createReport } from "@shelfpark/server/services/moderation/reports";
 import type { Random } from "./random";
 
@@ -56,7 +56,9 @@ export async function addActivity(
     );
     if (lastMessageAt) continue;
     for (const [turn, text] of HAGGLING.slice(0, random.int(2, HAGGLING.length)).entries()) {
-      await sendMessage(ctx, turn % 2 ? car.ownerId : buyerId, {
+      const senderId = turn % 2 ? car.ownerId : buyerId;
+      await markRead(ctx, senderId, { type: "read", conversationId });
+      await sendMessage(ctx, senderId, {
         type: "message.send",
         id: random.uuid(),
         conversationId,

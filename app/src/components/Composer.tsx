@@ -67,7 +67,7 @@ export function Composer({
         <View style={[styles.capsule, isFocused && styles.focused]}>
           {/* A browser's field doesn't grow with its text, so an unseen copy sets the height. */}
           <Text aria-hidden style={[styles.text, styles.unseen]}>
-            {`${value}\u200b`}
+            {`${value || label}\u200b`}
           </Text>
           <Input
             multiline

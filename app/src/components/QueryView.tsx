@@ -1,7 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useBlockingError } from "../api/useBlockingError";
-import { ErrorState } from "./ErrorState";
+import { ErrorPage } from "./ErrorPage";
 import { ScrollBody } from "./ScrollBody";
 import { RowsSkeleton } from "./Skeleton";
 
@@ -18,6 +18,6 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>): ReactNode {
   const error = useBlockingError(query);
-  if (error) return <ErrorState error={error} onRetry={query.refetch} />;
+  if (error) return <ErrorPage error={error} onRetry={query.refetch} />;
   return query.data === undefined ? <ScrollBody>{skeleton}</ScrollBody> : children(query.data);
 }

@@ -4,6 +4,9 @@ import { colors, radii, shadow, spacing, TOUCH_TARGET } from "../constants/theme
 import { Input } from "./fields/Input";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
+import { useIsCramped } from "./useIsCramped";
+
+const FULL_LABEL_WIDTH = 320;
 
 interface SearchBarProps {
   /** The placeholder, and what a screen reader calls the field. */
@@ -22,6 +25,7 @@ export function SearchBar({
   autoFocus,
 }: SearchBarProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  const isCramped = useIsCramped(FULL_LABEL_WIDTH);
   const clear = useCallback(() => onChange(""), [onChange]);
   function noteFocus(isFocused: boolean): void {
     setFocused(isFocused);
@@ -33,7 +37,7 @@ export function SearchBar({
       <Input
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isCramped ? "Search" : label}
         value={value}
         onChangeText={onChange}
         onFocus={() => noteFocus(true)}

@@ -1,10 +1,10 @@
 import { useWindowDimensions } from "react-native";
 
-/** At the normal text size. */
+/** What words that stand side by side need. */
 const SIDE_BY_SIDE_WIDTH = 260;
 
-/** Whether the text is so large for the screen that words side by side would break or be cut. */
-export function useIsCramped(): boolean {
+/** Whether the text is too large for something that needs this much screen at the normal size. */
+export function useIsCramped(neededWidth = SIDE_BY_SIDE_WIDTH): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < SIDE_BY_SIDE_WIDTH;
+  return width / fontScale < neededWidth;
 }

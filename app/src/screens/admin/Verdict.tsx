@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Button } from "../../components/Button";
-import { ButtonPair } from "../../components/social/ButtonPair";
+import { ButtonPair } from "../../components/ButtonPair";
 
 interface Option {
   label: string;

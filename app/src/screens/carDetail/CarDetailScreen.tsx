@@ -5,7 +5,7 @@ import { useCar } from "../../api/cars";
 import { useComments } from "../../api/comments";
 import { isNotFound } from "../../api/errors";
 import { useBlockingError } from "../../api/useBlockingError";
-import { ErrorState } from "../../components/ErrorState";
+import { ErrorPage } from "../../components/ErrorPage";
 import { GoneState } from "../../components/GoneState";
 import { Screen } from "../../components/Screen";
 import { Bone, Skeleton } from "../../components/Skeleton";
@@ -34,7 +34,7 @@ function CarSkeleton(): ReactElement {
 function NotOnShelf(): ReactElement {
   const sync = useQuery(collectionQuery(useAccount().collection));
   if (sync.isFetching) return <CarSkeleton />;
-  if (sync.error) return <ErrorState error={sync.error} onRetry={sync.refetch} />;
+  if (sync.error) return <ErrorPage error={sync.error} onRetry={sync.refetch} />;
   return <GoneState title="This car is no longer in your collection." />;
 }
 
@@ -51,7 +51,7 @@ function FromServer({ id }: { id: string }): ReactElement {
   const waiting = car ? <NotOnShelf /> : <CarSkeleton />;
   return (
     <Screen title="Car">
-      {error ? <ErrorState error={error} onRetry={query.refetch} /> : waiting}
+      {error ? <ErrorPage error={error} onRetry={query.refetch} /> : waiting}
     </Screen>
   );
 }

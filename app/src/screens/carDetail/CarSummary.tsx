@@ -1,11 +1,12 @@
 import { carTitle } from "@shelfpark/contract";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useCatalogCovering } from "../../api/catalog";
 import { ribbonsOf, type ShownCar } from "../../components/cars/ribbonsOf";
 import { IconDisc } from "../../components/IconDisc";
 import { Ribbons, type RibbonProps } from "../../components/Ribbons";
 import { Text } from "../../components/Text";
+import { useIsCramped } from "../../components/useIsCramped";
 import { colors, spacing } from "../../constants/theme";
 import { keyFacts, leadingPrice } from "./facts";
 
@@ -16,12 +17,8 @@ function tagsOf({ pending, removed, ...car }: ShownCar): RibbonProps[] {
   return forSale && car.openToTrades ? [...tags, { label: "Open to trades", tone: "grey" }] : tags;
 }
 
-/** Under this width, at the normal text size, two columns would break "Manufacturer" in two. */
-const TWO_COLUMNS_WIDTH = 260;
-
 function KeyFacts({ car }: { car: ShownCar }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < TWO_COLUMNS_WIDTH;
+  const isStacked = useIsCramped();
 
   return (
     <View style={styles.facts}>

@@ -3,10 +3,9 @@ import { useChat } from "../../api/chat";
 import { useListedConversation } from "../../api/conversations";
 import { ApiError } from "../../api/errors";
 import { useRefetchOnFocus } from "../../api/useRefetchOnFocus";
-import { ErrorState } from "../../components/ErrorState";
+import { ErrorPage } from "../../components/ErrorPage";
 import { Notice } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
-import { ScrollBody } from "../../components/ScrollBody";
 import type { ScreenProps } from "../../navigation/types";
 import { useAccount } from "../../services/account";
 import { isAddressedTo } from "../../services/chat/outbox";
@@ -61,12 +60,7 @@ export function ChatScreen({ route, navigation }: ScreenProps<"Chat">): ReactEle
     if (lines.length > 0) {
       return <MessageList lines={lines} query={query} older={older} onReport={report.pick} />;
     }
-    if (chat) return <EmptyChat chat={chat} />;
-    return (
-      <ScrollBody>
-        <ErrorState error={error} onRetry={refetch} />
-      </ScrollBody>
-    );
+    return chat ? <EmptyChat chat={chat} /> : <ErrorPage error={error} onRetry={refetch} />;
   }
 
   return (

@@ -5,7 +5,7 @@ import { useBlockingError } from "../../api/useBlockingError";
 import { PagedCarGrid } from "../../components/cars/CarGrid";
 import { NEWEST_FIRST, SortBar } from "../../components/cars/SortBar";
 import { EmptyState } from "../../components/EmptyState";
-import { ErrorState } from "../../components/ErrorState";
+import { ErrorPage } from "../../components/ErrorPage";
 import { Screen } from "../../components/Screen";
 import { CollectorMenu } from "../../components/social/CollectorMenu";
 import type { ScreenProps } from "../../navigation/types";
@@ -50,7 +50,7 @@ export function CollectorScreen({ route, navigation }: ScreenProps<"Collector">)
   }
 
   function renderBody(): ReactElement {
-    if (error) return <ErrorState error={error} onRetry={refetchBoth} />;
+    if (error) return <ErrorPage error={error} onRetry={refetchBoth} />;
     if (isOneself) return <OwnPublicGrid {...grid} ordering={ordering} />;
     return <PagedCarGrid {...grid} query={{ ...cars, refetch: refetchBoth }} />;
   }

@@ -6,7 +6,7 @@ import { Avatar } from "../../components/Avatar";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { Bone, Skeleton } from "../../components/Skeleton";
-import { ButtonPair } from "../../components/social/ButtonPair";
+import { ButtonPair } from "../../components/ButtonPair";
 import { CollectorCounts } from "../../components/social/CollectorCounts";
 import { Text } from "../../components/Text";
 import { useToast } from "../../components/Toast";

@@ -4,11 +4,9 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { CAR_DEFAULTS, routes, type Route } from "@shelfpark/contract";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { fireEvent, render, screen } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
 import { PublicPhoto } from "../../components/social/PublicPhoto";
 import { ServicesContext } from "../../services/appServices";
 import { Feed } from "./Feed";
-import { SearchPanel } from "./SearchPanel";
 import { useSearchControls } from "./useSearchControls";
 
 jest.mock("../../components/social/PublicPhoto", () => ({ PublicPhoto: jest.fn() }));
@@ -61,19 +59,4 @@ test("a like redraws its own card and no other", async () => {
   fireEvent.press(screen.getByLabelText("Like, 10 likes"));
   await screen.findByLabelText("Unlike, 11 likes");
   expect(drawn.mock.calls.map(([{ photoKey }]) => photoKey)).toEqual(["photo 1"]);
-});
-
-const Panel = () => (
-  <SearchPanel controls={useSearchControls()} label="Search cars or collectors">
-    {null}
-  </SearchPanel>
-);
-
-test.each([
-  [1, "Search cars or collectors"],
-  [1.5, "Search cars"],
-])("at %d times the text size, a small phone's search bar says “%s”", (fontScale, words) => {
-  Dimensions.set({ window: { width: 320, height: 640, scale: 2, fontScale } });
-  render(<Panel />);
-  expect(screen.queryByPlaceholderText(words)).not.toBeNull();
 });

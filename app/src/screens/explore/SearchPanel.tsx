@@ -1,14 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Chip, ChipRow } from "../../components/Chip";
 import { AppliedFilters } from "../../components/filters/AppliedFilters";
 import { FilterSheet, type FilterSheetProps } from "../../components/filters/FilterSheet";
 import { SearchBar } from "../../components/SearchBar";
 import { colors, spacing, wideColumn } from "../../constants/theme";
 import type { SearchControls } from "./useSearchControls";
-
-/** Under this width, at the normal text size, the bar would cut a long label short. */
-const FULL_LABEL_WIDTH = 320;
 
 interface SearchPanelProps extends Pick<FilterSheetProps, "without"> {
   controls: SearchControls;
@@ -27,14 +24,12 @@ export function SearchPanel({
   children,
 }: SearchPanelProps): ReactElement {
   const [filtering, setFiltering] = useState(false);
-  const { width, fontScale } = useWindowDimensions();
-  const fittingLabel = width / fontScale < FULL_LABEL_WIDTH ? "Search cars" : label;
   return (
     <View style={styles.panel}>
       <View style={wideColumn}>
         <View style={styles.line}>
           <View style={styles.bar}>
-            <SearchBar label={fittingLabel} value={typed} onChange={setTyped} />
+            <SearchBar label={label} value={typed} onChange={setTyped} />
           </View>
           {action}
         </View>

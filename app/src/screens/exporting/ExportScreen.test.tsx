@@ -47,7 +47,7 @@ beforeEach(() => {
       serverUrl: "https://shelfpark.test",
       tokens,
       loadTokens: async () => tokens,
-      saveTokens: jest.fn(),
+      saveTokens: async () => {},
       onRefused: jest.fn(),
     }),
   );

@@ -1,6 +1,6 @@
 import { Children, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "../../constants/theme";
+import { spacing } from "../constants/theme";
 
 const HALF_GAP = spacing.md / 2;
 

@@ -1,6 +1,6 @@
 import type { Locator, Page } from "@playwright/test";
 import { routes } from "@shelfpark/contract";
-import { updateUser } from "@shelfpark/server/models/accounts/users";
+import { markDeleted } from "@shelfpark/server/models/purge/users";
 import { endSessions } from "@shelfpark/server/services/accounts/sessions";
 import { signUpAdmin } from "../support/admins";
 import { signUp, type Collector } from "../support/collectors";
@@ -121,7 +121,7 @@ test("an account's unsent car awaits its return, unseen by the next, and a delet
   await expectGrid(page, ["Ford Bronco"]);
   await openTab(page, "Add");
   await expect(field(page, "Model")).toHaveValue("");
-  await updateUser(site.db, bob.id, { deletedAt: new Date() });
+  await site.db.transaction().execute((tx) => markDeleted(tx, bob.id));
   await page.reload();
 
   await signInOnScreen(page, site, ann.email);

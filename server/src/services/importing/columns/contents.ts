@@ -16,7 +16,8 @@ function isAmount(text: string): boolean {
 }
 
 export function isYear(text: string): boolean {
-  return /^.{4,9}$/.test(text) && yearSchema.safeParse(readWholeNumber(text)).success;
+  const number = /^.{4,9}$/.test(text) && readWholeNumber(text);
+  return Boolean(number) && yearSchema.safeParse(number).success;
 }
 
 /** A bare number or a date can be read as a scale, but is no sign of one. */

@@ -4,9 +4,13 @@ import { rmSync } from "node:fs";
 import { createInterface } from "node:readline";
 import { setTimeout as sleep } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
+import { parseEnv } from "node:util";
 import type { Environment } from "@shelfpark/server/settings";
+import manifest from "../../package.json" with { type: "json" };
 
 const serverFolder = fileURLToPath(new URL("../../server", import.meta.url));
+/** What `npm start` sets before its command. */
+const START_ENV = parseEnv(manifest.scripts.start.split(" node ")[0]!);
 const KEPT_LINES = 1000;
 let build: string | undefined;
 
@@ -25,7 +29,7 @@ export async function startServerProcess(
   folder = (build ??= buildServer()),
 ) {
   const child = spawn(process.execPath, [...nodeArguments, `${folder}/main.js`], {
-    env: { ...process.env, ...env },
+    env: { ...process.env, ...START_ENV, ...env },
     stdio: ["ignore", "pipe", "inherit"],
   });
   const exited = once(child, "close");

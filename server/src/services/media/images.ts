@@ -23,6 +23,8 @@ function maxEdgeOf({ format, depth }: Metadata): number {
 
 // No upload is read twice, so a cache would only hold memory.
 sharp.cache(false);
+// Each further thread on a photo would hold buffers of its own.
+sharp.concurrency(1);
 
 function refuseAsUnreadable(): never {
   throw new InputError({ file: "That file isn't a photo we can read. Use a JPEG, PNG or WebP." });
